@@ -1,0 +1,3 @@
+//! Request and response types. With the handlers, they produce `openapi.json`.
+
+pub mod text;
