@@ -1,1 +1,4 @@
 //! The Limbwise server.
+
+pub mod media;
+pub mod pdf;
