@@ -1,3 +1,7 @@
 //! Request and response types. With the handlers, they produce `openapi.json`.
 
+pub mod exercises;
+pub mod figures;
+pub mod media;
+pub mod pdfs;
 pub mod text;

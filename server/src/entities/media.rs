@@ -1,5 +1,7 @@
 use sea_orm::entity::prelude::*;
 
+use super::exercises::MediaType;
+
 /// An uploaded photo or video.
 #[derive(Clone, Debug, PartialEq, Eq, DeriveEntityModel)]
 #[sea_orm(table_name = "media")]
@@ -23,3 +25,13 @@ pub enum Relation {
 }
 
 impl ActiveModelBehavior for ActiveModel {}
+
+impl Model {
+    pub fn get_media_type(&self) -> MediaType {
+        if self.content_type.starts_with("image/") {
+            MediaType::Image
+        } else {
+            MediaType::Video
+        }
+    }
+}

@@ -16,18 +16,8 @@ use printpdf::{PdfDocument, PdfFont, PdfPage, PdfSaveOptions, Pt};
 use self::canvas::Canvas;
 use self::fonts::Font;
 pub use self::picture::HandoutPicture;
-
-#[derive(Clone, Copy)]
-pub enum PaperSize {
-    A4,
-    Letter,
-}
-#[derive(Clone, Copy)]
-pub enum HandoutSide {
-    Left,
-    Right,
-    Each,
-}
+use crate::contract::pdfs::PaperSize;
+use crate::entities::prescriptions::BodySide;
 
 const MARGIN: f32 = 40.0;
 const FOOTER_HEIGHT: f32 = 38.0;
@@ -54,7 +44,7 @@ pub struct HandoutExercise {
     pub reps: i16,
     pub hold_seconds: i16,
     pub rest_seconds: Option<i16>,
-    pub side: Option<HandoutSide>,
+    pub side: Option<BodySide>,
     pub resistance: Option<String>,
     pub note: Option<String>,
     pub setup_cues: Vec<String>,

@@ -92,7 +92,7 @@ fn states_the_whole_prescription() {
     let exercise = HandoutExercise {
         hold_seconds: 30,
         rest_seconds: Some(45),
-        side: Some(HandoutSide::Left),
+        side: Some(BodySide::Left),
         resistance: Some("red band".to_owned()),
         note: Some(r"Go slowly (both ways) \ breathe".to_owned()),
         setup_cues: vec!["Lie on your back.".to_owned()],

@@ -2,7 +2,8 @@
 
 use chrono::{NaiveDate, Weekday};
 
-use super::{Handout, HandoutExercise, HandoutSide};
+use super::{Handout, HandoutExercise};
+use crate::entities::prescriptions::BodySide;
 
 pub const DISCLAIMER: &str = "This handout records the program that your clinician prescribed. \
     Limbwise is not a medical device and gives no medical advice, diagnosis or treatment. If an \
@@ -52,9 +53,9 @@ pub fn format_dose(exercise: &HandoutExercise) -> String {
 /// Joins the side, resistance and rest. Returns an empty string if none is prescribed.
 pub fn format_details(exercise: &HandoutExercise) -> String {
     let side = exercise.side.map(|side| match side {
-        HandoutSide::Left => "Left side".to_owned(),
-        HandoutSide::Right => "Right side".to_owned(),
-        HandoutSide::Each => "Each side".to_owned(),
+        BodySide::Left => "Left side".to_owned(),
+        BodySide::Right => "Right side".to_owned(),
+        BodySide::Each => "Each side".to_owned(),
     });
     let resistance = exercise.resistance.as_ref();
     let rest_seconds = exercise.rest_seconds.filter(|seconds| *seconds > 0);
