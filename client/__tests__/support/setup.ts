@@ -13,6 +13,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
 require("react-native-reanimated").setUpTests();

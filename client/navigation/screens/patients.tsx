@@ -1,0 +1,7 @@
+import type { Area } from "../area";
+
+export const patientsArea: Area = {};
+
+export function useAlertsBadgeCount(): number {
+  return 0;
+}
