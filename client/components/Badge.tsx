@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ColorToken } from "../constants/palettes";
+import { Radius, Spacing } from "../constants/theme";
+import { useTheme } from "../hooks/useTheme";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+export const TONE_COLORS = {
+  neutral: { content: "text", fill: "controlFill" },
+  accent: { content: "accent", fill: "surfaceAccent" },
+  warning: { content: "warning", fill: "warningSurface" },
+  danger: { content: "danger", fill: "dangerSurface" },
+} as const satisfies Record<string, { content: ColorToken; fill: ColorToken }>;
+
+interface BadgeProps {
+  label: string;
+  tone?: keyof typeof TONE_COLORS;
+  icon?: IconName;
+}
+
+export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const { content, fill } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
+      {icon && <Icon name={icon} size={12} color={content} />}
+      <Text variant="captionStrong" color={content} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: Spacing.xs,
+    paddingHorizontal: Spacing.sm,
+    paddingVertical: 3,
+    borderRadius: Radius.sm,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Radius, Spacing } from "../constants/theme";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useTheme } from "../hooks/useTheme";
+import { TONE_COLORS } from "./Badge";
+import { Button } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+const BANNER_TONES = {
+  info: { ...TONE_COLORS.neutral, defaultIcon: "info" },
+  success: { ...TONE_COLORS.accent, defaultIcon: "check-circle" },
+  warning: { ...TONE_COLORS.warning, defaultIcon: "alert-triangle" },
+  danger: { ...TONE_COLORS.danger, defaultIcon: "alert-circle" },
+} as const;
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: keyof typeof BANNER_TONES;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, title, tone = "info", icon, action }: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { content, fill, defaultIcon } = BANNER_TONES[tone];
+  useAnnouncement(tone === "danger" ? [title, message].filter(Boolean).join(". ") : undefined);
+
+  return (
+    <View
+      role={tone === "danger" ? "alert" : undefined}
+      style={[styles.banner, { backgroundColor: colors[fill] }]}
+    >
+      <Icon name={icon ?? defaultIcon} color={content} />
+      <View style={styles.body}>
+        {title ? <Text variant="bodyStrong">{title}</Text> : null}
+        <Text style={styles.message}>{message}</Text>
+        {action && <Button {...action} variant="outline" size="compact" style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: Spacing.md,
+    padding: 14,
+    borderRadius: Radius.md,
+  },
+  body: { flex: 1, gap: 2 },
+  message: { fontSize: 15, lineHeight: 21 },
+  action: { alignSelf: "flex-start", marginTop: Spacing.sm },
+});

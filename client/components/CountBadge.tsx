@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+
+import { Radius } from "../constants/theme";
+import { createThemedStyles } from "../hooks/createThemedStyles";
+import { Text } from "./Text";
+
+const MAX_COUNT = 99;
+
+interface CountBadgeProps {
+  count: number | string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CountBadge({ count, style }: CountBadgeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, style]}>
+      <Text variant="captionStrong" color="onBadge" align="center" maxFontSizeMultiplier={1.3}>
+        {typeof count === "number" && count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: {
+    minWidth: 19,
+    minHeight: 19,
+    justifyContent: "center",
+    paddingHorizontal: 5,
+    borderRadius: Radius.pill,
+    backgroundColor: colors.badge,
+  },
+}));

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Size, Spacing } from "../constants/theme";
+import { Icon, type IconName } from "./Icon";
+import { PressableScale } from "./PressableScale";
+import { Text } from "./Text";
+
+export const ROW_PADDING = 14;
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  icon?: IconName;
+  trailing?: ReactNode;
+  value?: string;
+  onPress?: () => void;
+  showChevron?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  titleLines?: number;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  icon,
+  trailing,
+  value,
+  onPress,
+  showChevron = onPress !== undefined,
+  destructive = false,
+  disabled,
+  accessibilityLabel,
+  titleLines,
+}: ListRowProps): ReactElement {
+  const color = destructive ? "danger" : "text";
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.body}>
+        <Text variant="bodyStrong" color={color} numberOfLines={titleLines}>
+          {title}
+        </Text>
+        {typeof subtitle === "string" ? <Text variant="secondary">{subtitle}</Text> : subtitle}
+      </View>
+      {value !== undefined && (
+        <Text color="textSubtle" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {showChevron && <Icon name="chevron-right" color="textSubtle" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View
+        accessible={accessibilityLabel !== undefined}
+        accessibilityLabel={accessibilityLabel}
+        style={styles.row}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <PressableScale
+      accessibilityLabel={
+        accessibilityLabel ??
+        [title, subtitle, value].filter((part) => typeof part === "string").join(", ")
+      }
+      pressedScale={0.985}
+      haptic="none"
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: Spacing.md,
+    minHeight: Size.sessionTouchTarget,
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: 11,
+  },
+  body: { flex: 1, gap: 1 },
+  value: { maxWidth: "48%" },
+});

@@ -1,0 +1,190 @@
+import Slider from "@react-native-community/slider";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  HIGH_PAIN_THRESHOLD,
+  MAX_SCORE,
+  SCORE_COLOR_TOKENS,
+  type ScoreKind,
+} from "../constants/scores";
+import { Radius, Size, Spacing } from "../constants/theme";
+import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useTheme } from "../hooks/useTheme";
+import { playHaptic } from "../services/haptics";
+import { Card } from "./Card";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+const THUMB_SIZE = 32;
+
+interface ScoreSliderProps {
+  kind: ScoreKind;
+  /** In 0..=10, or null until the user chooses a score. */
+  value: number | null;
+  onChange: (value: number) => void;
+  /** Omits the surrounding card. */
+  bare?: boolean;
+}
+
+function getScoreLevel(score: number): "lowest" | "low" | "middle" | "high" | "highest" {
+  if (score === 0) return "lowest";
+  if (score <= 3) return "low";
+  if (score <= 6) return "middle";
+  return score < MAX_SCORE ? "high" : "highest";
+}
+
+export function ScoreSlider({
+  kind,
+  value,
+  onChange,
+  bare = false,
+}: ScoreSliderProps): ReactElement {
+  const { t } = useTranslation("common");
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const score = value ?? 0;
+  const title = t(`scores.${kind}.title`);
+  const noun = t(`scores.${kind}.noun`);
+  const level =
+    value === null ? t("scores.unset") : t(`scores.${kind}.levels.${getScoreLevel(value)}`);
+  const color =
+    kind === "pain" && score >= HIGH_PAIN_THRESHOLD ? "danger" : SCORE_COLOR_TOKENS[kind];
+  const Container = bare ? View : Card;
+
+  function commitScore(nextScore: number): void {
+    const clampedScore = Math.min(MAX_SCORE, Math.max(0, Math.round(nextScore)));
+    if (clampedScore === value) return;
+    playHaptic("selection");
+    onChange(clampedScore);
+  }
+
+  return (
+    <Container style={styles.container}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="heading">{title}</Text>
+          <Text color="textSubtle">{level}</Text>
+        </View>
+        <View style={styles.stepper}>
+          <IconButton
+            icon="minus"
+            variant="tonal"
+            size={Size.sessionTouchTarget}
+            accessibilityLabel={t("controls.decrease", { label: noun })}
+            disabled={value === 0}
+            onPress={() => commitScore(score - 1)}
+          />
+          <Text
+            variant="numberLarge"
+            color={value === null ? "textSubtle" : color}
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            style={styles.value}
+          >
+            {value ?? t("noValue")}
+          </Text>
+          <IconButton
+            icon="plus"
+            variant="tonal"
+            size={Size.sessionTouchTarget}
+            accessibilityLabel={t("controls.increase", { label: noun })}
+            disabled={value === MAX_SCORE}
+            onPress={() => commitScore(score + 1)}
+          />
+        </View>
+      </View>
+      {/* The native slider reports a percentage and has no unset state, so this view is the adjustable element. */}
+      <View
+        accessible
+        role="slider"
+        accessibilityLabel={title}
+        aria-valuemin={0}
+        aria-valuemax={MAX_SCORE}
+        aria-valuenow={score}
+        aria-valuetext={value === null ? level : t("scores.valueText", { value, level })}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          commitScore(score + (nativeEvent.actionName === "increment" ? 1 : -1))
+        }
+      >
+        <View aria-hidden style={styles.sliderArea}>
+          <View style={styles.track}>
+            <View style={[styles.trackFill, { flex: score, backgroundColor: colors[color] }]} />
+            <View style={[styles.thumb, value === null && styles.unsetThumb]} />
+            <View style={{ flex: MAX_SCORE - score }} />
+          </View>
+          {/* The slider handles touch; its track and thumb are transparent over the larger ones above. */}
+          <Slider
+            value={score}
+            minimumValue={0}
+            maximumValue={MAX_SCORE}
+            step={1}
+            tapToSeek
+            thumbSize={THUMB_SIZE}
+            thumbTintColor="transparent"
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            onValueChange={commitScore}
+            // Touching the thumb at 0 changes no value, but it does set an unset score.
+            onSlidingComplete={commitScore}
+            style={styles.slider}
+          />
+        </View>
+      </View>
+      <View style={styles.endLabels}>
+        <Text variant="secondary" style={styles.endLabel}>
+          {t("scores.endLabel", { value: 0, level: t(`scores.${kind}.levels.lowest`) })}
+        </Text>
+        <Text variant="secondary" align="right" style={styles.endLabel}>
+          {t("scores.endLabel", { value: MAX_SCORE, level: t(`scores.${kind}.levels.highest`) })}
+        </Text>
+      </View>
+    </Container>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { gap: 0 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    rowGap: Spacing.sm,
+  },
+  titles: { flexGrow: 1, flexBasis: 84 },
+  stepper: { flexDirection: "row", alignItems: "center" },
+  value: { minWidth: 56 },
+  sliderArea: { justifyContent: "center" },
+  slider: { height: Size.sessionTouchTarget },
+  track: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    height: 8,
+    borderRadius: Radius.pill,
+    backgroundColor: colors.controlFill,
+  },
+  trackFill: {
+    height: "100%",
+    borderTopLeftRadius: Radius.pill,
+    borderBottomLeftRadius: Radius.pill,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginHorizontal: -1,
+    borderRadius: Radius.pill,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.controlThumb,
+    boxShadow: `0 2px 6px ${colors.shadow}`,
+  },
+  unsetThumb: { borderWidth: 2, borderStyle: "dashed", backgroundColor: colors.surfaceMiddle },
+  endLabels: { flexDirection: "row", justifyContent: "space-between", gap: Spacing.md },
+  endLabel: { flexShrink: 1 },
+}));
