@@ -1,0 +1,32 @@
+import { buildTimeline, estimateProgramMinutes } from "../../lib/exerciseTimeline";
+
+const listPhases = (dose) => buildTimeline(dose).map((step) => step.phase);
+
+it("holds once in each repetition", () => {
+  expect(listPhases({ sets: 1, reps: 2, holdSeconds: 5 }).join(" ")).toBe(
+    "getReady move hold release move hold release",
+  );
+});
+
+it("rests between sets and not after the last", () => {
+  expect(listPhases({ sets: 2, reps: 1, holdSeconds: 0 }).join(" ")).toBe(
+    "getReady move release rest move release",
+  );
+});
+
+it("omits the rest when restSeconds is 0", () => {
+  expect(listPhases({ sets: 2, reps: 1, holdSeconds: 0, restSeconds: 0 })).not.toContain("rest");
+});
+
+it("changes side once, after all sets of the left side", () => {
+  const moves = buildTimeline({ sets: 2, reps: 1, holdSeconds: 0, bodySide: "each" })
+    .filter((step) => step.phase === "move")
+    .map((step) => `${step.side} ${step.set}`);
+  expect(moves).toEqual(["left 1", "left 2", "right 1", "right 2"]);
+});
+
+it("estimates a program from its timelines and a transition for each exercise", () => {
+  const dose = { sets: 3, reps: 10, holdSeconds: 5 };
+  // Each exercise: 5 s to get ready, 30 repetitions of 9 s, 2 rests of 30 s, 40 s of transition.
+  expect(estimateProgramMinutes([dose, dose, dose, dose])).toBe(25);
+});
