@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { HIGH_PAIN_THRESHOLD, MAX_SCORE, SCORE_COLOR_TOKENS, type ScoreKind } from "../../constants/scores";
+import { Radius, Spacing } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/createThemedStyles";
+import { useTheme } from "../../hooks/useTheme";
+import { Text } from "../Text";
+
+const MIN_WIDTH = 72;
+
+interface ScoreMeterProps {
+  kind: ScoreKind;
+  value: number;
+}
+
+/** A score's name and value over a bar of that length. */
+export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
+  const { t } = useTranslation(["journal", "common"]);
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const styles = useStyles();
+  const name = t(`common:scores.${kind}.name`);
+  const isHighPain = kind === "pain" && value >= HIGH_PAIN_THRESHOLD;
+  const barColor = colors[isHighPain ? "danger" : SCORE_COLOR_TOKENS[kind]];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("row.score", { name, value, max: MAX_SCORE })}
+      style={[styles.meter, { flexBasis: MIN_WIDTH * fontScale }]}
+    >
+      <View style={styles.labels}>
+        <Text variant="secondary">{name}</Text>
+        <Text variant="number" color={isHighPain ? "danger" : "text"}>{value}</Text>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${(100 * value) / MAX_SCORE}%`, backgroundColor: barColor }]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  meter: { flexGrow: 1, gap: Spacing.xs },
+  labels: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
+  track: { height: 5, borderRadius: Radius.pill, backgroundColor: colors.controlFill },
+  bar: { height: "100%", borderRadius: Radius.pill },
+}));

@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Spacing } from "../../constants/theme";
+import { type AdherenceFacts, listDayProgress } from "../../lib/adherence";
+import { formatShortDate } from "../../lib/dateFormat";
+import { addCalendarDays, type CalendarDate, DAYS_PER_WEEK, getWeekStart } from "../../lib/dates";
+import { IconButton } from "../IconButton";
+import { Text } from "../Text";
+import { DayGrid } from "./DayGrid";
+import { DayMarker } from "./DayMarker";
+
+const DAYS_PER_PAGE = 4 * DAYS_PER_WEEK;
+const LEGEND_STATES = ["done", "missed", "upcoming", "extra"] as const;
+const LEGEND_MARKER_SIZE = 14;
+
+interface AdherenceCalendarProps {
+  facts: AdherenceFacts;
+  today: CalendarDate;
+}
+
+/** Four weeks at a time, from the current week back to the first program. Place it in a Card. */
+export function AdherenceCalendar({ facts, today }: AdherenceCalendarProps): ReactElement {
+  const { t } = useTranslation("progress");
+  const [pageIndex, setPageIndex] = useState(0);
+  const lastDate = addCalendarDays(getWeekStart(today), DAYS_PER_WEEK - 1 - pageIndex * DAYS_PER_PAGE);
+  const firstDate = addCalendarDays(lastDate, 1 - DAYS_PER_PAGE);
+  const days = listDayProgress(facts, firstDate, lastDate, today);
+  const hasEarlierPage = facts.schedules.some(({ effectiveFrom }) => effectiveFrom < firstDate);
+  const legendStates = LEGEND_STATES.filter((state) => days.some((day) => day.state === state));
+
+  return (
+    <View>
+      <View style={styles.pager}>
+        <IconButton
+          icon="chevron-left"
+          accessibilityLabel={t("calendar.earlier")}
+          disabled={!hasEarlierPage}
+          onPress={() => setPageIndex(pageIndex + 1)}
+        />
+        <Text variant="secondaryStrong" align="center" aria-live="polite" style={styles.range}>
+          {t("dates.range", { from: formatShortDate(firstDate), to: formatShortDate(lastDate, today) })}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          accessibilityLabel={t("calendar.later")}
+          disabled={pageIndex === 0}
+          onPress={() => setPageIndex(pageIndex - 1)}
+        />
+      </View>
+      <DayGrid days={days} today={today} variant="calendar" />
+      <View aria-hidden style={styles.legend}>
+        {legendStates.map((state) => (
+          <View key={state} style={styles.legendItem}>
+            <DayMarker state={state} size={LEGEND_MARKER_SIZE} />
+            <Text variant="caption">{t(`calendar.states.${state}`)}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: "row", alignItems: "center", marginHorizontal: -Spacing.xs },
+  range: { flex: 1 },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: Spacing.md,
+    rowGap: Spacing.xs,
+    marginTop: Spacing.md,
+  },
+  legendItem: { flexDirection: "row", alignItems: "center", gap: Spacing.xs },
+});

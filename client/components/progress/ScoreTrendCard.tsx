@@ -1,0 +1,55 @@
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScoreKind } from "../../constants/scores";
+import type { CalendarDate } from "../../lib/dates";
+import { buildScoreSeries, CHART_RANGES, type ChartRange, type ScoreSample } from "../../lib/scoreSeries";
+import { ScoreChart } from "../charts/ScoreChart";
+import { Chip } from "../Chip";
+import { ChipRow } from "../ChipRow";
+import { Text } from "../Text";
+
+interface ScoreTrendCardProps {
+  title: string;
+  kinds: ScoreKind[];
+  samples: ScoreSample[];
+  markers?: { date: CalendarDate; label: string }[];
+  today: CalendarDate;
+  range: ChartRange;
+  onRangeChange: (range: ChartRange) => void;
+}
+
+/** A score chart with a choice of time range. */
+export function ScoreTrendCard({ title, kinds, samples, markers, today, range, onRangeChange }: ScoreTrendCardProps): ReactElement {
+  const { t } = useTranslation("progress");
+  const { points, isWeekly } = useMemo(
+    () => buildScoreSeries(samples, kinds, range, today),
+    [samples, kinds, range, today],
+  );
+  const firstDate = points[0]?.date ?? today;
+  return (
+    <ScoreChart
+      title={title}
+      kinds={kinds}
+      points={points}
+      markers={markers?.filter(({ date }) => firstDate < date && date <= today)}
+      today={today}
+      footer={
+        <>
+          {isWeekly && <Text variant="caption">{t("chart.byWeek")}</Text>}
+          <ChipRow wrap role="radiogroup" accessibilityLabel={t("chart.range")}>
+            {CHART_RANGES.map((option) => (
+              <Chip
+                key={option}
+                role="radio"
+                label={t(`chart.ranges.${option}`)}
+                selected={option === range}
+                onPress={() => onRangeChange(option)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+    />
+  );
+}

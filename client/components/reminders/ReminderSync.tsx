@@ -1,0 +1,33 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { useProgressQuery } from "../../api/progress";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useNotificationPermission } from "../../hooks/useNotificationPermission";
+import { useServices } from "../../hooks/useServices";
+import { listReminders } from "../../lib/reminders";
+import { replaceReminders } from "../../services/reminderScheduler";
+
+/** Rebuilds the patient's pending reminders on foreground and whenever one of their inputs changes. */
+export function ReminderSync(): null {
+  const { notifications, crashReporter } = useServices();
+  const { id: patientId, reminderTime, timeZone } = useCurrentUser();
+  const { permission } = useNotificationPermission();
+  const { data: progress } = useProgressQuery(patientId);
+
+  useEffect(() => {
+    if (!progress || permission !== "granted") return;
+    const rebuildReminders = (): void => {
+      replaceReminders(notifications, () => listReminders(progress, { reminderTime, timeZone }, new Date())).catch(
+        (error: unknown) => crashReporter.recordError(error, "rebuildReminders"),
+      );
+    };
+    rebuildReminders();
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") rebuildReminders();
+    });
+    return () => subscription.remove();
+  }, [notifications, crashReporter, progress, permission, reminderTime, timeZone]);
+
+  return null;
+}

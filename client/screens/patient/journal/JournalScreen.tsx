@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useJournal } from "../../../api/journal";
+import { QueryState } from "../../../components/QueryState";
+import { Screen } from "../../../components/Screen";
+import { SettingsButton } from "../../../components/SettingsButton";
+import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
+import { Radius } from "../../../constants/theme";
+import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { Button } from "../../../components/Button";
+import { useNavigation } from "@react-navigation/native";
+import { JournalList } from "./JournalList";
+
+export function JournalScreen(): ReactElement {
+  const { t } = useTranslation("journal");
+  const navigation = useNavigation();
+  const { query, entries } = useJournal(useCurrentUser().id);
+  const skeleton = (
+    <>
+      <Skeleton height={260} radius={Radius.card} />
+      <SkeletonRows count={4} leading="none" />
+    </>
+  );
+  // The button stays outside the list, so that an entry can be written while nothing has loaded.
+  const toolbar = <Button icon="plus" label={t("newEntry")} onPress={() => navigation.navigate("JournalEntry")} />;
+  return (
+    <Screen title={t("title")} trailing={<SettingsButton />} toolbar={toolbar} scroll={false}>
+      <QueryState query={{ ...query, data: entries }} skeleton={skeleton} padded>
+        {(loadedEntries) => <JournalList entries={loadedEntries} query={query} />}
+      </QueryState>
+    </Screen>
+  );
+}

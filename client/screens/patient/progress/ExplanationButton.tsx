@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BottomSheet } from "../../../components/BottomSheet";
+import { IconButton } from "../../../components/IconButton";
+import { Text } from "../../../components/Text";
+
+const TOPICS = ["streak", "adherence", "counting"] as const;
+
+/** Opens a sheet that explains how the streak and adherence are counted. */
+export function ExplanationButton(): ReactElement {
+  const { t } = useTranslation("progress");
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="help-circle" accessibilityLabel={t("explanation.open")} onPress={() => setIsOpen(true)} />
+      <BottomSheet visible={isOpen} title={t("explanation.open")} onClose={() => setIsOpen(false)}>
+        {TOPICS.map((topic) => (
+          <View key={topic}>
+            <Text role="heading" variant="bodyStrong">{t(`explanation.${topic}Title`)}</Text>
+            <Text color="textSubtle">{t(`explanation.${topic}`)}</Text>
+          </View>
+        ))}
+      </BottomSheet>
+    </>
+  );
+}
