@@ -14,7 +14,11 @@ export function LoadMoreFooter({ query }: { query: PagedQuery }): ReactElement |
   const isOnline = useIsOnline();
   if (!query.hasNextPage) return null;
   if (!isOnline) {
-    return <Text variant="secondary" align="center" style={styles.footer}>{t("paging.offline")}</Text>;
+    return (
+      <Text variant="secondary" align="center" style={styles.footer}>
+        {t("paging.offline")}
+      </Text>
+    );
   }
   return (
     <Button

@@ -17,11 +17,17 @@ export function isEntryEditable(entry: Pick<JournalEntry, "createdAt">, now: Ins
 }
 
 /** Applies the queued `writes` to the server's `entries`, and sorts the result newest first. */
-export function mergeJournalEntries(entries: readonly JournalEntry[], writes: readonly Write[]): JournalEntry[] {
+export function mergeJournalEntries(
+  entries: readonly JournalEntry[],
+  writes: readonly Write[],
+): JournalEntry[] {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   for (const write of writes) {
     if (write.kind === "journalDeletion") entriesById.delete(write.id);
-    if (write.kind === "journal" && write.body.revision >= (entriesById.get(write.id)?.revision ?? 0)) {
+    if (
+      write.kind === "journal" &&
+      write.body.revision >= (entriesById.get(write.id)?.revision ?? 0)
+    ) {
       entriesById.set(write.id, { id: write.id, ...write.body });
     }
   }

@@ -4,14 +4,22 @@ import { formatLongDate } from "./dateFormat";
 
 /** "67%", or a dash when `percent` is null because no date was scheduled. */
 export function formatPercent(percent: number | null): string {
-  return percent === null ? i18n.t("common:noValue") : i18n.t("progress:percent", { percent });
+  return percent === null ? i18n.t("common:noValue") : i18n.t("common:percent", { value: percent });
 }
 
 /** The screen reader label of a calendar cell, such as "Monday 1 March 2027: Done". */
-export function describeDay({ date, state, doneSessions, prescribedSessions }: DayProgress): string {
+export function describeDay({
+  date,
+  state,
+  doneSessions,
+  prescribedSessions,
+}: DayProgress): string {
   const outcome =
     state === "done" && doneSessions < prescribedSessions
-      ? i18n.t("progress:calendar.sessionCount", { done: doneSessions, prescribed: prescribedSessions })
+      ? i18n.t("progress:calendar.sessionCount", {
+          done: doneSessions,
+          prescribed: prescribedSessions,
+        })
       : i18n.t(`progress:calendar.states.${state}`);
   return i18n.t("progress:calendar.day", { date: formatLongDate(date), state: outcome });
 }

@@ -29,7 +29,10 @@ async function writeReminders(notifications: Notifications, reminders: Reminder[
  * Makes the reminders from `getReminders` the only pending ones. Calls run in order, so an earlier
  * update cannot restore a reminder that a later one cancelled.
  */
-export function replaceReminders(notifications: Notifications, getReminders: () => Reminder[]): Promise<void> {
+export function replaceReminders(
+  notifications: Notifications,
+  getReminders: () => Reminder[],
+): Promise<void> {
   const runUpdate = (): Promise<void> => writeReminders(notifications, getReminders());
   // A failure of the previous update has already rejected that caller's promise.
   const update = (lastUpdates.get(notifications) ?? Promise.resolve()).then(runUpdate, runUpdate);

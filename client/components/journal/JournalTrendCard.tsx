@@ -18,7 +18,11 @@ interface JournalTrendCardProps {
 }
 
 /** Charts pain, fatigue and mood, and loads earlier pages until they cover the chosen range. */
-export function JournalTrendCard({ patientId, timeZone, today }: JournalTrendCardProps): ReactElement {
+export function JournalTrendCard({
+  patientId,
+  timeZone,
+  today,
+}: JournalTrendCardProps): ReactElement {
   const { t } = useTranslation("journal");
   const [range, setRange] = useState<ChartRange>("month");
   const { query, entries } = useJournal(patientId);
@@ -39,5 +43,14 @@ export function JournalTrendCard({ patientId, timeZone, today }: JournalTrendCar
     if (!isRangeLoaded) loadNextPage(query);
   }, [isRangeLoaded, query]);
 
-  return <ScoreTrendCard title={t("trend")} kinds={KINDS} samples={samples} today={today} range={range} onRangeChange={setRange} />;
+  return (
+    <ScoreTrendCard
+      title={t("trend")}
+      kinds={KINDS}
+      samples={samples}
+      today={today}
+      range={range}
+      onRangeChange={setRange}
+    />
+  );
 }

@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { HIGH_PAIN_THRESHOLD, MAX_SCORE, SCORE_COLOR_TOKENS, type ScoreKind } from "../../constants/scores";
+import {
+  HIGH_PAIN_THRESHOLD,
+  MAX_SCORE,
+  SCORE_COLOR_TOKENS,
+  type ScoreKind,
+} from "../../constants/scores";
 import { Radius, Spacing } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/createThemedStyles";
 import { useTheme } from "../../hooks/useTheme";
@@ -33,10 +38,17 @@ export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
     >
       <View style={styles.labels}>
         <Text variant="secondary">{name}</Text>
-        <Text variant="number" color={isHighPain ? "danger" : "text"}>{value}</Text>
+        <Text variant="number" color={isHighPain ? "danger" : "text"}>
+          {value}
+        </Text>
       </View>
       <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * value) / MAX_SCORE}%`, backgroundColor: barColor }]} />
+        <View
+          style={[
+            styles.bar,
+            { width: `${(100 * value) / MAX_SCORE}%`, backgroundColor: barColor },
+          ]}
+        />
       </View>
     </View>
   );

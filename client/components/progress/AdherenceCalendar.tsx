@@ -24,7 +24,10 @@ interface AdherenceCalendarProps {
 export function AdherenceCalendar({ facts, today }: AdherenceCalendarProps): ReactElement {
   const { t } = useTranslation("progress");
   const [pageIndex, setPageIndex] = useState(0);
-  const lastDate = addCalendarDays(getWeekStart(today), DAYS_PER_WEEK - 1 - pageIndex * DAYS_PER_PAGE);
+  const lastDate = addCalendarDays(
+    getWeekStart(today),
+    DAYS_PER_WEEK - 1 - pageIndex * DAYS_PER_PAGE,
+  );
   const firstDate = addCalendarDays(lastDate, 1 - DAYS_PER_PAGE);
   const days = listDayProgress(facts, firstDate, lastDate, today);
   const hasEarlierPage = facts.schedules.some(({ effectiveFrom }) => effectiveFrom < firstDate);
@@ -40,7 +43,10 @@ export function AdherenceCalendar({ facts, today }: AdherenceCalendarProps): Rea
           onPress={() => setPageIndex(pageIndex + 1)}
         />
         <Text variant="secondaryStrong" align="center" aria-live="polite" style={styles.range}>
-          {t("dates.range", { from: formatShortDate(firstDate), to: formatShortDate(lastDate, today) })}
+          {t("dates.range", {
+            from: formatShortDate(firstDate),
+            to: formatShortDate(lastDate, today),
+          })}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -27,7 +27,12 @@ export function DayGrid({ days, today, variant }: DayGridProps): ReactElement {
       <View aria-hidden style={styles.row}>
         {WEEKDAYS.map((weekday) => (
           <View key={weekday} style={styles.cell}>
-            <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}>
+            <Text
+              variant="secondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+            >
               {formatWeekday(weekday, variant === "week" ? "short" : "narrow")}
             </Text>
           </View>
@@ -36,7 +41,13 @@ export function DayGrid({ days, today, variant }: DayGridProps): ReactElement {
       {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.row}>
           {week.map((day) => (
-            <View key={day.date} accessible role="img" aria-label={describeDay(day)} style={styles.cell}>
+            <View
+              key={day.date}
+              accessible
+              role="img"
+              aria-label={describeDay(day)}
+              style={styles.cell}
+            >
               <DayMarker
                 state={day.state}
                 size={MARKER_SIZE}

@@ -30,7 +30,13 @@ interface DayMarkerProps {
 }
 
 /** Each state has its own fill and outline, so that colour is not the only difference. */
-export function DayMarker({ state, size, dayOfMonth, showCheck, isToday }: DayMarkerProps): ReactElement {
+export function DayMarker({
+  state,
+  size,
+  dayOfMonth,
+  showCheck,
+  isToday,
+}: DayMarkerProps): ReactElement {
   const styles = useStyles();
   const color = TEXT_COLORS[state];
   const hasCheck = showCheck && (state === "done" || state === "extra");

@@ -19,14 +19,25 @@ export function PainEffortCard({ progress, today }: PainEffortCardProps): ReactE
   const [range, setRange] = useState<ChartRange>("month");
   const { schedules, sessions } = progress;
   const samples = useMemo(
-    () => sessions.map(({ scheduledDate, pain, rpe }) => ({ date: scheduledDate, pain, effort: rpe })),
+    () =>
+      sessions.map(({ scheduledDate, pain, rpe }) => ({ date: scheduledDate, pain, effort: rpe })),
     [sessions],
   );
   const markers = schedules.slice(1).map(({ effectiveFrom, seriesId }, previousIndex) => ({
     date: effectiveFrom,
-    label: t(seriesId === schedules[previousIndex]?.seriesId ? "chart.programUpdated" : "chart.newProgram"),
+    label: t(
+      seriesId === schedules[previousIndex]?.seriesId ? "chart.programUpdated" : "chart.newProgram",
+    ),
   }));
   return (
-    <ScoreTrendCard title={t("chart.title")} kinds={KINDS} samples={samples} markers={markers} today={today} range={range} onRangeChange={setRange} />
+    <ScoreTrendCard
+      title={t("chart.title")}
+      kinds={KINDS}
+      samples={samples}
+      markers={markers}
+      today={today}
+      range={range}
+      onRangeChange={setRange}
+    />
   );
 }

@@ -3,7 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import type { ScoreKind } from "../../constants/scores";
 import type { CalendarDate } from "../../lib/dates";
-import { buildScoreSeries, CHART_RANGES, type ChartRange, type ScoreSample } from "../../lib/scoreSeries";
+import {
+  buildScoreSeries,
+  CHART_RANGES,
+  type ChartRange,
+  type ScoreSample,
+} from "../../lib/scoreSeries";
 import { ScoreChart } from "../charts/ScoreChart";
 import { Chip } from "../Chip";
 import { ChipRow } from "../ChipRow";
@@ -20,7 +25,15 @@ interface ScoreTrendCardProps {
 }
 
 /** A score chart with a choice of time range. */
-export function ScoreTrendCard({ title, kinds, samples, markers, today, range, onRangeChange }: ScoreTrendCardProps): ReactElement {
+export function ScoreTrendCard({
+  title,
+  kinds,
+  samples,
+  markers,
+  today,
+  range,
+  onRangeChange,
+}: ScoreTrendCardProps): ReactElement {
   const { t } = useTranslation("progress");
   const { points, isWeekly } = useMemo(
     () => buildScoreSeries(samples, kinds, range, today),

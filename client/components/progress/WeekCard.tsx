@@ -20,7 +20,12 @@ export function WeekCard({ facts, today }: WeekCardProps): ReactElement {
   const { t } = useTranslation("progress");
   const streak = useMemo(() => computeStreak(facts, today), [facts, today]);
   const weekStart = getWeekStart(today);
-  const days = listDayProgress(facts, weekStart, addCalendarDays(weekStart, DAYS_PER_WEEK - 1), today);
+  const days = listDayProgress(
+    facts,
+    weekStart,
+    addCalendarDays(weekStart, DAYS_PER_WEEK - 1),
+    today,
+  );
   const streakLabel = streak > 0 && (
     <View style={styles.streak}>
       <Icon name="zap" size={16} />

@@ -14,5 +14,10 @@ interface WeeklyAdherenceCardProps {
 
 export function WeeklyAdherenceCard({ facts, today }: WeeklyAdherenceCardProps): ReactElement {
   const { t } = useTranslation("progress");
-  return <AdherenceChart title={t("adherence.byWeek")} weeks={computeWeeklyAdherence(facts, today, WEEK_COUNT)} />;
+  return (
+    <AdherenceChart
+      title={t("adherence.byWeek")}
+      weeks={computeWeeklyAdherence(facts, today, WEEK_COUNT)}
+    />
+  );
 }

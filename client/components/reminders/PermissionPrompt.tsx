@@ -25,7 +25,8 @@ export function PermissionPrompt(): ReactElement | null {
   if (permission !== "undetermined" || !isOfferDue) return null;
   if (!progress || !findNextScheduledDate(progress.schedules, today)) return null;
 
-  const postponeOffer = (): void => setNextOfferDate(addCalendarDays(today, REPEAT_OFFER_AFTER_DAYS));
+  const postponeOffer = (): void =>
+    setNextOfferDate(addCalendarDays(today, REPEAT_OFFER_AFTER_DAYS));
   return (
     <PromptCard
       icon="bell"

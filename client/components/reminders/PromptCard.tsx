@@ -20,13 +20,24 @@ interface PromptCardProps {
 }
 
 /** An offer that the patient accepts or declines without leaving the screen. */
-export function PromptCard({ icon, title, message, acceptLabel, declineLabel, busy, onAccept, onDecline }: PromptCardProps): ReactElement {
+export function PromptCard({
+  icon,
+  title,
+  message,
+  acceptLabel,
+  declineLabel,
+  busy,
+  onAccept,
+  onDecline,
+}: PromptCardProps): ReactElement {
   return (
     <Card>
       <View style={styles.content}>
         <Icon name={icon} size={22} color="accent" />
         <View style={styles.text}>
-          <Text role="heading" variant="bodyStrong">{title}</Text>
+          <Text role="heading" variant="bodyStrong">
+            {title}
+          </Text>
           <Text variant="secondary">{message}</Text>
         </View>
       </View>

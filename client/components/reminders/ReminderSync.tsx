@@ -18,9 +18,9 @@ export function ReminderSync(): null {
   useEffect(() => {
     if (!progress || permission !== "granted") return;
     const rebuildReminders = (): void => {
-      replaceReminders(notifications, () => listReminders(progress, { reminderTime, timeZone }, new Date())).catch(
-        (error: unknown) => crashReporter.recordError(error, "rebuildReminders"),
-      );
+      replaceReminders(notifications, () =>
+        listReminders(progress, { reminderTime, timeZone }, new Date()),
+      ).catch((error: unknown) => crashReporter.recordError(error, "rebuildReminders"));
     };
     rebuildReminders();
     const subscription = AppState.addEventListener("change", (state) => {

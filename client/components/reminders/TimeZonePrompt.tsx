@@ -27,7 +27,10 @@ export function TimeZonePrompt(): ReactElement | null {
 
   if (!isNewZone || deviceZone === profileZone) return null;
 
-  const cities = { deviceCity: formatZoneCity(deviceZone), profileCity: formatZoneCity(profileZone) };
+  const cities = {
+    deviceCity: formatZoneCity(deviceZone),
+    profileCity: formatZoneCity(profileZone),
+  };
   const followDeviceZone = (): void =>
     updateProfile.mutate(
       { timeZone: deviceZone },

@@ -36,7 +36,9 @@ export function JournalList({ entries, query }: JournalListProps): ReactElement 
   const header = (
     <View style={styles.header}>
       <RefusedWritesBanner />
-      {entries.length > 1 && <JournalTrendCard patientId={patientId} timeZone={timeZone} today={today} />}
+      {entries.length > 1 && (
+        <JournalTrendCard patientId={patientId} timeZone={timeZone} today={today} />
+      )}
       {entries.length > 0 && <SectionLabel>{t("entries")}</SectionLabel>}
     </View>
   );
@@ -47,7 +49,9 @@ export function JournalList({ entries, query }: JournalListProps): ReactElement 
       keyExtractor={(entry) => entry.id}
       onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}
-      ListEmptyComponent={<EmptyState illustration="journal" title={t("empty.title")} message={t("empty.message")} />}
+      ListEmptyComponent={
+        <EmptyState illustration="journal" title={t("empty.title")} message={t("empty.message")} />
+      }
       ListFooterComponent={<LoadMoreFooter query={query} />}
       renderItem={({ item, index }) => (
         <GroupedRow index={index} count={entries.length}>
@@ -55,7 +59,11 @@ export function JournalList({ entries, query }: JournalListProps): ReactElement 
             entry={item}
             timeZone={timeZone}
             today={today}
-            onEdit={isEntryEditable(item, now) ? () => navigation.navigate("JournalEntry", { entryId: item.id }) : undefined}
+            onEdit={
+              isEntryEditable(item, now)
+                ? () => navigation.navigate("JournalEntry", { entryId: item.id })
+                : undefined
+            }
           />
         </GroupedRow>
       )}

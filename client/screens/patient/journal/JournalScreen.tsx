@@ -23,7 +23,9 @@ export function JournalScreen(): ReactElement {
     </>
   );
   // The button stays outside the list, so that an entry can be written while nothing has loaded.
-  const toolbar = <Button icon="plus" label={t("newEntry")} onPress={() => navigation.navigate("JournalEntry")} />;
+  const toolbar = (
+    <Button icon="plus" label={t("newEntry")} onPress={() => navigation.navigate("JournalEntry")} />
+  );
   return (
     <Screen title={t("title")} trailing={<SettingsButton />} toolbar={toolbar} scroll={false}>
       <QueryState query={{ ...query, data: entries }} skeleton={skeleton} padded>

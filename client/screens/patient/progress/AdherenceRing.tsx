@@ -22,7 +22,11 @@ export function AdherenceRing({ days, percent }: AdherenceRingProps): ReactEleme
       : t("adherence.label", { days, percent: formatPercent(percent) });
   return (
     <View accessible role="img" aria-label={label} style={styles.ring}>
-      <ProgressRing progress={(percent ?? 0) / 100} size={RING_SIZE * Math.sqrt(Math.max(fontScale, 1))} strokeWidth={7}>
+      <ProgressRing
+        progress={(percent ?? 0) / 100}
+        size={RING_SIZE * Math.sqrt(Math.max(fontScale, 1))}
+        strokeWidth={7}
+      >
         <Text variant="number">{formatPercent(percent)}</Text>
       </ProgressRing>
       <Text variant="secondary">{t("adherence.window", { days })}</Text>

@@ -14,11 +14,17 @@ export function ExplanationButton(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="help-circle" accessibilityLabel={t("explanation.open")} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="help-circle"
+        accessibilityLabel={t("explanation.open")}
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet visible={isOpen} title={t("explanation.open")} onClose={() => setIsOpen(false)}>
         {TOPICS.map((topic) => (
           <View key={topic}>
-            <Text role="heading" variant="bodyStrong">{t(`explanation.${topic}Title`)}</Text>
+            <Text role="heading" variant="bodyStrong">
+              {t(`explanation.${topic}Title`)}
+            </Text>
             <Text color="textSubtle">{t(`explanation.${topic}`)}</Text>
           </View>
         ))}

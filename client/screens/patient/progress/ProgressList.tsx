@@ -30,7 +30,10 @@ export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactE
   const today = useToday(user.timeZone);
   const listProps = useListProps(onRefresh);
   const sessions = useMemo(
-    () => [...progress.sessions].sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt)),
+    () =>
+      [...progress.sessions].sort(
+        (first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt),
+      ),
     [progress.sessions],
   );
 
@@ -53,10 +56,21 @@ export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactE
   };
   const emptyState = hasSchedule ? (
     <Card>
-      <EmptyState compact illustration="progress" title={t("history.emptyTitle")} message={t("history.empty")} action={todayAction} />
+      <EmptyState
+        compact
+        illustration="progress"
+        title={t("history.emptyTitle")}
+        message={t("history.empty")}
+        action={todayAction}
+      />
     </Card>
   ) : (
-    <EmptyState illustration="progress" title={t("empty.title")} message={t("empty.message")} action={todayAction} />
+    <EmptyState
+      illustration="progress"
+      title={t("empty.title")}
+      message={t("empty.message")}
+      action={todayAction}
+    />
   );
 
   return (
@@ -71,7 +85,9 @@ export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactE
           <SessionRow
             session={item}
             today={today}
-            onPress={() => navigation.navigate("SessionDetail", { patientId: user.id, sessionId: item.id })}
+            onPress={() =>
+              navigation.navigate("SessionDetail", { patientId: user.id, sessionId: item.id })
+            }
           />
         </GroupedRow>
       )}

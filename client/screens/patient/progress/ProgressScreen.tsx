@@ -22,7 +22,12 @@ export function ProgressScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title={t("title")} leading={<ExplanationButton />} trailing={<SettingsButton />} scroll={false}>
+    <Screen
+      title={t("title")}
+      leading={<ExplanationButton />}
+      trailing={<SettingsButton />}
+      scroll={false}
+    >
       <QueryState query={query} skeleton={skeleton} padded>
         {(progress) => <ProgressList progress={progress} onRefresh={query.refetch} />}
       </QueryState>

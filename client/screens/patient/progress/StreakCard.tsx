@@ -37,7 +37,11 @@ export function StreakCard({ facts, today }: StreakCardProps): ReactElement {
       </View>
       {shortWindow.prescribedSessions > shortWindow.scheduledDays && (
         <Text variant="secondary" align="center" style={styles.sessionCount}>
-          {t("adherence.sessions", { done: shortWindow.doneSessions, prescribed: shortWindow.prescribedSessions, days: SHORT_WINDOW_DAYS })}
+          {t("adherence.sessions", {
+            done: shortWindow.doneSessions,
+            prescribed: shortWindow.prescribedSessions,
+            days: SHORT_WINDOW_DAYS,
+          })}
         </Text>
       )}
       <AdherenceCalendar facts={facts} today={today} />
@@ -47,7 +51,13 @@ export function StreakCard({ facts, today }: StreakCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: Spacing.xs },
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: Spacing.md },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: Spacing.md,
+  },
   rings: { flexDirection: "row", gap: Spacing.md },
   sessionCount: { marginTop: Spacing.sm },
 });

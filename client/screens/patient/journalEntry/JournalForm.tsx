@@ -1,0 +1,121 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
+import { type ReactElement, useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { JournalEntry } from "../../../api/generated";
+import { useSaveJournalEntryMutation } from "../../../api/journal";
+import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { FormTextField } from "../../../components/FormTextField";
+import { ScoreSlider } from "../../../components/ScoreSlider";
+import { Screen } from "../../../components/Screen";
+import { HIGH_PAIN_THRESHOLD } from "../../../constants/scores";
+import { useNow } from "../../../hooks/useNow";
+import { useToast } from "../../../hooks/useToast";
+import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
+import { isEntryEditable, JOURNAL_SCORE_KINDS } from "../../../lib/journal";
+import { playHaptic } from "../../../services/haptics";
+import { DeleteEntryButton } from "./DeleteEntryButton";
+import { EditWindowNote } from "./EditWindowNote";
+import { type JournalFormOutput, journalFormSchema } from "./journalFormSchema";
+
+interface JournalFormProps {
+  /** Undefined for a new entry. */
+  entry: JournalEntry | undefined;
+  onHighPainSaved: (entryId: string) => void;
+}
+
+export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): ReactElement {
+  const { t } = useTranslation(["journal", "common"]);
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const saveEntry = useSaveJournalEntryMutation();
+  const [newEntryId] = useState(() => randomUUID());
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(journalFormSchema),
+    defaultValues: {
+      pain: entry?.pain ?? null,
+      fatigue: entry?.fatigue ?? null,
+      mood: entry?.mood ?? null,
+      notes: entry?.notes ?? "",
+    },
+  });
+  const guard = useUnsavedChangesGuard(formState.isDirty);
+  const now = useNow();
+  // When the edit window closes while the form is open, the input is saved as a new entry.
+  const editedEntry = entry && isEntryEditable(entry, now) ? entry : undefined;
+  const hasExpired = entry !== editedEntry;
+
+  function leaveForm(): void {
+    guard.allowLeave();
+    navigation.goBack();
+  }
+
+  function saveValues(values: JournalFormOutput): void {
+    if (editedEntry && !formState.isDirty) return leaveForm();
+    const id = editedEntry?.id ?? newEntryId;
+    const onSuccess = (): void => {
+      if (values.pain >= HIGH_PAIN_THRESHOLD && values.pain !== editedEntry?.pain)
+        return onHighPainSaved(id);
+      playHaptic("success");
+      showToast({ message: t("form.saved"), tone: "success" });
+      leaveForm();
+    };
+    saveEntry.mutate({ id, values, previous: editedEntry }, { onSuccess });
+  }
+
+  const missingScores = JOURNAL_SCORE_KINDS.filter((kind) => formState.errors[kind]).map((kind) =>
+    t(`common:scores.${kind}.noun`),
+  );
+  const newEntryLabel = t(hasExpired ? "form.saveAsNew" : "form.save");
+  const footer = (
+    <>
+      {missingScores.length > 0 && (
+        <Banner
+          tone="danger"
+          message={t("form.scoresMissing", { scores: missingScores.join(", ") })}
+        />
+      )}
+      {saveEntry.isError && <Banner tone="danger" message={t("common:saveFailed")} />}
+      <Button
+        label={editedEntry ? t("form.saveChanges") : newEntryLabel}
+        busy={saveEntry.isPending}
+        onPress={() => void handleSubmit(saveValues)()}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(entry ? "form.editTitle" : "newEntry")}
+      leading="close"
+      trailing={editedEntry && <DeleteEntryButton entryId={editedEntry.id} onDeleted={leaveForm} />}
+      footer={footer}
+    >
+      {hasExpired && <Banner tone="warning" message={t("form.expired")} />}
+      {JOURNAL_SCORE_KINDS.map((kind) => (
+        <Controller
+          key={kind}
+          control={control}
+          name={kind}
+          render={({ field }) => (
+            <ScoreSlider kind={kind} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      ))}
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t("form.notes")}
+        placeholder={t("form.notesPlaceholder")}
+        multiline
+      />
+      <EditWindowNote entry={editedEntry} />
+      <ConfirmSheet {...guard.sheetProps} />
+    </Screen>
+  );
+}
