@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "../hooks/useTheme";
 
@@ -11,17 +11,17 @@ export function Logo({ size = 72 }: { size?: number }): ReactElement {
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Path
-          d="M10 18a13 13 0 0 1 26 0l-2.5 50.5l50.5 3.5a7 7 0 0 1 0 14l-61 3.5a10.5 10.5 0 0 1 -10.5 -10.5Z"
+          fillRule="evenodd"
+          d="M12 20a12 12 0 0 1 24 0l-2.5 48.5l48.5 3a7 7 0 0 1 0 14l-57.5 3.5a10.5 10.5 0 0 1 -10.5 -10.5ZM20 78.5a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0Z"
           fill={colors.text}
         />
         <Path
-          d="M49 23.5a62 62 0 0 1 32 34"
+          d="M50 26a58 58 0 0 1 29 30"
           fill="none"
           stroke={colors.accent}
-          strokeWidth={9}
+          strokeWidth={10}
           strokeLinecap="round"
         />
-        <Circle cx={23} cy={79} r={4.5} fill={colors.backgroundTop} />
       </Svg>
     </View>
   );

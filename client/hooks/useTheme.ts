@@ -1,9 +1,6 @@
-import { use } from "react";
-
 import { ThemeContext, type ThemeContextValue } from "../context/ThemeContext";
+import { useRequiredContext } from "./useRequiredContext";
 
 export function useTheme(): ThemeContextValue {
-  const theme = use(ThemeContext);
-  if (!theme) throw new Error("useTheme requires a ThemeProvider ancestor");
-  return theme;
+  return useRequiredContext(ThemeContext, "ThemeProvider");
 }
