@@ -18,6 +18,7 @@ export function isEntryEditable(entry: Pick<JournalEntry, "createdAt">, now: Ins
 
 /** Applies the queued `writes` to the server's `entries`, and sorts the result newest first. */
 export function mergeJournalEntries(
+  patientId: string,
   entries: readonly JournalEntry[],
   writes: readonly Write[],
 ): JournalEntry[] {
@@ -28,7 +29,7 @@ export function mergeJournalEntries(
       write.kind === "journal" &&
       write.body.revision >= (entriesById.get(write.id)?.revision ?? 0)
     ) {
-      entriesById.set(write.id, { id: write.id, ...write.body });
+      entriesById.set(write.id, { id: write.id, patientId, ...write.body });
     }
   }
   return [...entriesById.values()].sort(

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { i18n } from "../../../locales/i18n";
 
-export const MAX_NOTES_LENGTH = 2000;
+export const MAX_NOTES_LENGTH = 5000;
 
 const scoreSchema = z
   .number()
