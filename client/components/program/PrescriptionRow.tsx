@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Exercise } from "../../api/generated";
+import { Spacing } from "../../constants/theme";
+import { describeDose, formatDoseDetails } from "../../lib/dose";
+import {
+  describeChange,
+  formatChange,
+  type DoseChange,
+  type KeyedDose,
+} from "../../lib/programDiff";
+import { Badge } from "../Badge";
+import { ExerciseThumbnail } from "../figure/ExerciseThumbnail";
+import { ListRow } from "../ListRow";
+import { RegionDot } from "../RegionDot";
+import { Text } from "../Text";
+
+export interface OverviewPrescription extends KeyedDose {
+  exercise: Exercise;
+}
+
+interface PrescriptionRowProps {
+  prescription: OverviewPrescription;
+  isNew?: boolean;
+  changes?: DoseChange[];
+  onPress?: () => void;
+}
+
+export function PrescriptionRow({
+  prescription,
+  isNew = false,
+  changes = [],
+  onPress,
+}: PrescriptionRowProps): ReactElement {
+  const { t } = useTranslation("today");
+  const { exercise, bodySide, note } = prescription;
+  const badges = isNew ? [t("program.new")] : changes.map(formatChange);
+  const spokenChanges = isNew ? badges : changes.map(describeChange);
+
+  return (
+    <ListRow
+      title={exercise.name}
+      accessibilityLabel={[exercise.name, describeDose(prescription), ...spokenChanges, note]
+        .filter(Boolean)
+        .join(", ")}
+      leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
+      subtitle={
+        <>
+          <View style={styles.details}>
+            <View style={styles.dose}>
+              <RegionDot region={exercise.region} />
+              <Text variant="secondary" style={styles.doseText}>
+                {formatDoseDetails(prescription)}
+              </Text>
+            </View>
+            {badges.map((label) => (
+              <Badge key={label} tone="accent" label={label} />
+            ))}
+          </View>
+          {note ? (
+            <Text variant="secondary" color="text" numberOfLines={2}>
+              {t("program.note", { note })}
+            </Text>
+          ) : null}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: Spacing.sm,
+    rowGap: Spacing.xs,
+  },
+  dose: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  doseText: { flexShrink: 1 },
+});

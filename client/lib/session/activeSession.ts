@@ -1,0 +1,84 @@
+import { z } from "zod";
+
+import { REGIONS } from "../../constants/regions";
+import { buildTimeline, type Step } from "../exerciseTimeline";
+import { bodySideSchema } from "../writes";
+import { reduceSession, type SessionEvent } from "./sessionMachine";
+import type { SessionState } from "./sessionState";
+
+const prescriptionSchema = z.object({
+  id: z.string(),
+  prescriptionKey: z.string(),
+  order: z.int(),
+  sets: z.int(),
+  reps: z.int(),
+  holdSeconds: z.int(),
+  bodySide: bodySideSchema.nullable(),
+  restSeconds: z.int().nullable(),
+  resistance: z.string().nullable(),
+  note: z.string().nullable(),
+  exercise: z.object({
+    id: z.string(),
+    name: z.string(),
+    region: z.enum(REGIONS),
+    setupCues: z.array(z.string()),
+    performanceCues: z.array(z.string()),
+    figureId: z.string().nullable(),
+    mediaId: z.string().nullable(),
+    mediaUrl: z.string().nullable(),
+    mediaType: z.enum(["image", "video"]).nullable(),
+    thumbnailUrl: z.string().nullable(),
+  }),
+});
+
+/** The copy of a program version that a session keeps, so that a new version cannot alter it. */
+export const sessionProgramSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  version: z.int(),
+  precautions: z.string().nullable(),
+  prescriptions: z.array(prescriptionSchema),
+});
+
+export type SessionProgram = z.infer<typeof sessionProgramSchema>;
+export type SessionPrescription = z.infer<typeof prescriptionSchema>;
+
+export interface ActiveSession {
+  program: SessionProgram;
+  state: SessionState;
+}
+
+const timelines = new WeakMap<SessionPrescription, readonly Step[]>();
+
+export function getPrescription(
+  { program, state }: ActiveSession,
+  exerciseIndex: number = state.exerciseIndex,
+): SessionPrescription {
+  const prescription = program.prescriptions[exerciseIndex];
+  if (!prescription) throw new RangeError(`exerciseIndex ${exerciseIndex} has no prescription`);
+  return prescription;
+}
+
+/** Memoized, so that a step keeps its identity between events. */
+function getTimeline(session: ActiveSession): readonly Step[] {
+  const prescription = getPrescription(session);
+  const timeline = timelines.get(prescription) ?? buildTimeline(prescription);
+  timelines.set(prescription, timeline);
+  return timeline;
+}
+
+/** The running or paused step, or `null` in any other stage. */
+export function getCurrentStep(session: ActiveSession): Step | null {
+  const { stage } = session.state;
+  return stage.name === "run" ? (getTimeline(session)[stage.run.stepIndex] ?? null) : null;
+}
+
+/** Returns `session` itself when `event` changes nothing. */
+export function applySessionEvent(
+  session: ActiveSession,
+  event: SessionEvent,
+  now: number,
+): ActiveSession {
+  const state = reduceSession(session.state, getTimeline(session), event, now);
+  return state === session.state ? session : { ...session, state };
+}

@@ -1,0 +1,68 @@
+import { i18n } from "../../locales/i18n";
+import { describeDose } from "../dose";
+import { isBreak, type Step } from "../exerciseTimeline";
+import { getCurrentStep, getPrescription, type ActiveSession } from "./activeSession";
+
+const HOLD_WARNING_SECONDS = 10;
+const BREAK_WARNING_SECONDS = 4;
+
+export interface Cue {
+  text: string;
+  /** False for the cues within a set, which would keep a screen reader talking. */
+  isAnnounced: boolean;
+}
+
+function getStepText({ phase, set, rep, side, durationMs }: Step, hasHold: boolean): string | null {
+  const sideName = side ? i18n.t(`session:run.side.${side}`) : "";
+  switch (phase) {
+    case "getReady":
+      return side
+        ? i18n.t("session:speech.getReadySide", { side: sideName })
+        : i18n.t("session:speech.getReady");
+    case "move":
+      return String(rep);
+    case "hold":
+      return i18n.t("session:speech.hold");
+    case "release":
+      return hasHold ? i18n.t("session:speech.release") : null;
+    case "rest":
+      return i18n.t("session:speech.rest", { set: set - 1, seconds: durationMs / 1000 });
+    case "changeSide":
+      return i18n.t("session:speech.changeSide", { side: sideName });
+  }
+}
+
+/** What to say on reaching the session's current stage or step. */
+export function getCue(session: ActiveSession): Cue | null {
+  const { stage } = session.state;
+  const prescription = getPrescription(session);
+  const announce = (text: string): Cue => ({ text, isAnnounced: true });
+
+  if (stage.name === "intro") {
+    const { name } = prescription.exercise;
+    return announce(i18n.t("session:speech.intro", { name, dose: describeDose(prescription) }));
+  }
+  if (stage.name === "summary") return announce(i18n.t("session:speech.sessionDone"));
+  if (stage.name === "rating" && stage.draft.completed) {
+    return announce(i18n.t("session:speech.exerciseDone"));
+  }
+  if (stage.name === "run" && stage.run.pausedAt !== null) {
+    return announce(i18n.t("session:speech.paused"));
+  }
+  const step = getCurrentStep(session);
+  const text = step && getStepText(step, prescription.holdSeconds > 0);
+  return text ? { text, isAnnounced: isBreak(step) } : null;
+}
+
+/** What to say shortly before a long hold or break ends. */
+export function getWarningCue(step: Step): { text: string; remainingMs: number } | null {
+  if (step.phase === "hold" && step.durationMs >= 2 * HOLD_WARNING_SECONDS * 1000) {
+    const text = i18n.t("session:speech.secondsLeft", { seconds: HOLD_WARNING_SECONDS });
+    return { text, remainingMs: HOLD_WARNING_SECONDS * 1000 };
+  }
+  if (isBreak(step) && step.durationMs >= 2 * BREAK_WARNING_SECONDS * 1000) {
+    const text = i18n.t("session:speech.nextSet", { set: step.set });
+    return { text, remainingMs: BREAK_WARNING_SECONDS * 1000 };
+  }
+  return null;
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "../../../components/IconButton";
+import { Text } from "../../../components/Text";
+import { Size, Spacing } from "../../../constants/theme";
+import { useSession } from "../../../hooks/useSessionStore";
+import { describeDose, formatDoseDetails } from "../../../lib/dose";
+import { getPrescription } from "../../../lib/session/activeSession";
+import { useIsCompact } from "../../../hooks/useIsCompact";
+
+/** Longer names take the smaller title, so that they leave room for the figure. */
+const MAX_TITLE_LENGTH = 22;
+
+export function ExerciseHeading(): ReactElement {
+  const { t } = useTranslation("session");
+  const navigation = useNavigation();
+  const programId = useSession(({ program }) => program.id);
+  const prescription = useSession(getPrescription);
+  const { id: exerciseId, name } = prescription.exercise;
+  const isSmall = useIsCompact() || name.length > MAX_TITLE_LENGTH;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.titles}>
+        <Text variant={isSmall ? "heading" : "title"} role="heading">
+          {name}
+        </Text>
+        <Text color="textSubtle" accessibilityLabel={describeDose(prescription)}>
+          {formatDoseDetails(prescription)}
+        </Text>
+      </View>
+      <IconButton
+        icon="info"
+        variant="tonal"
+        size={Size.sessionTouchTarget}
+        accessibilityLabel={t("header.details", { name })}
+        onPress={() =>
+          navigation.navigate("ExerciseDetail", {
+            exerciseId,
+            programId,
+            prescriptionId: prescription.id,
+          })
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: Spacing.md },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../../components/Button";
+import { HighPainNotice } from "../../../components/sync/HighPainNotice";
+import { Text } from "../../../components/Text";
+import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
+import { SaveError } from "../../../components/SaveError";
+import { SessionFrame, type StageProps } from "./SessionFrame";
+
+export function PainNoticeStage({ onExit, onEnded }: StageProps): ReactElement {
+  const { t } = useTranslation(["session", "common"]);
+  const store = useSessionStore();
+  const entry = useSession(({ state }) => state.entries[state.exerciseIndex]);
+  const isOpen = useSession(({ state }) => state.status === "in_progress");
+  const end = useMutation({ mutationFn: () => store.endSession(), onSuccess: onEnded });
+
+  const footer = isOpen ? (
+    <>
+      <SaveError visible={end.isError} />
+      <Button label={t("painNotice.end")} size="large" onPress={end.mutate} />
+      <Button
+        label={t("painNotice.continue")}
+        variant="outline"
+        size="large"
+        onPress={() => store.dispatch({ type: "continue" })}
+      />
+    </>
+  ) : (
+    <Button label={t("common:actions.done")} size="large" onPress={onEnded} />
+  );
+
+  return (
+    <SessionFrame onExit={onExit} footer={footer}>
+      <Text variant="title" role="heading">
+        {t("painNotice.title", { pain: entry?.outcome?.pain })}
+      </Text>
+      {entry && <HighPainNotice recordId={entry.logId} />}
+    </SessionFrame>
+  );
+}

@@ -1,0 +1,106 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { ButtonRow } from "../../../components/ButtonRow";
+import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
+import { ScoreSlider } from "../../../components/ScoreSlider";
+import { Text } from "../../../components/Text";
+import { TextField } from "../../../components/TextField";
+import { Spacing } from "../../../constants/theme";
+import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
+import { getPrescription } from "../../../lib/session/activeSession";
+import { MAX_NOTE_LENGTH, type Outcome } from "../../../lib/writes";
+import { SaveError } from "../../../components/SaveError";
+import { SessionFrame, type StageProps } from "./SessionFrame";
+import { SkipReasons } from "./SkipReasons";
+
+/** Rates a finished exercise, or confirms a skip. The draft lives in the stored session. */
+export function RatingStage({ onExit }: StageProps): ReactElement | null {
+  const { t } = useTranslation("session");
+  const { dispatch } = useSessionStore();
+  const { exercise, bodySide, sets } = useSession(getPrescription);
+  const draft = useSession(({ state: { stage } }) =>
+    stage.name === "rating" ? stage.draft : null,
+  );
+  if (!draft) return null;
+
+  const { name } = exercise;
+  const editDraft = (changes: Partial<Outcome>): void => dispatch({ type: "editDraft", changes });
+
+  return (
+    <SessionFrame onExit={onExit} footer={<RatingControls isCompleted={draft.completed} />}>
+      <View style={styles.heading}>
+        <ExerciseThumbnail exercise={exercise} side={bodySide} />
+        <View style={styles.titles}>
+          <Text variant="title" role="heading">
+            {t(draft.completed ? "rating.title" : "skip.title")}
+          </Text>
+          <Text color="textSubtle">
+            {draft.completed ? t("rating.setsDone", { name, count: sets }) : name}
+          </Text>
+        </View>
+      </View>
+      {draft.completed ? (
+        <ScoreSlider kind="effort" value={draft.rpe} onChange={(rpe) => editDraft({ rpe })} />
+      ) : (
+        <SkipReasons
+          value={draft.skipReason}
+          onChange={(skipReason) => editDraft({ skipReason })}
+        />
+      )}
+      <ScoreSlider kind="pain" value={draft.pain} onChange={(pain) => editDraft({ pain })} />
+      <TextField
+        label={t("rating.note")}
+        hideLabel
+        multiline
+        placeholder={t("rating.notePlaceholder")}
+        maxLength={MAX_NOTE_LENGTH}
+        value={draft.note ?? ""}
+        onChangeText={(note) => editDraft({ note })}
+      />
+    </SessionFrame>
+  );
+}
+
+function RatingControls({ isCompleted }: { isCompleted: boolean }): ReactElement {
+  const { t } = useTranslation("session");
+  const store = useSessionStore();
+  const save = useMutation({ mutationFn: () => store.saveLog() });
+  const nextName = useSession(
+    ({ program, state }) => program.prescriptions[state.exerciseIndex + 1]?.exercise.name,
+  );
+
+  return (
+    <>
+      <SaveError visible={save.isError} />
+      {isCompleted && (
+        <Text variant="secondary" align="center" numberOfLines={1}>
+          {nextName ? t("rating.next", { name: nextName }) : t("rating.last")}
+        </Text>
+      )}
+      <ButtonRow>
+        {!isCompleted && (
+          <Button
+            label={t("skip.cancel")}
+            variant="outline"
+            size="large"
+            onPress={() => store.dispatch({ type: "cancelSkip" })}
+          />
+        )}
+        <Button
+          label={t(isCompleted ? "rating.save" : "skip.confirm")}
+          size="large"
+          onPress={save.mutate}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center", gap: Spacing.md },
+  titles: { flex: 1 },
+});

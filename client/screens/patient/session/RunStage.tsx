@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Badge } from "../../../components/Badge";
+import { Text } from "../../../components/Text";
+import { useSession } from "../../../hooks/useSessionStore";
+import { isBreak, type Phase, type Step } from "../../../lib/exerciseTimeline";
+import { getCurrentStep, getPrescription } from "../../../lib/session/activeSession";
+import type { Run } from "../../../lib/session/exerciseRun";
+import { getRun } from "../../../lib/session/sessionState";
+import { DemoCard } from "./DemoCard";
+import { ExerciseHeading } from "./ExerciseHeading";
+import { RunControls } from "./RunControls";
+import { RunTimer } from "./RunTimer";
+import { SessionFrame, type StageProps } from "./SessionFrame";
+import { useIsCompact } from "../../../hooks/useIsCompact";
+import { useRunProgress } from "./useRunProgress";
+
+/** The figure's position at the start and end of a phase: 0 is the start pose, 1 the end pose. */
+const POSE_RANGES: Record<Phase, [number, number]> = {
+  getReady: [0, 0],
+  move: [0, 1],
+  hold: [1, 1],
+  release: [1, 0],
+  rest: [0, 0],
+  changeSide: [0, 0],
+};
+
+interface RunProps {
+  run: Run;
+  step: Step;
+}
+
+export function RunStage({ onExit }: StageProps): ReactElement {
+  return (
+    <SessionFrame onExit={onExit} footer={<RunControls />}>
+      <ExerciseHeading />
+      <RunContent />
+    </SessionFrame>
+  );
+}
+
+/** The only part of the stage that renders on each step. */
+function RunContent(): ReactElement | null {
+  const run = useSession(({ state }) => getRun(state));
+  const step = useSession(getCurrentStep);
+  if (!run || !step) return null;
+  return (
+    <>
+      <RunDemo run={run} step={step} />
+      <RunCaption step={step} />
+      <RunTimer run={run} step={step} />
+    </>
+  );
+}
+
+function RunDemo({ run, step }: RunProps): ReactElement {
+  const { t } = useTranslation("session");
+  const { exercise } = useSession(getPrescription);
+  const [from, to] = POSE_RANGES[step.phase];
+  const progress = useRunProgress(run, from, to);
+  return (
+    <DemoCard
+      exercise={exercise}
+      side={step.side}
+      progress={progress}
+      isPaused={run.pausedAt !== null || isBreak(step)}
+      minHeight={90}
+      badge={step.side && <Badge label={t(`run.side.${step.side}`)} />}
+    />
+  );
+}
+
+function RunCaption({ step }: Pick<RunProps, "step">): ReactElement {
+  const { t } = useTranslation("session");
+  const isCompact = useIsCompact();
+  const cues = useSession(getPrescription).exercise.performanceCues;
+  const { phase, set, rep } = step;
+  // A repetition without a hold is too short to read a cue in, so each cue stays for two.
+  const cueIndex = (set - 1 + Math.floor((rep - 1) / 2)) % cues.length;
+  const isMoving = phase === "move" || phase === "hold" || phase === "release";
+
+  return (
+    <View style={[styles.caption, { minHeight: isCompact ? 44 : 52 }]}>
+      <Text variant={isCompact ? "body" : "bodyLarge"} align="center">
+        {isMoving ? cues[cueIndex] : t(`run.caption.${phase}`, { set })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { justifyContent: "center", marginVertical: -6 },
+});

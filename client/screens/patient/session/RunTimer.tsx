@@ -1,0 +1,131 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { ProgressRing } from "../../../components/ProgressRing";
+import { Text } from "../../../components/Text";
+import { useSession } from "../../../hooks/useSessionStore";
+import { isBreak, type Step } from "../../../lib/exerciseTimeline";
+import { getPrescription } from "../../../lib/session/activeSession";
+import type { Run } from "../../../lib/session/exerciseRun";
+import { useIsCompact } from "../../../hooks/useIsCompact";
+import { useRemainingSeconds } from "./useRemainingSeconds";
+import { useRunProgress } from "./useRunProgress";
+
+const RING_SIZE = 196;
+const COMPACT_RING_SIZE = 128;
+/** Larger text moves the counters from beside the ring to a row under it. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
+interface RunTimerProps {
+  run: Run;
+  step: Step;
+}
+
+export function RunTimer({ run, step }: RunTimerProps): ReactElement {
+  const { t } = useTranslation("session");
+  const { sets, reps } = useSession(getPrescription);
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const ring = <TimerRing run={run} step={step} />;
+  return (
+    <>
+      {isStacked && <View style={styles.row}>{ring}</View>}
+      <View style={styles.row}>
+        <Counter name={t("run.set")} value={step.set} total={sets} />
+        {!isStacked && ring}
+        <Counter name={t("run.rep")} value={step.rep} total={reps} />
+      </View>
+    </>
+  );
+}
+
+/** The ring fills while the patient moves, then empties over the hold, the return or the break. */
+function TimerRing({ run, step }: RunTimerProps): ReactElement {
+  const { holdSeconds } = useSession(getPrescription);
+  const size = useIsCompact() ? COMPACT_RING_SIZE : RING_SIZE;
+  const isAfterHold = step.phase === "release" && holdSeconds > 0;
+  const isFilling = step.phase === "move";
+  const progress = useRunProgress(run, isFilling || isAfterHold ? 0 : 1, isFilling ? 1 : 0);
+  const isCounting = run.pausedAt === null && !isBreak(step);
+  return (
+    <ProgressRing
+      progress={progress}
+      size={size}
+      strokeWidth={size / 16}
+      color={isCounting ? "accent" : "textSubtle"}
+    >
+      <TimerReadout run={run} step={step} holdSeconds={holdSeconds} ringSize={size} />
+    </ProgressRing>
+  );
+}
+
+interface TimerReadoutProps extends RunTimerProps {
+  holdSeconds: number;
+  ringSize: number;
+}
+
+/** Counts down a hold or a break. An exercise without a hold shows its repetition instead. */
+function TimerReadout({ run, step, holdSeconds, ringSize }: TimerReadoutProps): ReactElement {
+  const { t } = useTranslation("session");
+  const seconds = useRemainingSeconds(run);
+  const isPaused = run.pausedAt !== null;
+  const isCountdown = step.phase === "hold" || isBreak(step);
+  const isHoldIdle = !isCountdown && holdSeconds > 0;
+  const idleSeconds = step.phase === "move" ? holdSeconds : 0;
+  const movementValue = isHoldIdle ? idleSeconds : step.rep;
+  const value = isCountdown ? seconds : movementValue;
+  const phase = t(isPaused ? "run.paused" : `run.phase.${step.phase}`);
+  const fontSize = ringSize * (value < 100 ? 0.44 : 0.34);
+
+  return (
+    <View
+      accessible
+      role="timer"
+      accessibilityLabel={isCountdown ? t("run.timer", { phase, count: seconds }) : phase}
+      style={styles.readout}
+    >
+      <Text
+        variant="label"
+        color={isPaused || isBreak(step) ? "text" : "accent"}
+        allowFontScaling={false}
+        style={{ fontSize: ringSize / 11, lineHeight: ringSize / 9 }}
+      >
+        {phase}
+      </Text>
+      <Text
+        variant="numberLarge"
+        color={isHoldIdle || isPaused ? "textSubtle" : "text"}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.15 }}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+function Counter(props: { name: string; value: number; total: number }): ReactElement {
+  const { t } = useTranslation("session");
+  const { name, value, total } = props;
+  return (
+    <View
+      accessible
+      role="group"
+      accessibilityLabel={t("run.counter", { name, value, total })}
+      style={styles.counter}
+    >
+      <Text variant="label">{name}</Text>
+      <Text variant="numberMedium" style={styles.counterValue}>
+        {value}
+        <Text variant="number" color="textSubtle">{`/${total}`}</Text>
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  readout: { alignItems: "center", paddingTop: 6 },
+  counter: { flex: 1, alignItems: "center" },
+  counterValue: { fontSize: 28, lineHeight: 36 },
+});

@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useRef } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { useServices } from "../../../hooks/useServices";
+import { useSession } from "../../../hooks/useSessionStore";
+import { getCurrentStep } from "../../../lib/session/activeSession";
+import { getCue, getWarningCue } from "../../../lib/session/sessionCues";
+import { getRun } from "../../../lib/session/sessionState";
+import { playHaptic } from "../../../services/haptics";
+import { speakCue, stopSpeaking } from "../../../services/speech";
+import { useVoiceSetting } from "./useVoiceSetting";
+
+/** Speaks and vibrates in time with the session. Renders nothing. */
+export function SessionCues(): null {
+  const { crashReporter } = useServices();
+  const { isVoiceOn } = useVoiceSetting();
+  const step = useSession(getCurrentStep);
+  const run = useSession(({ state }) => getRun(state));
+  const cueText = useSession((session) => getCue(session)?.text);
+  const isAnnounced = useSession((session) => getCue(session)?.isAnnounced);
+  const previousStep = useRef(step);
+
+  const reportError = useEffectEvent((error: unknown) => {
+    crashReporter.recordError(error, "speakCue");
+  });
+  const speakIfEnabled = useEffectEvent((text: string) => {
+    if (isVoiceOn) speakCue(text).catch(reportError);
+  });
+
+  useEffect(() => {
+    if (!cueText || isVoiceOn === undefined) return;
+    speakIfEnabled(cueText);
+    // With the voice on, a screen reader would say the same words over it.
+    if (!isVoiceOn && isAnnounced) AccessibilityInfo.announceForAccessibility(cueText);
+  }, [cueText, isAnnounced, isVoiceOn, step]);
+
+  useEffect(() => {
+    const warning = step && getWarningCue(step);
+    if (!warning || !run || run.pausedAt !== null) return undefined;
+    const delayMs = run.endsAt - warning.remainingMs - Date.now();
+    if (delayMs <= 0) return undefined;
+    const timer = setTimeout(() => speakIfEnabled(warning.text), delayMs);
+    return () => clearTimeout(timer);
+  }, [step, run]);
+
+  useEffect(() => {
+    if (!isVoiceOn) return undefined;
+    return () => void stopSpeaking().catch(reportError);
+  }, [isVoiceOn]);
+
+  useEffect(() => {
+    if (previousStep.current === step) return;
+    if (previousStep.current?.phase === "hold") playHaptic("heavy");
+    else if (step?.phase === "move") playHaptic("light");
+    previousStep.current = step;
+  }, [step]);
+
+  return null;
+}

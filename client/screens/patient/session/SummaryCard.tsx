@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useProgressQuery } from "../../../api/progress";
+import { Badge } from "../../../components/Badge";
+import { Card } from "../../../components/Card";
+import { Divider } from "../../../components/Divider";
+import { Stat } from "../../../components/Stat";
+import { Text } from "../../../components/Text";
+import { Spacing } from "../../../constants/theme";
+import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { useToday } from "../../../hooks/useToday";
+import { computeStreak, isCountingSession } from "../../../lib/adherence";
+import type { ActiveSession } from "../../../lib/session/activeSession";
+import { isHighPain } from "../../../lib/session/sessionMachine";
+import { summarizeSession } from "../../../lib/session/sessionWrites";
+import { RewardRing } from "./RewardRing";
+
+function getTitleKey(fraction: number, isCounting: boolean): "all" | "most" | "few" | "none" {
+  if (isCounting) return fraction === 1 ? "all" : "most";
+  return fraction > 0 ? "few" : "none";
+}
+
+export function SummaryCard({ session }: { session: ActiveSession }): ReactElement {
+  const { t } = useTranslation(["session", "common"]);
+  const user = useCurrentUser();
+  const today = useToday(user.timeZone);
+  const progress = useProgressQuery(user.id).data;
+
+  // The streak is the one that Finish will produce.
+  const summary = { ...summarizeSession(session), status: "completed" as const };
+  const streak = progress
+    ? computeStreak({ ...progress, sessions: [...progress.sessions, summary] }, today)
+    : 0;
+  const { completedCount, exerciseCount, rpe, pain } = summary;
+  const isCounting = isCountingSession(summary);
+  const fraction = completedCount / exerciseCount;
+  const minutes = Math.max(
+    1,
+    Math.round((session.state.updatedAt - session.state.startedAt) / 60_000),
+  );
+  const formatScore = (score: number | null): string => String(score ?? t("common:noValue"));
+
+  return (
+    <Card variant="accent">
+      <View style={styles.hero}>
+        <RewardRing fraction={fraction} isCelebrating={isCounting} />
+        <Text variant="title" role="heading" align="center">
+          {t(`summary.title.${getTitleKey(fraction, isCounting)}`)}
+        </Text>
+        <Text variant="bodyLarge" color="textSubtle" align="center">
+          {t("summary.exercises", { completedCount, count: exerciseCount })}
+        </Text>
+        {isCounting && streak > 0 && (
+          <Badge tone="accent" icon="zap" label={t("summary.streak", { count: streak })} />
+        )}
+        {!isCounting && (
+          <Text variant="secondary" align="center">
+            {t("summary.notCounted")}
+          </Text>
+        )}
+      </View>
+      <Divider />
+      <View style={styles.stats}>
+        <Stat value={String(minutes)} label={t("summary.minutes")} />
+        <Stat value={formatScore(rpe)} label={t("summary.effort")} color="chartRpe" />
+        <Stat
+          value={formatScore(pain)}
+          label={t("summary.pain")}
+          color={isHighPain(pain) ? "danger" : "warning"}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: "center", gap: Spacing.xs, paddingBottom: Spacing.xs },
+  stats: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    gap: Spacing.sm,
+  },
+});
