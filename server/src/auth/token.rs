@@ -1,0 +1,72 @@
+use axum::{
+    extract::FromRequestParts,
+    http::{header, request::Parts},
+};
+use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
+use chrono::{DateTime, TimeDelta, Utc};
+use sea_orm::{
+    ColumnTrait, Condition,
+    sea_query::{Query, SelectStatement},
+};
+use sha2::{Digest, Sha256};
+
+use crate::{
+    entities::auth_tokens,
+    error::{ApiError, ApiResult, ErrorCode},
+};
+
+/// A token expires when it has not been used for this long.
+pub const TOKEN_IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
+
+/// Returns 256 random bits as text. Only their hash is stored.
+pub fn generate_token() -> String {
+    BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>())
+}
+
+/// The hash of a presented token, not yet checked against the database.
+///
+/// A hot handler extracts this and folds the check into its own statement.
+pub struct BearerToken {
+    pub hash: Vec<u8>,
+}
+
+impl BearerToken {
+    pub fn new(token: &str) -> Self {
+        Self {
+            hash: Sha256::digest(token).to_vec(),
+        }
+    }
+
+    /// Matches this token's `auth_tokens` row unless it has expired.
+    pub fn is_valid_at(&self, now: DateTime<Utc>) -> Condition {
+        Condition::all()
+            .add(auth_tokens::Column::TokenHash.eq(self.hash.clone()))
+            .add(auth_tokens::Column::LastUsedAt.gt(now - TOKEN_IDLE_TIMEOUT))
+    }
+
+    /// Selects the id of this token's user, or no row if the token is not valid.
+    pub fn select_user_id(&self, now: DateTime<Utc>) -> SelectStatement {
+        Query::select()
+            .column(auth_tokens::Column::UserId.as_column_ref())
+            .from(auth_tokens::Entity)
+            .cond_where(self.is_valid_at(now))
+            .take()
+    }
+}
+
+impl<S: Send + Sync> FromRequestParts<S> for BearerToken {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, _state: &S) -> ApiResult<Self> {
+        parts
+            .headers
+            .get(header::AUTHORIZATION)
+            .and_then(|value| value.to_str().ok()?.split_once(' '))
+            .filter(|(scheme, _)| scheme.eq_ignore_ascii_case("bearer"))
+            .map(|(_, token)| Self::new(token.trim()))
+            .ok_or_else(|| {
+                let message = "the Authorization header must hold a bearer token";
+                ApiError::new(ErrorCode::Unauthenticated, message)
+            })
+    }
+}

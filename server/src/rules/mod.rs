@@ -1,0 +1,3 @@
+//! Product rules as functions without I/O.
+
+pub mod reminders;

@@ -1,0 +1,57 @@
+//! What every handler and job can reach.
+
+use std::{ops::Deref, sync::Arc};
+
+use ipnet::IpNet;
+use object_store::ObjectStore;
+use sea_orm::DatabaseConnection;
+
+use crate::{auth::PasswordHasher, clock::Clock, mail::Mailer, push::PushSender, realtime::Hub};
+
+/// The parts that differ between production, development and tests.
+pub struct Dependencies {
+    pub db: DatabaseConnection,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub push_sender: Arc<dyn PushSender>,
+    pub file_store: Arc<dyn ObjectStore>,
+    pub trusted_proxies: Vec<IpNet>,
+}
+
+pub struct SharedState {
+    pub db: DatabaseConnection,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub push_sender: Arc<dyn PushSender>,
+    pub file_store: Arc<dyn ObjectStore>,
+    pub trusted_proxies: Vec<IpNet>,
+    pub hub: Hub,
+    pub password_hasher: PasswordHasher,
+}
+
+/// A handle to [`SharedState`]. axum clones it for each request, at the cost of one reference count.
+#[derive(Clone)]
+pub struct AppState(Arc<SharedState>);
+
+impl AppState {
+    pub fn new(dependencies: Dependencies) -> Self {
+        Self(Arc::new(SharedState {
+            db: dependencies.db,
+            clock: dependencies.clock,
+            mailer: dependencies.mailer,
+            push_sender: dependencies.push_sender,
+            file_store: dependencies.file_store,
+            trusted_proxies: dependencies.trusted_proxies,
+            hub: Hub::default(),
+            password_hasher: PasswordHasher::default(),
+        }))
+    }
+}
+
+impl Deref for AppState {
+    type Target = SharedState;
+
+    fn deref(&self) -> &SharedState {
+        &self.0
+    }
+}
