@@ -1,3 +1,6 @@
+import { differenceInMinutes } from "date-fns";
+
+import type { Session } from "../api/generated";
 import { i18n } from "../locales/i18n";
 import type { DayProgress } from "./adherence";
 import { formatLongDate } from "./dateFormat";
@@ -22,4 +25,14 @@ export function describeDay({
         })
       : i18n.t(`progress:calendar.states.${state}`);
   return i18n.t("progress:calendar.day", { date: formatLongDate(date), state: outcome });
+}
+
+/** "21 min", or null for a session that has not ended. */
+export function formatSessionDuration({
+  startedAt,
+  endedAt,
+}: Pick<Session, "startedAt" | "endedAt">): string | null {
+  if (endedAt === null) return null;
+  const minutes = Math.max(1, differenceInMinutes(endedAt, startedAt, { roundingMethod: "round" }));
+  return i18n.t("progress:history.minutes", { minutes });
 }

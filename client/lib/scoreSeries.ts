@@ -1,5 +1,7 @@
 import type { ScoreKind } from "../constants/scores";
 import { addCalendarDays, type CalendarDate, countDaysBetween, getWeekStart } from "./dates";
+import { computeMeanScore, findHighestScore } from "./outcomeTotals";
+import type { ScorePoint } from "./scoreChart";
 
 export const CHART_RANGES = ["month", "quarter", "all"] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
@@ -9,11 +11,9 @@ const RANGE_DAY_COUNTS = { month: 28, quarter: 91 } as const;
 /** Daily points over a longer span are too dense to read or touch on a phone. */
 const MAX_DAILY_SPAN_DAYS = 120;
 
-export type ScoreSample = { date: CalendarDate } & Partial<Record<ScoreKind, number | null>>;
-
 export interface ScoreSeries {
   /** Oldest first, one per date. A weekly point has the date of the week's Monday. */
-  points: ScoreSample[];
+  points: ScorePoint[];
   isWeekly: boolean;
 }
 
@@ -23,17 +23,14 @@ export function getRangeStart(range: ChartRange, today: CalendarDate): CalendarD
 }
 
 /** Pain takes the highest value, so that averaging never hides a high score. */
-function combineScores(samples: ScoreSample[], kind: ScoreKind): number | null {
+function combineScores(samples: ScorePoint[], kind: ScoreKind): number | null {
   const values = samples.flatMap((sample) => sample[kind] ?? []);
-  if (values.length === 0) return null;
-  if (kind === "pain") return Math.max(...values);
-  const total = values.reduce((sum, value) => sum + value, 0);
-  return Math.round((10 * total) / values.length) / 10;
+  return kind === "pain" ? findHighestScore(values) : computeMeanScore(values);
 }
 
 /** Combines the `samples` in `range` that have a score of one of `kinds` into chart points. */
 export function buildScoreSeries(
-  samples: readonly ScoreSample[],
+  samples: readonly ScorePoint[],
   kinds: readonly ScoreKind[],
   range: ChartRange,
   today: CalendarDate,
@@ -45,7 +42,7 @@ export function buildScoreSeries(
     .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
   const isWeekly = countDaysBetween(visibleSamples[0]?.date ?? today, today) > MAX_DAILY_SPAN_DAYS;
 
-  const samplesByDate = new Map<CalendarDate, ScoreSample[]>();
+  const samplesByDate = new Map<CalendarDate, ScorePoint[]>();
   for (const sample of visibleSamples) {
     const date = isWeekly ? getWeekStart(sample.date) : sample.date;
     samplesByDate.set(date, [...(samplesByDate.get(date) ?? []), sample]);

@@ -8,6 +8,7 @@ import { formatDateTime } from "../../lib/dateFormat";
 import type { CalendarDate } from "../../lib/dates";
 import { JOURNAL_SCORE_KINDS } from "../../lib/journal";
 import { Button } from "../Button";
+import { ROW_PADDING } from "../ListRow";
 import { SyncStateLabel } from "../sync/SyncStateLabel";
 import { Text } from "../Text";
 import { ScoreMeter } from "./ScoreMeter";
@@ -52,7 +53,7 @@ export function JournalRow({ entry, timeZone, today, onEdit }: JournalRowProps):
 }
 
 const styles = StyleSheet.create({
-  row: { padding: Spacing.lg, gap: Spacing.md },
+  row: { padding: ROW_PADDING, gap: Spacing.md },
   header: { flexDirection: "row", alignItems: "center", gap: Spacing.md },
   heading: { flex: 1, gap: 2 },
   scores: { flexDirection: "row", flexWrap: "wrap", columnGap: Spacing.lg, rowGap: Spacing.sm },

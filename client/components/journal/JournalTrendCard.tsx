@@ -9,8 +9,6 @@ import { type ChartRange, getRangeStart } from "../../lib/scoreSeries";
 import { getDateInZone } from "../../lib/timeZones";
 import { ScoreTrendCard } from "../progress/ScoreTrendCard";
 
-const KINDS = [...JOURNAL_SCORE_KINDS];
-
 interface JournalTrendCardProps {
   patientId: string;
   timeZone: string;
@@ -46,7 +44,7 @@ export function JournalTrendCard({
   return (
     <ScoreTrendCard
       title={t("trend")}
-      kinds={KINDS}
+      kinds={JOURNAL_SCORE_KINDS}
       samples={samples}
       today={today}
       range={range}

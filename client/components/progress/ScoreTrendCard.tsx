@@ -3,12 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { ScoreKind } from "../../constants/scores";
 import type { CalendarDate } from "../../lib/dates";
-import {
-  buildScoreSeries,
-  CHART_RANGES,
-  type ChartRange,
-  type ScoreSample,
-} from "../../lib/scoreSeries";
+import type { ScoreMarker, ScorePoint } from "../../lib/scoreChart";
+import { buildScoreSeries, CHART_RANGES, type ChartRange } from "../../lib/scoreSeries";
 import { ScoreChart } from "../charts/ScoreChart";
 import { Chip } from "../Chip";
 import { ChipRow } from "../ChipRow";
@@ -16,9 +12,9 @@ import { Text } from "../Text";
 
 interface ScoreTrendCardProps {
   title: string;
-  kinds: ScoreKind[];
-  samples: ScoreSample[];
-  markers?: { date: CalendarDate; label: string }[];
+  kinds: readonly ScoreKind[];
+  samples: ScorePoint[];
+  markers?: ScoreMarker[];
   today: CalendarDate;
   range: ChartRange;
   onRangeChange: (range: ChartRange) => void;
@@ -39,13 +35,12 @@ export function ScoreTrendCard({
     () => buildScoreSeries(samples, kinds, range, today),
     [samples, kinds, range, today],
   );
-  const firstDate = points[0]?.date ?? today;
   return (
     <ScoreChart
       title={title}
       kinds={kinds}
       points={points}
-      markers={markers?.filter(({ date }) => firstDate < date && date <= today)}
+      markers={markers}
       today={today}
       footer={
         <>

@@ -1,15 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useJournal } from "../../../api/journal";
+import { Button } from "../../../components/Button";
 import { QueryState } from "../../../components/QueryState";
 import { Screen } from "../../../components/Screen";
 import { SettingsButton } from "../../../components/SettingsButton";
 import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
 import { Radius } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
-import { Button } from "../../../components/Button";
-import { useNavigation } from "@react-navigation/native";
 import { JournalList } from "./JournalList";
 
 export function JournalScreen(): ReactElement {
@@ -28,7 +28,11 @@ export function JournalScreen(): ReactElement {
   );
   return (
     <Screen title={t("title")} trailing={<SettingsButton />} toolbar={toolbar} scroll={false}>
-      <QueryState query={{ ...query, data: entries }} skeleton={skeleton} padded>
+      <QueryState
+        query={{ data: entries, isError: query.isError, refetch: query.refetch }}
+        skeleton={skeleton}
+        padded
+      >
         {(loadedEntries) => <JournalList entries={loadedEntries} query={query} />}
       </QueryState>
     </Screen>

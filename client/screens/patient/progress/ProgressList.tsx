@@ -1,20 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import type { Progress } from "../../../api/generated";
-import { Card } from "../../../components/Card";
-import { EmptyState } from "../../../components/EmptyState";
+import { loadNextPage } from "../../../api/paging";
+import { useSessionHistory } from "../../../api/sessions";
 import { GroupedRow } from "../../../components/GroupedRow";
+import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
 import { PainEffortCard } from "../../../components/progress/PainEffortCard";
 import { SessionRow } from "../../../components/progress/SessionRow";
+import { QueryState } from "../../../components/QueryState";
 import { SectionLabel } from "../../../components/SectionLabel";
+import { SkeletonRows } from "../../../components/Skeleton";
 import { RefusedWritesBanner } from "../../../components/sync/RefusedWritesBanner";
 import { Spacing } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { useListProps } from "../../../hooks/useListProps";
 import { useToday } from "../../../hooks/useToday";
+import { NoSessions } from "./NoSessions";
 import { StreakCard } from "./StreakCard";
 
 interface ProgressListProps {
@@ -28,49 +32,22 @@ export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactE
   const navigation = useNavigation();
   const user = useCurrentUser();
   const today = useToday(user.timeZone);
-  const listProps = useListProps(onRefresh);
-  const sessions = useMemo(
-    () =>
-      [...progress.sessions].sort(
-        (first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt),
-      ),
-    [progress.sessions],
-  );
+  const { query: historyQuery, sessions = [] } = useSessionHistory(user.id);
+  const listProps = useListProps(() => Promise.all([onRefresh(), historyQuery.refetch()]));
 
   const hasSchedule = progress.schedules.length > 0;
+  const hasSessions = progress.sessions.length > 0;
   const header = (
     <View style={styles.header}>
       <RefusedWritesBanner />
       {hasSchedule && <StreakCard facts={progress} today={today} />}
-      {sessions.length > 0 && (
+      {hasSessions && (
         <>
           <PainEffortCard progress={progress} today={today} />
           <SectionLabel>{t("history.title")}</SectionLabel>
         </>
       )}
     </View>
-  );
-  const todayAction = {
-    label: t("empty.action"),
-    onPress: () => navigation.navigate("PatientTabs", { screen: "Today" }),
-  };
-  const emptyState = hasSchedule ? (
-    <Card>
-      <EmptyState
-        compact
-        illustration="progress"
-        title={t("history.emptyTitle")}
-        message={t("history.empty")}
-        action={todayAction}
-      />
-    </Card>
-  ) : (
-    <EmptyState
-      illustration="progress"
-      title={t("empty.title")}
-      message={t("empty.message")}
-      action={todayAction}
-    />
   );
 
   return (
@@ -79,7 +56,17 @@ export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactE
       data={sessions}
       keyExtractor={(session) => session.id}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      onEndReached={() => loadNextPage(historyQuery)}
+      ListEmptyComponent={
+        hasSessions ? (
+          <QueryState query={historyQuery} skeleton={<SkeletonRows leading="none" />}>
+            {() => null}
+          </QueryState>
+        ) : (
+          <NoSessions hasSchedule={hasSchedule} />
+        )
+      }
+      ListFooterComponent={<LoadMoreFooter query={historyQuery} />}
       renderItem={({ item, index }) => (
         <GroupedRow index={index} count={sessions.length}>
           <SessionRow

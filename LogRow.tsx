@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ExerciseLog } from "../../api/generated";
+import { Badge } from "../../components/Badge";
+import { ExerciseThumbnail } from "../../components/figure/ExerciseThumbnail";
+import { Icon } from "../../components/Icon";
+import { ListRow, ROW_PADDING } from "../../components/ListRow";
+import { PainBadge } from "../../components/PainBadge";
+import { Text } from "../../components/Text";
+import { Radius, Spacing } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/createThemedStyles";
+import { describeDose, formatDoseDetails } from "../../lib/dose";
+import { formatScores } from "../../lib/session/outcomeFormat";
+
+export function LogRow({ log }: { log: ExerciseLog }): ReactElement {
+  const { t } = useTranslation(["progress", "session"]);
+  const styles = useStyles();
+  const skipLabel = log.skipReason
+    ? t("session.skippedWithReason", { reason: t(`session:skip.reasons.${log.skipReason}`) })
+    : t("session.skipped");
+  const labelParts = [
+    log.exerciseName,
+    describeDose(log),
+    log.completed ? t("session.completed") : skipLabel,
+    formatScores({ pain: log.pain, effort: log.rpe }),
+  ];
+
+  return (
+    <View>
+      <ListRow
+        title={log.exerciseName}
+        leading={<ExerciseThumbnail exerciseId={log.exerciseId} side={log.bodySide} />}
+        accessibilityLabel={labelParts.filter(Boolean).join(", ")}
+        trailing={log.completed && <Icon name="check" color="accent" />}
+        subtitle={
+          <>
+            <Text variant="secondary">{formatDoseDetails(log)}</Text>
+            <View style={styles.badges}>
+              {!log.completed && <Badge tone="warning" label={skipLabel} />}
+              {log.pain !== null && <PainBadge pain={log.pain} />}
+              {log.rpe !== null && <Badge label={formatScores({ effort: log.rpe })} />}
+            </View>
+          </>
+        }
+      />
+      {log.note ? (
+        <View style={styles.note}>
+          <Text selectable>{log.note}</Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: Spacing.xs, marginTop: Spacing.xs },
+  note: {
+    marginHorizontal: ROW_PADDING,
+    marginBottom: ROW_PADDING,
+    padding: Spacing.md,
+    borderRadius: Radius.md,
+    backgroundColor: colors.surfaceRecessed,
+  },
+}));

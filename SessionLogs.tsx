@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Session } from "../../api/generated";
+import { RowGroup } from "../../components/RowGroup";
+import { SectionLabel } from "../../components/SectionLabel";
+import { Text } from "../../components/Text";
+import { LogRow } from "./LogRow";
+
+export function SessionLogs({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation("progress");
+  const unloggedCount = session.exerciseCount - session.logs.length;
+  if (session.logs.length === 0) {
+    return (
+      <Text variant="secondary" align="center">
+        {t("session.noLogs")}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <SectionLabel>{t("session.exercises")}</SectionLabel>
+      <RowGroup>
+        {session.logs.map((log) => (
+          <LogRow key={log.id} log={log} />
+        ))}
+      </RowGroup>
+      {unloggedCount > 0 && (
+        <Text variant="secondary" align="center">
+          {t("session.unlogged", { count: unloggedCount })}
+        </Text>
+      )}
+    </>
+  );
+}
