@@ -1,0 +1,60 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
+import { hoursToMilliseconds, minutesToMilliseconds } from "date-fns";
+
+import { useServices } from "../hooks/useServices";
+import type { Services } from "../services/types";
+import {
+  getFigureAnimation,
+  listFigureThumbnails,
+  type Animation,
+  type Drawing,
+  type FigureThumbnail,
+} from "./generated";
+import { createStoredResourceOptions } from "./storedResource";
+
+export type FigureSide = "left" | "right";
+
+/** Figures change only with a server release. */
+const FIGURE_STALE_TIME_MS = hoursToMilliseconds(12);
+const ANIMATION_GC_TIME_MS = minutesToMilliseconds(5);
+
+export function createThumbnailsOptions(services: Services): UseQueryOptions<FigureThumbnail[]> {
+  return {
+    ...createStoredResourceOptions<FigureThumbnail[]>(services, {
+      queryKey: ["figures", "thumbnails"],
+      fileName: "figure-thumbnails.json",
+      request: (options) => listFigureThumbnails(options),
+    }),
+    staleTime: FIGURE_STALE_TIME_MS,
+  };
+}
+
+export function createAnimationOptions(
+  services: Services,
+  figureId: string,
+  side: FigureSide,
+): UseQueryOptions<Animation> {
+  return {
+    ...createStoredResourceOptions<Animation>(services, {
+      queryKey: ["figures", "animation", figureId, side],
+      fileName: `figure-${figureId}-${side}.json`,
+      request: (options) =>
+        getFigureAnimation({ ...options, path: { id: figureId }, query: { side } }),
+    }),
+    staleTime: FIGURE_STALE_TIME_MS,
+    gcTime: ANIMATION_GC_TIME_MS,
+  };
+}
+
+/** The right-sided static drawing of a figure. One request serves every figure. */
+export function useFigureDrawing(figureId: string): Drawing | undefined {
+  const { data } = useQuery(createThumbnailsOptions(useServices()));
+  return data?.find((thumbnail) => thumbnail.figureId === figureId)?.drawing;
+}
+
+export function useFigureAnimationQuery(
+  figureId: string,
+  side: FigureSide,
+): UseQueryResult<Animation> {
+  return useQuery(createAnimationOptions(useServices(), figureId, side));
+}

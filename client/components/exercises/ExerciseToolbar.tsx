@@ -1,0 +1,80 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { REGIONS } from "../../constants/regions";
+import { Spacing } from "../../constants/theme";
+import type { ExerciseSearch } from "../../hooks/useExerciseSearch";
+import { countSheetFilters } from "../../lib/exerciseSearch";
+import { Chip } from "../Chip";
+import { ChipRow } from "../ChipRow";
+import { RegionDot } from "../RegionDot";
+import { SearchField } from "../SearchField";
+import { ExerciseFilterSheet } from "./ExerciseFilterSheet";
+
+interface ExerciseToolbarProps {
+  search: ExerciseSearch;
+  /** Shown beside the search field. */
+  trailing?: ReactNode;
+}
+
+export function ExerciseToolbar({ search, trailing }: ExerciseToolbarProps): ReactElement {
+  const { t } = useTranslation(["library", "common"]);
+  const { filters, setFilters } = search;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheetFilterCount = countSheetFilters(filters);
+
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.searchRow}>
+        <SearchField
+          value={filters.query}
+          onChangeText={(query) => setFilters({ ...filters, query })}
+          placeholder={t("searchPlaceholder")}
+          accessibilityLabel={t("searchLabel")}
+          style={styles.searchField}
+        />
+        {trailing}
+      </View>
+      <ChipRow>
+        <Chip
+          icon="sliders"
+          label={
+            sheetFilterCount > 0
+              ? t("filters.active", { count: sheetFilterCount })
+              : t("filters.title")
+          }
+          selected={sheetFilterCount > 0}
+          onPress={() => setIsSheetVisible(true)}
+        />
+        <Chip
+          label={t("filters.all")}
+          selected={filters.region === null}
+          onPress={() => setFilters({ ...filters, region: null })}
+        />
+        {REGIONS.map((region) => (
+          <Chip
+            key={region}
+            label={t(`common:regions.${region}`)}
+            leading={<RegionDot region={region} />}
+            selected={filters.region === region}
+            onPress={() =>
+              setFilters({ ...filters, region: filters.region === region ? null : region })
+            }
+          />
+        ))}
+      </ChipRow>
+      <ExerciseFilterSheet
+        visible={isSheetVisible}
+        search={search}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: Spacing.md },
+  searchRow: { flexDirection: "row", alignItems: "center", gap: Spacing.sm },
+  searchField: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import type { Animation } from "../api/generated";
+
+type Frame = Animation["frames"][number];
+type AnimatedShape = Animation["shapes"][number];
+
+/** The subset of a path builder that `traceShape` calls. */
+export interface PathSink {
+  moveTo(x: number, y: number): unknown;
+  quadTo(controlX: number, controlY: number, x: number, y: number): unknown;
+  close(): unknown;
+}
+
+/** Blends the two frames around `progress`, which is clamped to 0..1. Frames are equally spaced. */
+export function interpolateFrame(frames: Frame[], progress: number): Frame {
+  "worklet";
+  const position = Math.min(Math.max(progress, 0), 1) * (frames.length - 1);
+  const previous = frames[Math.floor(position)];
+  const next = frames[Math.ceil(position)];
+  if (!previous || !next) {
+    return { coordinates: [], drawOrder: [] };
+  }
+  const fraction = position % 1;
+  return {
+    coordinates: previous.coordinates.map(
+      (value, index) => value + ((next.coordinates[index] ?? value) - value) * fraction,
+    ),
+    drawOrder: fraction < 0.5 ? previous.drawOrder : next.drawOrder,
+  };
+}
+
+/** Traces a closed quadratic B-spline whose control points are the shape's slice of `coordinates`. */
+export function traceShape(sink: PathSink, shape: AnimatedShape, coordinates: number[]): void {
+  "worklet";
+  const getX = (index: number): number =>
+    coordinates[shape.offset + 2 * (index % shape.pointCount)] ?? 0;
+  const getY = (index: number): number =>
+    coordinates[shape.offset + 2 * (index % shape.pointCount) + 1] ?? 0;
+
+  const lastIndex = shape.pointCount - 1;
+  sink.moveTo((getX(lastIndex) + getX(0)) / 2, (getY(lastIndex) + getY(0)) / 2);
+  for (let index = 0; index <= lastIndex; index += 1) {
+    const x = getX(index);
+    const y = getY(index);
+    sink.quadTo(x, y, (x + getX(index + 1)) / 2, (y + getY(index + 1)) / 2);
+  }
+  sink.close();
+}

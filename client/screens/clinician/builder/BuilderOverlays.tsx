@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionSheet } from "../../../components/ActionSheet";
+import { BottomSheet } from "../../../components/BottomSheet";
+import { Button } from "../../../components/Button";
+import { DateTimeSheet } from "../../../components/DateTimeSheet";
+import { FormTextField } from "../../../components/FormTextField";
+import { PROGRAM_LIMITS } from "../../../constants/programs";
+import { useToast } from "../../../hooks/useToast";
+import { countDaysBetween, type CalendarDate } from "../../../lib/dates";
+import { useBuilder } from "./BuilderContext";
+import { BuilderMenu } from "./BuilderMenu";
+import { PatientPicker } from "./PatientPicker";
+import { ProgramPreview } from "./ProgramPreview";
+import { SaveTemplateSheet } from "./SaveTemplateSheet";
+import { TemplatePicker } from "./TemplatePicker";
+
+const SESSION_COUNTS = Array.from(
+  { length: PROGRAM_LIMITS.sessionsPerDay.max },
+  (_, index) => index + 1,
+);
+
+/** The sheets and modals that concern the program as a whole. */
+export function BuilderOverlays(): ReactElement {
+  const { t } = useTranslation(["builder", "common"]);
+  const showToast = useToast();
+  const { editor, today, overlay, setOverlay } = useBuilder();
+  const { form, values } = editor;
+  const close = (): void => setOverlay(null);
+
+  function setStartDate(date: CalendarDate): void {
+    close();
+    if (Math.abs(countDaysBetween(today, date)) > PROGRAM_LIMITS.startDateDistanceDays) {
+      showToast({ message: t("schedule.startDateTooFar"), tone: "error" });
+    } else {
+      form.setValue("startDate", date === today ? null : date);
+    }
+  }
+
+  return (
+    <>
+      <BuilderMenu />
+      <DateTimeSheet
+        visible={overlay === "startDate"}
+        mode="date"
+        title={t("schedule.startDate")}
+        value={values.startDate ?? today}
+        onConfirm={setStartDate}
+        onCancel={close}
+      />
+      <ActionSheet
+        visible={overlay === "frequency"}
+        title={t("schedule.frequencyTitle")}
+        onClose={close}
+        actions={SESSION_COUNTS.map((count) => ({
+          label: t("schedule.frequency", { count }),
+          icon: count === values.sessionsPerDay ? "check-circle" : "circle",
+          onPress: () => form.setValue("sessionsPerDay", count),
+        }))}
+      />
+      <BottomSheet
+        visible={overlay === "precautions"}
+        title={t("precautions.title")}
+        onClose={close}
+        footer={<Button label={t("common:actions.done")} onPress={close} />}
+      >
+        <FormTextField
+          control={form.control}
+          name="precautions"
+          label={t("precautions.label")}
+          maxLength={PROGRAM_LIMITS.precautionsLength}
+          multiline
+          autoFocus
+        />
+      </BottomSheet>
+      {overlay === "saveTemplate" && <SaveTemplateSheet onClose={close} />}
+      {overlay === "templatePicker" && <TemplatePicker onClose={close} />}
+      {overlay === "patientPicker" && <PatientPicker onClose={close} />}
+      {overlay === "preview" && <ProgramPreview onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Program } from "../../../api/generated";
+import { useProgramQuery } from "../../../api/programs";
+import { BottomSheet } from "../../../components/BottomSheet";
+import { Button } from "../../../components/Button";
+import { ListRow } from "../../../components/ListRow";
+import { RowGroup } from "../../../components/RowGroup";
+import { SectionLabel } from "../../../components/SectionLabel";
+import { Text } from "../../../components/Text";
+import { useToast } from "../../../hooks/useToast";
+import { describeChange, diffPrescriptions } from "../../../lib/programDiff";
+import { useBuilder } from "./BuilderContext";
+import type { ProgramSaveState } from "./useProgramSave";
+
+/** Opens when the patient's program changed after the clinician started. The form is untouched. */
+export function ConflictSheet({ save }: { save: ProgramSaveState }): ReactElement {
+  const { t } = useTranslation(["builder", "common"]);
+  const showToast = useToast();
+  const { editor, patientName: name, activeProgram } = useBuilder();
+
+  function loadLatestVersion(): void {
+    save.dismissConflict();
+    const revert = editor.restart(activeProgram);
+    showToast({
+      message: t("conflict.loaded"),
+      action: { label: t("common:actions.undo"), onPress: revert },
+    });
+  }
+
+  return (
+    <BottomSheet
+      visible={save.hasConflict}
+      onClose={save.dismissConflict}
+      title={t("conflict.title")}
+      footer={
+        <>
+          <Button
+            label={t(activeProgram ? "conflict.overwrite" : "conflict.assign")}
+            onPress={save.overwrite}
+          />
+          {editor.base && activeProgram && (
+            <Button
+              label={t("conflict.loadLatest")}
+              variant="outline"
+              onPress={loadLatestVersion}
+            />
+          )}
+          <Button
+            label={t("conflict.keepEditing")}
+            variant="ghost"
+            onPress={save.dismissConflict}
+          />
+        </>
+      }
+    >
+      <Text color="textSubtle">
+        {activeProgram
+          ? t("conflict.message", {
+              name,
+              program: activeProgram.name,
+              version: activeProgram.version,
+            })
+          : t("conflict.messageWithoutProgram", { name })}
+      </Text>
+      {editor.base && activeProgram && <Changes baseId={editor.base.id} latest={activeProgram} />}
+    </BottomSheet>
+  );
+}
+
+function Changes({ baseId, latest }: { baseId: string; latest: Program }): ReactElement | null {
+  const { t } = useTranslation("builder");
+  const { data: base } = useProgramQuery(baseId);
+  if (base?.seriesId !== latest.seriesId) {
+    return null;
+  }
+
+  const { added, removed, changed } = diffPrescriptions(base.prescriptions, latest.prescriptions);
+  const rows = [
+    ...changed.map(({ prescription, changes }) => ({
+      prescription,
+      text: changes.map(describeChange).join(" · "),
+    })),
+    ...added.map((prescription) => ({ prescription, text: t("conflict.added") })),
+    ...removed.map((prescription) => ({ prescription, text: t("conflict.removed") })),
+  ];
+  if (rows.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionLabel>{t("conflict.changes")}</SectionLabel>
+      <RowGroup>
+        {rows.map(({ prescription, text }) => (
+          <ListRow key={prescription.id} title={prescription.exercise.name} subtitle={text} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

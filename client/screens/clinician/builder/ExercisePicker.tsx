@@ -1,0 +1,96 @@
+import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+
+import type { Exercise } from "../../../api/generated";
+import { Button } from "../../../components/Button";
+import { ExerciseToolbar } from "../../../components/exercises/ExerciseToolbar";
+import { NoMatchingExercises } from "../../../components/exercises/NoMatchingExercises";
+import { GroupedRow } from "../../../components/GroupedRow";
+import { QueryState } from "../../../components/QueryState";
+import { SkeletonRows } from "../../../components/Skeleton";
+import { Text } from "../../../components/Text";
+import { PROGRAM_LIMITS } from "../../../constants/programs";
+import { useExerciseSearch } from "../../../hooks/useExerciseSearch";
+import { useListProps } from "../../../hooks/useListProps";
+import { toggleItem } from "../../../lib/toggleItem";
+import { ExerciseSheet, useExerciseSheet } from "./ExerciseSheet";
+import { FullScreenModal } from "./FullScreenModal";
+import { PickerRow } from "./PickerRow";
+
+interface ExercisePickerProps {
+  /** One id for each prescription that the program already has. */
+  prescribedIds: string[];
+  /** Receives the exercises in the order of selection. */
+  onAdd: (exercises: Exercise[]) => void;
+  onClose: () => void;
+}
+
+export function ExercisePicker({
+  prescribedIds,
+  onAdd,
+  onClose,
+}: ExercisePickerProps): ReactElement {
+  const { t } = useTranslation("builder");
+  const search = useExerciseSearch();
+  const listProps = useListProps(search.refresh);
+  const exerciseSheet = useExerciseSheet();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const toggleExercise = useCallback(
+    ({ id }: Exercise) => setSelectedIds((ids) => toggleItem(ids, id)),
+    [],
+  );
+
+  const count = selectedIds.length;
+  const isOverLimit = prescribedIds.length + count > PROGRAM_LIMITS.prescriptionCount;
+  const addSelectedExercises = (): void =>
+    onAdd(selectedIds.flatMap((id) => search.query.data?.find((item) => item.id === id) ?? []));
+
+  return (
+    <FullScreenModal
+      title={t("exercises.add")}
+      onClose={onClose}
+      scroll={false}
+      toolbar={<ExerciseToolbar search={search} />}
+      footer={
+        <>
+          {isOverLimit && (
+            <Text variant="secondary" color="danger" align="center" role="alert">
+              {t("picker.limit", { count: PROGRAM_LIMITS.prescriptionCount })}
+            </Text>
+          )}
+          <Button
+            label={count === 0 ? t("picker.addNone") : t("picker.add", { count })}
+            disabled={count === 0 || isOverLimit}
+            onPress={addSelectedExercises}
+          />
+        </>
+      }
+    >
+      <QueryState query={search.query} skeleton={<SkeletonRows leading="thumbnail" />} padded>
+        {() => (
+          <FlatList
+            {...listProps}
+            data={search.results}
+            keyExtractor={(exercise) => exercise.id}
+            renderItem={({ item, index }) => (
+              <GroupedRow index={index} count={search.results.length}>
+                <PickerRow
+                  exercise={item}
+                  selectionNumber={selectedIds.indexOf(item.id) + 1}
+                  isStarred={search.starredIds.has(item.id)}
+                  isInProgram={prescribedIds.includes(item.id)}
+                  onToggle={toggleExercise}
+                  onShowDetails={exerciseSheet.open}
+                />
+              </GroupedRow>
+            )}
+            ListEmptyComponent={<NoMatchingExercises search={search} />}
+            windowSize={5}
+          />
+        )}
+      </QueryState>
+      <ExerciseSheet {...exerciseSheet.props} />
+    </FullScreenModal>
+  );
+}

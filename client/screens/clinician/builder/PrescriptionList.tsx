@@ -1,0 +1,106 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import ReorderableList from "react-native-reorderable-list";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SectionLabel } from "../../../components/SectionLabel";
+import { Spacing } from "../../../constants/theme";
+import { useListProps } from "../../../hooks/useListProps";
+import { formatProgramDetails } from "../../../lib/programFormat";
+import { useBuilder } from "./BuilderContext";
+import { ExercisePicker } from "./ExercisePicker";
+import { InlineButton } from "./InlineButton";
+import { PrescriptionRow } from "./PrescriptionRow";
+import { PrescriptionSheet } from "./PrescriptionSheet";
+import { ProgramExtras } from "./ProgramExtras";
+import { StartingPoints } from "./StartingPoints";
+import { usePrescriptionActions } from "./usePrescriptionActions";
+
+/** The scrolling body of the builder, with `header` above its exercises. */
+export function PrescriptionList({ header }: { header: ReactNode }): ReactElement {
+  const { t } = useTranslation("builder");
+  const { editor, overlay, setOverlay } = useBuilder();
+  const { prescriptions } = editor.values;
+  const actions = usePrescriptionActions(editor.form);
+  const listProps = useListProps();
+  const [openKey, setOpenKey] = useState<string | null>(null);
+  const [optionsKey, setOptionsKey] = useState<string | null>(null);
+  // The footer rises with the keyboard, less the bottom inset; the list ends where it starts.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const marginBottom = Math.max(0, keyboardHeight - useSafeAreaInsets().bottom);
+  const count = prescriptions.length;
+
+  const listHeader = (
+    <View style={styles.header}>
+      {header}
+      {count > 0 && (
+        <SectionLabel
+          style={styles.summary}
+          trailing={
+            <InlineButton
+              icon="plus"
+              label={t("exercises.add")}
+              onPress={() => setOverlay("exercisePicker")}
+            />
+          }
+        >
+          {formatProgramDetails(prescriptions)}
+        </SectionLabel>
+      )}
+    </View>
+  );
+
+  return (
+    <View style={[styles.fill, { marginBottom }]}>
+      <ReorderableList
+        {...listProps}
+        data={prescriptions}
+        keyExtractor={(item) => item.prescriptionKey}
+        onReorder={({ from, to }) => actions.move(from, to)}
+        renderItem={({ item, index }) => (
+          <PrescriptionRow
+            prescription={item}
+            index={index}
+            count={count}
+            isOpen={item.prescriptionKey === openKey}
+            actions={actions}
+            onToggle={() =>
+              setOpenKey(item.prescriptionKey === openKey ? null : item.prescriptionKey)
+            }
+            onOpenOptions={() => {
+              setOptionsKey(item.prescriptionKey);
+              setOverlay("prescriptionOptions");
+            }}
+          />
+        )}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={count > 0 ? <ProgramExtras /> : <StartingPoints />}
+      />
+      <PrescriptionSheet
+        visible={overlay === "prescriptionOptions"}
+        prescriptions={prescriptions}
+        prescriptionKey={optionsKey}
+        actions={actions}
+        onClose={() => setOverlay(null)}
+      />
+      {overlay === "exercisePicker" && (
+        <ExercisePicker
+          prescribedIds={prescriptions.map((item) => item.exercise.id)}
+          onAdd={(exercises) => {
+            setOpenKey(actions.add(exercises));
+            setOverlay(null);
+          }}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: Spacing.md },
+  summary: { marginTop: -Spacing.sm, marginBottom: Spacing.xs, rowGap: 0 },
+});

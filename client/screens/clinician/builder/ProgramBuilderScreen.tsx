@@ -1,0 +1,63 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { usePatientQuery } from "../../../api/patients";
+import { useActiveProgramQuery } from "../../../api/programs";
+import { QueryState } from "../../../components/QueryState";
+import { Screen } from "../../../components/Screen";
+import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
+import { Radius } from "../../../constants/theme";
+import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import type { StackScreenProps } from "../../../navigation/routes";
+import { getDraftKey, readDraft } from "../../../services/programDrafts";
+import { ProgramBuilder } from "./ProgramBuilder";
+
+export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder">): ReactElement {
+  const { t } = useTranslation("builder");
+  const { patientId, mode } = route.params;
+  const draftKey = getDraftKey(useCurrentUser().id, patientId, mode);
+  const patientQuery = usePatientQuery(patientId);
+  const programQuery = useActiveProgramQuery(patientId);
+  const draftQuery = useQuery({
+    queryKey: ["programDraft", draftKey],
+    queryFn: () => readDraft(draftKey),
+    networkMode: "always",
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
+  if (patientQuery.data && programQuery.data !== undefined && draftQuery.data !== undefined) {
+    return (
+      <ProgramBuilder
+        key={draftKey}
+        patient={patientQuery.data}
+        activeProgram={programQuery.data}
+        editedProgram={mode === "edit" ? programQuery.data : null}
+        draftKey={draftKey}
+        storedDraft={draftQuery.data}
+      />
+    );
+  }
+
+  const queries = [patientQuery, programQuery, draftQuery];
+  return (
+    <Screen title={t(mode === "edit" ? "editTitle" : "newTitle")} leading="close">
+      <QueryState
+        query={{
+          data: undefined,
+          isError: queries.some((query) => query.isError),
+          refetch: () => Promise.all(queries.map((query) => query.refetch())),
+        }}
+        skeleton={
+          <>
+            <Skeleton height={220} radius={Radius.card} />
+            <SkeletonRows count={3} leading="thumbnail" />
+          </>
+        }
+      >
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

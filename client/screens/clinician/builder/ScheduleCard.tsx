@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { TextField } from "../../../components/TextField";
+import { PROGRAM_LIMITS } from "../../../constants/programs";
+import { Spacing } from "../../../constants/theme";
+import { formatRelativeDate, formatShortDate } from "../../../lib/dateFormat";
+import { isStartDateFixed, resolveStartDate } from "../../../lib/programForm";
+import { useBuilder } from "./BuilderContext";
+import { InlineButton } from "./InlineButton";
+import { WeekdayPicker } from "./WeekdayPicker";
+
+export function ScheduleCard(): ReactElement {
+  const { t } = useTranslation("builder");
+  const { editor, activeProgram, patientName, today, setOverlay } = useBuilder();
+  const { form, values, base } = editor;
+  const startDate = resolveStartDate(values, base, today);
+  const isFixed = isStartDateFixed(base, today);
+
+  const noticeValues = {
+    name: patientName,
+    program: activeProgram?.name,
+    date: formatShortDate(startDate, today),
+  };
+  const notices = [
+    base && startDate <= today && t("schedule.notices.nextVersion", noticeValues),
+    !base &&
+      activeProgram &&
+      t(`schedule.notices.${startDate > today ? "endsNow" : "replaces"}`, noticeValues),
+    !isFixed && startDate < today && t("schedule.notices.pastStart", noticeValues),
+  ].filter(Boolean);
+
+  return (
+    <Card style={styles.card}>
+      <Controller
+        control={form.control}
+        name="name"
+        render={({ field }) => (
+          <TextField
+            variant="title"
+            label={t("name")}
+            placeholder={t("namePlaceholder")}
+            maxLength={PROGRAM_LIMITS.nameLength}
+            returnKeyType="done"
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <WeekdayPicker
+        value={values.weekdays}
+        onChange={(weekdays) => form.setValue("weekdays", weekdays)}
+      />
+      <View style={styles.options}>
+        {isFixed ? (
+          <View style={styles.fixedDate}>
+            <Icon name="lock" size={18} color="textSubtle" />
+            <Text color="textSubtle">{t("schedule.started", noticeValues)}</Text>
+          </View>
+        ) : (
+          <InlineButton
+            icon="calendar"
+            label={t(startDate < today ? "schedule.started" : "schedule.starts", {
+              date: formatRelativeDate(startDate, today),
+            })}
+            onPress={() => setOverlay("startDate")}
+          />
+        )}
+        <InlineButton
+          icon="repeat"
+          label={t("schedule.frequency", { count: values.sessionsPerDay })}
+          onPress={() => setOverlay("frequency")}
+        />
+      </View>
+      {notices.length > 0 && (
+        <Text variant="secondary" style={styles.notice}>
+          {notices.join(" ")}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: Spacing.xs },
+  options: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: Spacing.sm,
+    marginTop: Spacing.xs,
+  },
+  fixedDate: { flexDirection: "row", alignItems: "center", gap: Spacing.sm },
+  notice: { marginBottom: Spacing.md },
+});

@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet } from "react-native";
+
+import { getErrorMessage } from "../../../api/errorMessages";
+import { useExercisesQuery } from "../../../api/exercises";
+import type { Template } from "../../../api/generated";
+import { useDeleteTemplateMutation, useTemplatesQuery } from "../../../api/templates";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { EmptyState } from "../../../components/EmptyState";
+import { QueryState } from "../../../components/QueryState";
+import { SearchField } from "../../../components/SearchField";
+import { SectionLabel } from "../../../components/SectionLabel";
+import { SkeletonRows } from "../../../components/Skeleton";
+import { Spacing } from "../../../constants/theme";
+import { useListProps } from "../../../hooks/useListProps";
+import { matchesSearch } from "../../../lib/search";
+import { FullScreenModal } from "./FullScreenModal";
+import { TemplateCard } from "./TemplateCard";
+import { useProgramSources } from "./useProgramSources";
+
+export function TemplatePicker({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(["builder", "common"]);
+  const { startFromTemplate } = useProgramSources();
+  const templatesQuery = useTemplatesQuery();
+  const exercisesQuery = useExercisesQuery();
+  const deleteMutation = useDeleteTemplateMutation();
+  const refetch = (): Promise<unknown> =>
+    Promise.all([templatesQuery.refetch(), exercisesQuery.refetch()]);
+  const listProps = useListProps(refetch);
+  const [searchText, setSearchText] = useState("");
+  const [templateToDelete, setTemplateToDelete] = useState<Template | null>(null);
+
+  const matches = (templatesQuery.data ?? []).filter(({ name }) =>
+    matchesSearch(searchText, [name]),
+  );
+  const sections = [
+    { title: t("templates.own"), data: matches.filter(({ isBuiltIn }) => !isBuiltIn) },
+    { title: t("templates.builtIn"), data: matches.filter(({ isBuiltIn }) => isBuiltIn) },
+  ].filter(({ data }) => data.length > 0);
+
+  function closeDeleteSheet(): void {
+    setTemplateToDelete(null);
+    deleteMutation.reset();
+  }
+
+  return (
+    <FullScreenModal
+      title={t("templates.title")}
+      onClose={onClose}
+      scroll={false}
+      toolbar={
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t("templates.search")}
+        />
+      }
+    >
+      <QueryState
+        query={{
+          data: templatesQuery.data && exercisesQuery.data,
+          isError: templatesQuery.isError || exercisesQuery.isError,
+          refetch,
+        }}
+        skeleton={<SkeletonRows leading="thumbnail" />}
+        padded
+      >
+        {(exercises) => (
+          <SectionList
+            {...listProps}
+            contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
+            sections={sections}
+            stickySectionHeadersEnabled={false}
+            keyExtractor={(template) => template.id}
+            renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
+            renderItem={({ item }) => (
+              <TemplateCard
+                template={item}
+                exercises={exercises}
+                onSelect={() => startFromTemplate(item, exercises)}
+                onDelete={() => setTemplateToDelete(item)}
+              />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="search"
+                title={t("templates.noMatches")}
+                action={{ label: t("clearSearch"), onPress: () => setSearchText("") }}
+              />
+            }
+            initialNumToRender={6}
+            windowSize={5}
+          />
+        )}
+      </QueryState>
+      {templateToDelete && (
+        <ConfirmSheet
+          visible
+          title={t("templates.deleteTitle", { name: templateToDelete.name })}
+          message={t("templates.deleteMessage")}
+          confirmLabel={t("common:actions.delete")}
+          destructive
+          busy={deleteMutation.isPending}
+          error={deleteMutation.error ? getErrorMessage(deleteMutation.error) : undefined}
+          onConfirm={() =>
+            deleteMutation.mutate(templateToDelete.id, { onSuccess: closeDeleteSheet })
+          }
+          onCancel={closeDeleteSheet}
+        />
+      )}
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: Spacing.md },
+});

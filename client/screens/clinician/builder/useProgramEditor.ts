@@ -1,0 +1,84 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+
+import type { Program } from "../../../api/generated";
+import { useServices } from "../../../hooks/useServices";
+import {
+  EMPTY_PROGRAM_VALUES,
+  programFormSchema,
+  toProgramFormValues,
+  type ProgramBase,
+  type ProgramFormValues,
+} from "../../../lib/programForm";
+import { writeDraft, type ProgramDraft } from "../../../services/programDrafts";
+
+export interface ProgramEditor {
+  form: UseFormReturn<ProgramFormValues>;
+  values: ProgramFormValues;
+  /** Null while a new program is being built. */
+  base: ProgramBase | null;
+  isDirty: boolean;
+  /** True while the stored draft is known to be behind the form. */
+  hasStorageFailed: boolean;
+  /** Starts over from `program`, or from an empty form. Returns a function that reverts this. */
+  restart: (program: Program | null) => () => void;
+  setBase: (base: ProgramBase | null) => void;
+  removeDraft: () => Promise<void>;
+}
+
+function getInitialValues(program: Program | null): ProgramFormValues {
+  return program ? toProgramFormValues(program) : EMPTY_PROGRAM_VALUES;
+}
+
+/** The builder's form. Every change is stored as a draft, and undoing them all removes it. */
+export function useProgramEditor(
+  draftKey: string,
+  editedProgram: Program | null,
+  storedDraft: ProgramDraft | null,
+): ProgramEditor {
+  const { crashReporter } = useServices();
+  const [initialValues, setInitialValues] = useState(() => getInitialValues(editedProgram));
+  const [base, setBase] = useState(storedDraft ? storedDraft.base : editedProgram);
+  const [hasStorageFailed, setHasStorageFailed] = useState(false);
+  const form = useForm<ProgramFormValues>({
+    resolver: zodResolver(programFormSchema),
+    defaultValues: storedDraft?.values ?? initialValues,
+  });
+  const values = useWatch({ control: form.control, compute: (allValues) => allValues });
+  // formState.isDirty would compare a restored draft with itself.
+  const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
+
+  useEffect(() => {
+    writeDraft(draftKey, isDirty ? { values, base } : null).then(
+      () => setHasStorageFailed(false),
+      () => setHasStorageFailed(true),
+    );
+  }, [draftKey, isDirty, values, base]);
+
+  return {
+    form,
+    values,
+    base,
+    isDirty,
+    hasStorageFailed,
+    setBase,
+
+    restart(program) {
+      const nextValues = getInitialValues(program);
+      setBase(program);
+      setInitialValues(nextValues);
+      form.reset(nextValues);
+      return () => {
+        setBase(base);
+        setInitialValues(initialValues);
+        form.reset(values);
+      };
+    },
+
+    removeDraft: () =>
+      writeDraft(draftKey, null).catch((error: unknown) =>
+        crashReporter.recordError(error, "removeProgramDraft"),
+      ),
+  };
+}
