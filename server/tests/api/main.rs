@@ -2,6 +2,7 @@
 
 mod accounts;
 mod alerts;
+mod clinic;
 mod conversations;
 mod errors;
 mod exercises;

@@ -1,0 +1,273 @@
+use chrono::{DateTime, Utc};
+use sea_orm::sea_query::OnConflict;
+use sea_orm::{
+    ColumnTrait, ConnectionTrait, DbErr, DerivePartialModel, EntityTrait, IntoActiveModel,
+    JoinType, QueryFilter, QuerySelect, RelationTrait, Select, SqlErr, TransactionTrait,
+};
+use uuid::Uuid;
+
+use super::access::build_id_conflict;
+use super::alerts::{self, HighScore, ScoreSource};
+use super::{access, recommendation_updates};
+use crate::contract::sessions::{ExerciseLog, SaveLogRequest, SavedLog};
+use crate::entities::exercise_logs::{self, Column};
+use crate::entities::exercises;
+use crate::entities::prescriptions::{self, BodySide};
+use crate::entities::sessions::{self, SessionStatus};
+use crate::error::{ApiError, ApiResult};
+use crate::pagination::{Cursor, Page, PageQuery};
+use crate::rules::records::is_high_pain;
+use crate::state::AppState;
+
+/// The session and prescription that a log is for.
+#[derive(DerivePartialModel)]
+#[sea_orm(entity = "prescriptions::Entity")]
+struct LogTarget {
+    prescription_key: Uuid,
+    sort_order: i16,
+    exercise_id: Uuid,
+    sets: i16,
+    reps: i16,
+    hold_seconds: i16,
+    body_side: Option<BodySide>,
+    #[sea_orm(from_expr = "exercises::Column::Name")]
+    exercise_name: String,
+    #[sea_orm(from_expr = "sessions::Column::Status")]
+    session_status: SessionStatus,
+}
+
+/// Creates or replaces the one log of a session and prescription.
+pub async fn save_log(
+    state: &AppState,
+    patient_id: Uuid,
+    id: Uuid,
+    request: SaveLogRequest,
+) -> ApiResult<SavedLog> {
+    let now = state.clock.now();
+    let target = get_target(&state.db, patient_id, &request).await?;
+    let log = exercise_logs::Model {
+        id,
+        patient_id,
+        session_id: request.session_id,
+        prescription_id: request.prescription_id,
+        revision: request.revision,
+        completed: request.completed,
+        rpe: request.rpe,
+        pain: request.pain,
+        note: request.note,
+        skip_reason: request.skip_reason.filter(|_| !request.completed),
+        logged_at: request.logged_at.min(now),
+    };
+    let has_side_effects =
+        log.pain.is_some_and(is_high_pain) || target.session_status == SessionStatus::Completed;
+    let (stored, clinician_notified) = if has_side_effects {
+        store_with_side_effects(state, now, &target, log).await?
+    } else {
+        (store_without_lock(&state.db, &log).await?, false)
+    };
+    Ok(SavedLog {
+        log: build_log(stored, target),
+        clinician_notified,
+    })
+}
+
+/// Lists the logs of one prescription across all program versions.
+pub async fn list_prescription_logs(
+    db: &impl ConnectionTrait,
+    patient_id: Uuid,
+    prescription_key: Uuid,
+    query: &PageQuery,
+) -> ApiResult<Page<ExerciseLog>> {
+    let select = select_logs()
+        .filter(prescriptions::Column::PrescriptionKey.eq(prescription_key))
+        .filter(Column::PatientId.eq(patient_id));
+    let logs: Vec<ExerciseLog> = query
+        .apply(select, Column::LoggedAt, Column::Id)
+        .into_model()
+        .all(db)
+        .await?;
+    Ok(query.build_page(logs, |log| Cursor {
+        time: log.logged_at,
+        id: log.id,
+    }))
+}
+
+/// Selects the columns of [`ExerciseLog`].
+pub fn select_logs() -> Select<exercise_logs::Entity> {
+    use prescriptions::Column::{
+        BodySide, ExerciseId, HoldSeconds, PrescriptionKey, Reps, Sets, SortOrder,
+    };
+    exercise_logs::Entity::find()
+        .join(
+            JoinType::InnerJoin,
+            exercise_logs::Relation::Prescription.def(),
+        )
+        .join(JoinType::InnerJoin, prescriptions::Relation::Exercise.def())
+        .columns([
+            PrescriptionKey,
+            ExerciseId,
+            Sets,
+            Reps,
+            HoldSeconds,
+            BodySide,
+        ])
+        .column_as(SortOrder, "order")
+        .column_as(exercises::Column::Name, "exercise_name")
+}
+
+async fn get_target(
+    db: &impl ConnectionTrait,
+    patient_id: Uuid,
+    request: &SaveLogRequest,
+) -> ApiResult<LogTarget> {
+    let sessions_of_program = prescriptions::Entity::belongs_to(sessions::Entity)
+        .from(prescriptions::Column::ProgramId)
+        .to(sessions::Column::ProgramId);
+    prescriptions::Entity::find_by_id(request.prescription_id)
+        .join(JoinType::InnerJoin, prescriptions::Relation::Exercise.def())
+        .join(JoinType::InnerJoin, sessions_of_program.into())
+        .filter(sessions::Column::Id.eq(request.session_id))
+        .filter(sessions::Column::PatientId.eq(patient_id))
+        .into_partial_model()
+        .one(db)
+        .await?
+        .ok_or_else(|| ApiError::not_found("session with this prescription"))
+}
+
+/// Stores the log in one transaction with its alert and its effect on recommendations.
+async fn store_with_side_effects(
+    state: &AppState,
+    now: DateTime<Utc>,
+    target: &LogTarget,
+    log: exercise_logs::Model,
+) -> ApiResult<(exercise_logs::Model, bool)> {
+    let (patient_id, high_pain) = (log.patient_id, log.pain.filter(|pain| is_high_pain(*pain)));
+    let txn = state.db.begin().await?;
+    access::lock_patient(&txn, patient_id).await?;
+    let StoredLog {
+        log,
+        is_new_revision,
+    } = store_log(&txn, &log).await.map_err(convert_store_error)?;
+    let mut clinician_notified = false;
+    if let Some(pain) = high_pain {
+        let score = HighScore {
+            patient_id,
+            source: ScoreSource::Session(log.session_id),
+            record_id: log.id,
+            pain,
+            logged_at: log.logged_at,
+        };
+        clinician_notified = alerts::report_high_score(&txn, now, &score, is_new_revision).await?;
+        if is_new_revision {
+            recommendation_updates::withdraw_progression(&txn, now, target.prescription_key)
+                .await?;
+        }
+    }
+    if is_new_revision && target.session_status == SessionStatus::Completed {
+        recommendation_updates::evaluate_active_program(&txn, now, patient_id).await?;
+    }
+    txn.commit().await?;
+    Ok((log, clinician_notified))
+}
+
+struct StoredLog {
+    log: exercise_logs::Model,
+    /// False if the write was a replay, which changed nothing.
+    is_new_revision: bool,
+}
+
+async fn store_log(
+    db: &impl ConnectionTrait,
+    log: &exercise_logs::Model,
+) -> Result<StoredLog, DbErr> {
+    match upsert_log(db, log.clone()).await {
+        Ok(log) => Ok(StoredLog {
+            log,
+            is_new_revision: true,
+        }),
+        Err(DbErr::RecordNotInserted | DbErr::RecordNotFound(_)) => {
+            let log = exercise_logs::Entity::find()
+                .filter(Column::SessionId.eq(log.session_id))
+                .filter(Column::PrescriptionId.eq(log.prescription_id))
+                .require_one(db)
+                .await?;
+            Ok(StoredLog {
+                log,
+                is_new_revision: false,
+            })
+        }
+        Err(error) => Err(error),
+    }
+}
+
+/// Stores the log in one statement, with no lock.
+///
+/// Two copies of one write can collide on the primary key before the upsert detects its own
+/// conflict, so only a second violation means that the id belongs to another log.
+async fn store_without_lock(
+    db: &impl ConnectionTrait,
+    log: &exercise_logs::Model,
+) -> ApiResult<exercise_logs::Model> {
+    let result = match store_log(db, log).await {
+        Err(error) if is_unique_violation(&error) => store_log(db, log).await,
+        result => result,
+    };
+    Ok(result.map_err(convert_store_error)?.log)
+}
+
+fn is_unique_violation(error: &DbErr) -> bool {
+    matches!(error.sql_err(), Some(SqlErr::UniqueConstraintViolation(_)))
+}
+
+fn convert_store_error(error: DbErr) -> ApiError {
+    if is_unique_violation(&error) {
+        build_id_conflict()
+    } else {
+        error.into()
+    }
+}
+
+async fn upsert_log(
+    db: &impl ConnectionTrait,
+    log: exercise_logs::Model,
+) -> Result<exercise_logs::Model, DbErr> {
+    let on_conflict = OnConflict::columns([Column::SessionId, Column::PrescriptionId])
+        .update_columns([
+            Column::Revision,
+            Column::Completed,
+            Column::Rpe,
+            Column::Pain,
+            Column::Note,
+            Column::SkipReason,
+            Column::LoggedAt,
+        ])
+        .action_and_where(Column::Revision.lt(log.revision))
+        .to_owned();
+    exercise_logs::Entity::insert(log.into_active_model())
+        .on_conflict(on_conflict)
+        .exec_with_returning(db)
+        .await
+}
+
+fn build_log(log: exercise_logs::Model, target: LogTarget) -> ExerciseLog {
+    ExerciseLog {
+        id: log.id,
+        session_id: log.session_id,
+        prescription_id: log.prescription_id,
+        revision: log.revision,
+        completed: log.completed,
+        rpe: log.rpe,
+        pain: log.pain,
+        note: log.note,
+        skip_reason: log.skip_reason,
+        logged_at: log.logged_at,
+        prescription_key: target.prescription_key,
+        order: target.sort_order,
+        exercise_id: target.exercise_id,
+        exercise_name: target.exercise_name,
+        sets: target.sets,
+        reps: target.reps,
+        hold_seconds: target.hold_seconds,
+        body_side: target.body_side,
+    }
+}
