@@ -24,5 +24,6 @@ mod recommendations;
 mod reminders;
 mod sessions;
 mod socket;
+mod startup;
 pub mod support;
 mod templates;

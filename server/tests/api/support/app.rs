@@ -11,7 +11,6 @@ use axum::Router;
 use limbwise_server::{
     database::build_connect_options,
     entities::links::{self, LinkStatus},
-    jobs,
     mail::Mail,
     realtime, routes,
     state::{AppState, Dependencies},
@@ -68,7 +67,7 @@ impl TestApp {
         .await
     }
 
-    async fn start_instance(
+    pub(super) async fn start_instance(
         database: Arc<TestDatabase>,
         clock: Arc<TestClock>,
         customize: impl FnOnce(&mut Dependencies),
@@ -168,10 +167,6 @@ impl TestApp {
             .await
             .unwrap()
             .id
-    }
-
-    pub async fn run_jobs(&self) {
-        jobs::run_due_jobs(&self.state).await.unwrap();
     }
 
     /// Opens a socket and waits until the server has accepted the token of `user`.

@@ -38,11 +38,12 @@ impl TestDatabase {
         build_database_url(&self.name)
     }
 
-    /// Closes every connection to this database, as a restart of PostgreSQL does.
-    pub async fn terminate_connections(&self) {
+    /// Closes the connections that listen for events, as a restart of PostgreSQL does.
+    pub async fn terminate_listeners(&self) {
         let name = &self.name;
         execute_on_server(format!(
-            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = '{name}'"
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity \
+             WHERE datname = '{name}' AND starts_with(query, 'LISTEN')"
         ))
         .await;
     }

@@ -81,6 +81,12 @@ impl<T: Clone> Recorder<T> {
     }
 }
 
+impl Recorder<Push> {
+    pub fn list_recipients(&self) -> Vec<Uuid> {
+        self.list().iter().map(|push| push.user_id).collect()
+    }
+}
+
 #[async_trait]
 impl PushSender for Recorder<Push> {
     async fn send(&self, user_id: Uuid, title: &str, body: &str) -> anyhow::Result<()> {

@@ -4,6 +4,7 @@ mod app;
 mod client;
 mod database;
 mod fakes;
+mod jobs;
 mod openapi;
 mod socket;
 
