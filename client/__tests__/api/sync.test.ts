@@ -1,0 +1,77 @@
+import { act, waitFor } from "@testing-library/react-native";
+
+import { createNetworkError, parseErrorResponse } from "../../api/apiError";
+import { useProgressQuery } from "../../api/progress";
+import { classifyFailure } from "../../api/sync";
+import { useQueue, useSyncState } from "../../hooks/useQueue";
+import { useUnsentRecordCount } from "../../hooks/useUnsentRecordCount";
+import { buildLogWrite, buildSessionWrite } from "../../lib/session/sessionWrites";
+import { buildUser } from "../support/builders";
+import { mockApi } from "../support/mockApi";
+import { renderHookWithProviders, setOnline } from "../support/render";
+import { buildActiveSession, buildLogEvent } from "../support/sessionBuilders";
+import { mockRecordRoutes } from "../support/sessionRoutes";
+import { buildJournalWrite } from "../support/writeBuilders";
+
+const user = buildUser();
+const session = buildActiveSession(undefined, [buildLogEvent()]);
+const SESSION_WRITE = buildSessionWrite(session);
+const EMPTY_PROGRESS = { schedules: [], sessions: [] };
+
+it.each([
+  [408, "retry"],
+  [429, "retry"],
+  [503, "retry"],
+  [401, "pause"],
+  [404, "refused"],
+  [422, "refused"],
+])("classifies status %i as %s", (status, expected) => {
+  expect(classifyFailure(parseErrorResponse(status))).toBe(expected);
+});
+
+it("retries a request that got no response", () => {
+  expect(classifyFailure(createNetworkError())).toBe("retry");
+});
+
+it("keeps a session in every render, though a fetch older than its upload is in flight", async () => {
+  const olderFetch = Promise.withResolvers();
+  mockRecordRoutes(user);
+  mockApi.onGet(/progress$/).replyOnce(200, EMPTY_PROGRESS);
+  mockApi.onGet(/progress$/).replyOnce(() => olderFetch.promise);
+  mockApi.onGet(/progress$/).reply(200, { schedules: [], sessions: [SESSION_WRITE.summary] });
+  const sessionCounts = [];
+  const { result } = await renderHookWithProviders(
+    () => {
+      const { data, refetch, isFetching } = useProgressQuery(user.id);
+      sessionCounts.push(data?.sessions.length);
+      return { refetch, isFetching, queue: useQueue(), state: useSyncState(SESSION_WRITE.id) };
+    },
+    { user },
+  );
+  await waitFor(() => expect(sessionCounts).toContain(0));
+
+  await act(async () => void result.current.refetch());
+  await act(() => result.current.queue.enqueue(SESSION_WRITE));
+  await waitFor(() => expect(result.current.state).toBe("sent"));
+  await act(async () => olderFetch.resolve([200, EMPTY_PROGRESS]));
+  await waitFor(() => expect(result.current.isFetching).toBe(false));
+
+  expect(new Set(sessionCounts.slice(sessionCounts.indexOf(1)))).toEqual(new Set([1]));
+});
+
+it("counts a session with its logs as one unsent record, and uploads on reconnect", async () => {
+  mockApi.onPut().networkError();
+  const { result } = await renderHookWithProviders(
+    () => ({ queue: useQueue(), count: useUnsentRecordCount() }),
+    { user },
+  );
+  await setOnline(false);
+  const writes = [SESSION_WRITE, buildLogWrite(session, 0), buildJournalWrite("entry-1")];
+  await act(() => result.current.queue.enqueue(...writes));
+  expect(result.current.count).toBe(2);
+
+  mockApi.reset();
+  mockRecordRoutes(user);
+  await setOnline(true);
+  await waitFor(() => expect(result.current.count).toBe(0));
+});

@@ -1,0 +1,208 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
+import { AccessibilityInfo } from "react-native";
+
+import * as exerciseHeading from "../../../../screens/patient/session/ExerciseHeading";
+import { GuidedSessionScreen } from "../../../../screens/patient/session/GuidedSessionScreen";
+import { playHaptic } from "../../../../services/haptics";
+import { speakCue } from "../../../../services/speech";
+import { emitAppState } from "../../../support/appState";
+import { buildUser } from "../../../support/builders";
+import { mockFigures } from "../../../support/exerciseBuilders";
+import { renderScreen } from "../../../support/render";
+import {
+  buildLogEvent,
+  buildSessionProgram,
+  storeActiveSession,
+} from "../../../support/sessionBuilders";
+import {
+  listSavedBodies,
+  mockPatientRoutes,
+  mockRecordRoutes,
+} from "../../../support/sessionRoutes";
+
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+jest.mock("../../../../services/haptics");
+jest.mock("../../../../services/speech", () => ({
+  speakCue: jest.fn(async () => undefined),
+  stopSpeaking: jest.fn(async () => undefined),
+}));
+
+const user = buildUser({ timeZone: "UTC" });
+const HOLD_30 = [{ holdSeconds: 30 }, {}];
+const FINISH_SETS = ["start", "completeSet", "completeSet", "completeSet"].map((type) => ({ type }));
+
+async function renderSession(doses, events = []) {
+  const program = buildSessionProgram(doses);
+  mockPatientRoutes({ program });
+  await storeActiveSession(user.id, program, events);
+  const view = await renderScreen(GuidedSessionScreen, { user });
+  await screen.findByRole("button", { name: "Exit session" });
+  await advanceSeconds(0);
+  return view;
+}
+
+async function pressButton(name, count = 1) {
+  for (let index = 0; index < count; index += 1) {
+    await fireEvent.press(screen.getByRole("button", { name }));
+  }
+  await advanceSeconds(0);
+}
+
+/** Each second has its own act, so that every step renders. */
+async function advanceSeconds(seconds) {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  for (let index = 0; index < seconds; index += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+}
+
+async function startHold() {
+  await renderSession(HOLD_30);
+  await pressButton("Start exercise");
+  await advanceSeconds(7);
+}
+
+const getTimer = () => screen.getByRole("timer");
+const listSpoken = () => speakCue.mock.calls.map(([text]) => text);
+const countHeavyHaptics = () => playHaptic.mock.calls.filter(([kind]) => kind === "heavy").length;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse("2027-03-01T09:00:00Z") });
+  jest.clearAllMocks();
+  mockFigures();
+  mockRecordRoutes(user);
+});
+
+describe("run", () => {
+  it("completes 3 × 10, hold 5 s, each side with one tap before the rating step", async () => {
+    await renderSession([{ holdSeconds: 5, bodySide: "each" }]);
+    await pressButton("Start exercise");
+    // Get ready, 60 repetitions of 9 s, 4 rests of 30 s and the side change.
+    await advanceSeconds(5 + 60 * 9 + 4 * 30 + 15);
+    expect(screen.getByRole("heading", { name: "How was that?" })).toBeOnTheScreen();
+    expect(countHeavyHaptics()).toBe(60);
+    expect(listSpoken()).toContain("Change sides. Right side next.");
+  });
+
+  it("counts a hold down from 30, keeps the screen awake and vibrates at zero", async () => {
+    await startHold();
+    expect(getTimer()).toHaveAccessibleName("Hold, 30 seconds left");
+    expect(useKeepAwake).toHaveBeenCalled();
+    await advanceSeconds(29);
+    expect(countHeavyHaptics()).toBe(0);
+    await advanceSeconds(1);
+    expect(countHeavyHaptics()).toBe(1);
+  });
+
+  it("pauses in the background, so time away completes nothing", async () => {
+    await startHold();
+    await advanceSeconds(5);
+    await emitAppState("background");
+    await act(() => jest.advanceTimersByTimeAsync(600_000));
+    await emitAppState("active");
+    await pressButton("Resume");
+    expect(getTimer()).toHaveAccessibleName("Hold, 25 seconds left");
+  });
+
+  it("does not render the rest of the screen while the timer runs", async () => {
+    const renderHeading = jest.spyOn(exerciseHeading, "ExerciseHeading");
+    await startHold();
+    expect(renderHeading).toHaveBeenCalled();
+    renderHeading.mockClear();
+    await advanceSeconds(40);
+    expect(renderHeading).not.toHaveBeenCalled();
+    renderHeading.mockRestore();
+  });
+
+  it("offers more rest and skip rest after Set done", async () => {
+    await startHold();
+    await pressButton("Set done");
+    await pressButton(/More rest/);
+    expect(getTimer()).toHaveAccessibleName("Rest, 45 seconds left");
+    await pressButton("Skip rest");
+    expect(screen.getByLabelText("Set 2 of 3")).toBeOnTheScreen();
+  });
+
+  it("speaks the counts and cues of a repetition", async () => {
+    await startHold();
+    await advanceSeconds(32);
+    expect(listSpoken().slice(1)).toEqual(["Get ready.", "1", "Hold", "10 more seconds", "Relax", "2"]);
+  });
+
+  it("is silent when muted, and announces only the breaks", async () => {
+    await renderSession(HOLD_30);
+    await pressButton("Turn voice off");
+    jest.clearAllMocks();
+    await pressButton("Start exercise");
+    await advanceSeconds(45);
+    expect(speakCue).not.toHaveBeenCalled();
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["Get ready."]]);
+  });
+});
+
+describe("rating", () => {
+  it("sends unset scores as null", async () => {
+    await renderSession(undefined, FINISH_SETS);
+    await pressButton("Save and continue");
+    await waitFor(() =>
+      expect(listSavedBodies(/logs/)).toMatchObject([{ completed: true, rpe: null, pain: null }]),
+    );
+  });
+
+  it("records a skip with its reason, pain and note", async () => {
+    await renderSession();
+    await pressButton("Skip");
+    await fireEvent.press(screen.getByRole("radio", { name: "It hurts" }));
+    await pressButton("Increase pain", 3);
+    await fireEvent.changeText(screen.getByLabelText("Note"), " Swollen ");
+    await pressButton("Skip exercise");
+    await waitFor(() =>
+      expect(listSavedBodies(/logs/)).toMatchObject([
+        { completed: false, skipReason: "pain", pain: 3, note: "Swollen" },
+      ]),
+    );
+  });
+
+  it("can end the session from the notice that follows pain 8", async () => {
+    await renderSession(undefined, FINISH_SETS);
+    await pressButton("Increase pain", 8);
+    await pressButton("Save and continue");
+    expect(await screen.findByText("Sent to your clinician")).toBeOnTheScreen();
+    await pressButton("End session");
+    await waitFor(() => expect(listSavedBodies(/sessions/).at(-1).status).toBe("partial"));
+  });
+});
+
+describe("ending", () => {
+  it("pauses on exit and saves a partial session with the pain score", async () => {
+    await startHold();
+    await pressButton("Exit session");
+    await advanceSeconds(3);
+    expect(screen.getByLabelText("Paused, 30 seconds left", { hidden: true })).toBeOnTheScreen();
+    await pressButton("Increase pain", 2);
+    await pressButton("End session");
+    await waitFor(() => expect(listSavedBodies(/sessions/).at(-1)?.status).toBe("partial"));
+    expect(listSavedBodies(/logs/)).toMatchObject([{ completed: false, pain: 2 }]);
+  });
+
+  it("asks before a back action leaves the session", async () => {
+    const { goBack } = await renderSession();
+    await goBack();
+    expect(screen.getByRole("heading", { name: "End this session?" })).toBeOnTheScreen();
+  });
+
+  it("shows the summary with the new streak, and completes on Finish", async () => {
+    await renderSession(undefined, [buildLogEvent(), buildLogEvent()]);
+    expect(screen.getByText("2 of 2 exercises done")).toBeOnTheScreen();
+    expect(await screen.findByText("1-day streak")).toBeOnTheScreen();
+    await pressButton("Finish");
+    await waitFor(() => expect(listSavedBodies(/sessions/)).toMatchObject([{ status: "completed" }]));
+  });
+
+  it("says that a session with everything skipped does not count", async () => {
+    const skip = buildLogEvent({ completed: false });
+    await renderSession(undefined, [skip, skip]);
+    expect(screen.getByText(/at least half of the exercises/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,173 @@
+import { openTab, setOffline } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { completeExercise, completeSession, pressButton } from "./support/session";
+
+const EXERCISE_NAMES = ["Heel Slide", "Glute Bridge", "Wall Slide", "Straight Leg Raise"];
+
+function buildProgram(exerciseCount: number, holdSeconds = 0) {
+  return {
+    weekdays: [1, 3, 5],
+    prescriptions: EXERCISE_NAMES.slice(0, exerciseCount).map((exercise) => ({
+      exercise,
+      sets: 3,
+      reps: 10,
+      holdSeconds,
+    })),
+  };
+}
+
+test("Acceptance 3: Hold time", async ({ api, openApp }) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  await api.assignProgram(clinician, patient, buildProgram(1, 30));
+  const page = await openApp(patient);
+
+  await pressButton(page, "Start session");
+  await expect(page.getByRole("button", { name: "Start exercise" })).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await pressButton(page, "Start exercise");
+  const timer = page.getByRole("timer");
+  await expect(timer).toHaveAccessibleName("Get ready, 5 seconds left");
+  await page.clock.runFor(7_000);
+
+  await expect(page.getByText("3 × 10, hold 30 s").filter({ visible: true })).toBeVisible();
+  await expect(timer).toHaveText("Hold30");
+  await page.clock.runFor(1_000);
+  await expect(timer).toHaveText("Hold29");
+});
+
+test("Acceptance 9: Offline session", async ({ api, openApp }) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  await api.assignProgram(clinician, patient, buildProgram(2));
+  const page = await openApp(patient);
+  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+
+  await setOffline(page, true);
+  await completeSession(page, [{ effort: 4, pain: 2, note: "Easier than last week" }, { pain: 1 }]);
+  await expect(page.getByRole("heading", { name: "Done for today" })).toBeVisible();
+  await expect(page.getByText("Saved on this phone", { exact: true })).toBeVisible();
+  await setOffline(page, false);
+  await expect(page.getByText("Sent", { exact: true })).toBeVisible();
+
+  const clinicianPage = await openApp(clinician);
+  await clinicianPage.getByRole("button", { name: patient.user.displayName }).click();
+  await expect(clinicianPage.getByText("Easier than last week").first()).toBeVisible();
+});
+
+test("resumes at exercise 3 with both logs after a reload", async ({ api, openApp }) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  await api.assignProgram(clinician, patient, buildProgram(4));
+  const page = await openApp(patient);
+  await pressButton(page, "Start session");
+  await completeExercise(page, { pain: 1 });
+  await completeExercise(page, { pain: 2 });
+  await pressButton(page, "Start exercise");
+  await pressButton(page, "Set done");
+
+  await page.reload();
+  await pressButton(page, "Resume session");
+
+  await expect(page.getByRole("heading", { name: "Exercise 3 of 4" })).toBeVisible();
+  await expect(page.getByLabel("Set 2 of 3")).toBeVisible();
+  await expect(page.getByRole("timer")).toHaveAccessibleName(/^Paused/);
+  await expect
+    .poll(async () => (await patient.get(`/patients/${patient.user.id}/sessions`)).items)
+    .toMatchObject([{ status: "in_progress", logs: [{ pain: 1 }, { pain: 2 }] }]);
+});
+
+test("opens cold after a week offline, and keeps a session until it reconnects", async ({
+  api,
+  openApp,
+  clock,
+}) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  await api.assignProgram(clinician, patient, buildProgram(1));
+  const page = await openApp(patient);
+  await page.waitForResponse(/\/animation/);
+  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  await page.clock.runFor(5_000);
+
+  await setOffline(page, true);
+  await clock.set("2027-03-08T09:00:00Z");
+  await page.reload();
+  await expect(page.getByText("Offline", { exact: true })).toBeVisible();
+  await pressButton(page, "Start session");
+  await expect(page.getByRole("heading", { name: "Get into position" })).toBeVisible();
+  await expect(page.getByRole("img", { name: /Heel Slide/ })).toBeVisible();
+  await completeExercise(page, { pain: 2 });
+  await pressButton(page, "Finish");
+  await expect(page.getByRole("heading", { name: "Done for today" })).toBeVisible();
+
+  await page.reload();
+  await openTab(page, "Progress");
+  await expect(page.getByText("1 of 1 exercise")).toBeVisible();
+  await setOffline(page, false);
+  await expect
+    .poll(async () => (await patient.get(`/patients/${patient.user.id}/sessions`)).items)
+    .toMatchObject([{ status: "completed", scheduledDate: "2027-03-08" }]);
+});
+
+test("creates one session and one alert when responses are lost", async ({ api, openApp }) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  await api.assignProgram(clinician, patient, buildProgram(1));
+  const page = await openApp(patient);
+  const committedWrites = new Set<string>();
+  await page.route(/\/(sessions|logs)\//, async (route) => {
+    const write = route.request().postData();
+    if (!write || committedWrites.has(write)) return route.fallback();
+    committedWrites.add(write);
+    await route.fetch();
+    await route.abort();
+  });
+
+  await pressButton(page, "Start session");
+  await completeExercise(page, { pain: 8 });
+  await expect(page.getByText("Sent to your clinician")).toBeVisible();
+  await pressButton(page, "Continue session");
+  await pressButton(page, "Finish");
+  await expect(page.getByText("Sent", { exact: true })).toBeVisible();
+
+  const sessions = await patient.get(`/patients/${patient.user.id}/sessions`);
+  expect(sessions.items).toMatchObject([{ status: "completed", logs: [{ pain: 8 }] }]);
+  expect((await clinician.get("/alerts")).items).toHaveLength(1);
+});
+
+test("uploads an offline session after the token expires and the patient signs in", async ({
+  api,
+  openApp,
+}) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  await api.assignProgram(clinician, patient, buildProgram(1));
+  const page = await openApp(patient);
+  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  await setOffline(page, true);
+  await completeSession(page, [{ pain: 2 }]);
+
+  await patient.post("/auth/logout");
+  await setOffline(page, false);
+  await page.getByLabel("Email").fill(patient.email);
+  await page.getByLabel("Password", { exact: true }).fill(patient.password);
+  await pressButton(page, "Sign in");
+
+  await expect
+    .poll(async () => (await clinician.get(`/patients/${patient.user.id}/sessions`)).items)
+    .toMatchObject([{ status: "completed" }]);
+});
+
+test("accepts an offline session of a version that was replaced meanwhile", async ({
+  api,
+  openApp,
+}) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  const program = await api.assignProgram(clinician, patient, buildProgram(1));
+  const page = await openApp(patient);
+  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  await setOffline(page, true);
+  await completeSession(page, [{ pain: 2 }]);
+
+  await reviseReps(clinician, program, 12);
+  await setOffline(page, false);
+
+  await expect(page.getByText("Sent", { exact: true })).toBeVisible();
+  await expect(page.getByText("10 → 12")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Done for today" })).toBeVisible();
+});
