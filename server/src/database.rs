@@ -9,7 +9,11 @@ use sea_orm::{
     sqlx::postgres::PgConnectOptions,
 };
 
-use crate::config::Config;
+use crate::{
+    clock::{Clock, SystemClock},
+    config::Config,
+    services::catalog::load_catalog,
+};
 
 /// How long a request waits for a connection before it is answered with 503.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
@@ -50,7 +54,10 @@ pub async fn connect_and_migrate(config: &Config) -> anyhow::Result<DatabaseConn
 
 /// Brings the database to the state that this release expects.
 pub async fn prepare_database(db: &DatabaseConnection) -> anyhow::Result<()> {
-    run_migrations(db).await.context("migration failed")
+    run_migrations(db).await.context("migration failed")?;
+    load_catalog(db, SystemClock.now())
+        .await
+        .context("cannot load the exercise catalog")
 }
 
 /// Applies pending migrations. An advisory lock makes instances that start together take turns.

@@ -1,6 +1,7 @@
 //! The Limbwise server.
 
 pub mod auth;
+pub mod blocking;
 pub mod casing;
 pub mod catalog;
 pub mod clock;
@@ -20,6 +21,7 @@ pub mod pdf;
 pub mod push;
 pub mod rate_limit;
 pub mod realtime;
+pub mod response;
 pub mod routes;
 pub mod rules;
 pub mod server;

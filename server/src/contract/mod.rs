@@ -12,6 +12,7 @@ pub mod media;
 pub mod messages;
 pub mod patients;
 pub mod pdfs;
+pub mod personal_data;
 pub mod programs;
 pub mod progress;
 pub mod recommendations;

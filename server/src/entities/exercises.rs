@@ -13,7 +13,7 @@ pub enum MediaType {
 }
 
 /// A built-in or custom exercise.
-#[derive(Clone, Debug, PartialEq, Eq, DeriveEntityModel)]
+#[derive(Clone, Debug, Default, PartialEq, Eq, DeriveEntityModel)]
 #[sea_orm(table_name = "exercises")]
 pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]

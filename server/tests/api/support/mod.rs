@@ -5,6 +5,7 @@ mod client;
 mod database;
 mod fakes;
 mod jobs;
+mod library;
 mod openapi;
 mod socket;
 
@@ -17,6 +18,7 @@ pub use uuid::Uuid;
 pub use self::{
     app::{PASSWORD, TestApp},
     client::{TestClient, TestResponse},
+    library::*,
     socket::TestSocket,
 };
 
