@@ -7,7 +7,7 @@ import {
 } from "@tanstack/react-query";
 
 import { hasErrorCode } from "./apiError";
-import { getLink, redeemInvite, type Link } from "./generated";
+import { endLink, getLink, redeemInvite, type Link } from "./generated";
 
 export const linkKeys = { mine: ["link"] as const };
 
@@ -30,6 +30,18 @@ export function useRedeemInviteMutation(): UseMutationResult<Link, Error, string
     onError: (error) => {
       // An earlier attempt succeeded, but its response was lost.
       if (hasErrorCode(error, "already_linked")) void queryClient.invalidateQueries();
+    },
+  });
+}
+
+/** Ends the link whose id is passed. That changes the program and the conversation too. */
+export function useEndMyLinkMutation(): UseMutationResult<unknown, Error, string> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => endLink({ path: { id } }),
+    onSuccess: () => {
+      queryClient.setQueryData(linkKeys.mine, null);
+      void queryClient.invalidateQueries();
     },
   });
 }

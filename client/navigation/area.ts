@@ -1,10 +1,9 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
+import type { Role } from "../api/generated";
 import type { Services } from "../services/types";
 import type { RouteName, StackScreenProps, TabName } from "./routes";
-
-type Role = "patient" | "clinician";
 
 interface ScreenDefinition<Name extends RouteName> {
   name: Name;

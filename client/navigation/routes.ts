@@ -18,7 +18,7 @@ export type ClinicianTabParamList = {
 export type RootStackParamList = {
   // Signed out
   Welcome: undefined;
-  SignIn: { email?: string } | undefined;
+  SignIn: { email: string; isExpired?: boolean } | undefined;
   SignUp: undefined;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };

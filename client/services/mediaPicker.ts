@@ -1,6 +1,7 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 
 import type { MediaPicker, PickedMedia } from "./types";
 
@@ -37,9 +38,11 @@ function describeVideo(asset: ImagePicker.ImagePickerAsset): PickedMedia {
 
 export const mediaPicker: MediaPicker = {
   async pick() {
-    // Android grants this without a prompt, since its photo picker needs no permission.
-    const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
-    if (!granted) return { status: "denied" };
+    // Android's photo picker needs no permission. iOS needs one to hand over an original video.
+    if (Platform.OS === "ios") {
+      const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+      if (!granted) return { status: "denied" };
+    }
 
     const { assets } = await ImagePicker.launchImageLibraryAsync({
       mediaTypes: ["images", "videos"],

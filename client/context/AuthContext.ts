@@ -1,0 +1,19 @@
+import { createContext } from "react";
+
+import type { User } from "../api/generated";
+import type { SignOutReason } from "../navigation/area";
+import type { Credentials } from "../services/credentialStore";
+
+export type AuthState =
+  | { status: "restoring" }
+  | { status: "signedIn"; credentials: Credentials }
+  | { status: "signedOut"; previous?: { user: User; reason: SignOutReason } };
+
+export interface Auth {
+  state: AuthState;
+  signIn: (credentials: Credentials) => Promise<void>;
+  /** Ends the sign-in on this phone. It sends nothing to the server. */
+  signOut: (user: User, reason: SignOutReason) => void;
+}
+
+export const AuthContext = createContext<Auth | null>(null);

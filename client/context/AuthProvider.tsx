@@ -1,0 +1,73 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+
+import type { User } from "../api/generated";
+import { useServices } from "../hooks/useServices";
+import type { CleanUpContext, SignOutReason } from "../navigation/area";
+import { setAuthToken } from "../services/apiConnection";
+import { type Credentials, readCredentials, writeCredentials } from "../services/credentialStore";
+import { AuthContext, type AuthState } from "./AuthContext";
+
+interface AuthProviderProps {
+  /** Removes an account's data from the phone. It must not reject. */
+  cleanUp: (context: CleanUpContext) => Promise<void>;
+  children: ReactNode;
+}
+
+export function AuthProvider({ cleanUp, children }: AuthProviderProps): ReactElement {
+  const services = useServices();
+  const [state, setState] = useState<AuthState>({ status: "restoring" });
+  const lastCleanUp = useRef(Promise.resolve());
+
+  useEffect(() => {
+    readCredentials(services.tokenStorage).then(
+      (credentials) => {
+        setAuthToken(credentials?.token ?? null);
+        setState(credentials ? { status: "signedIn", credentials } : { status: "signedOut" });
+      },
+      (error: unknown) => {
+        services.crashReporter.recordError(error, "readCredentials");
+        setState({ status: "signedOut" });
+      },
+    );
+  }, [services]);
+
+  // In an effect, so that the signed-in tree has unmounted and can write nothing more.
+  useEffect(() => {
+    if (state.status !== "signedOut" || !state.previous) return;
+    const { user, reason } = state.previous;
+    setAuthToken(null);
+    lastCleanUp.current = lastCleanUp.current.then(() =>
+      cleanUp({ userId: user.id, reason, services }),
+    );
+  }, [state, services, cleanUp]);
+
+  const signIn = useCallback(
+    async (credentials: Credentials) => {
+      await lastCleanUp.current;
+      await writeCredentials(services.tokenStorage, credentials);
+      setAuthToken(credentials.token);
+      setState({ status: "signedIn", credentials });
+    },
+    [services],
+  );
+
+  const signOut = useCallback((user: User, reason: SignOutReason) => {
+    // Signing out and deleting the account also revoke the token, which is no expiry.
+    setState((current) =>
+      reason === "expired" && current.status !== "signedIn"
+        ? current
+        : { status: "signedOut", previous: { user, reason } },
+    );
+  }, []);
+
+  const auth = useMemo(() => ({ state, signIn, signOut }), [state, signIn, signOut]);
+  return <AuthContext value={auth}>{children}</AuthContext>;
+}

@@ -1,0 +1,6 @@
+import { useAccount } from "./useAccount";
+
+/** Returns a function that writes the query cache to disk now. */
+export function usePersistQueryCache(): () => Promise<void> {
+  return useAccount().cacheStore.save;
+}

@@ -1,0 +1,16 @@
+import Constants from "expo-constants";
+import { z } from "zod";
+
+import { registerApp } from "./registerApp";
+import { createCrashReporter } from "./services/crashReporter";
+import { createDeviceServices } from "./services/deviceServices";
+
+const apiUrlSchema = z
+  .string("API_URL must be set when the app is built")
+  .startsWith("https://", "API_URL must start with https://");
+
+registerApp({
+  crashReporter: createCrashReporter(),
+  apiUrl: apiUrlSchema.parse(Constants.expoConfig?.extra?.apiUrl),
+  ...createDeviceServices(),
+});

@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { IconName } from "../components/Icon";
+import { createTabIcon, TabBar } from "../components/TabBar";
+import { AREAS } from "./areas";
+import type { TabName } from "./routes";
+import { useMessagesBadgeCount } from "./screens/messages";
+import { useAlertsBadgeCount } from "./screens/patients";
+
+interface TabDefinition {
+  name: TabName;
+  icon: IconName;
+  badgeCount?: number;
+}
+
+const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
+
+function findTabScreen(name: TabName): ComponentType | undefined {
+  return AREAS.find((area) => area.tabScreens?.[name])?.tabScreens?.[name];
+}
+
+function Tabs({ tabs }: { tabs: TabDefinition[] }): ReactElement {
+  const { t } = useTranslation("common");
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabs.map(({ name, icon, badgeCount }) => {
+        const component = findTabScreen(name);
+        const options = {
+          title: t(`tabs.${name}`),
+          tabBarIcon: createTabIcon(icon),
+          tabBarBadge: badgeCount || undefined,
+        };
+        return (
+          component && <Tab.Screen key={name} name={name} component={component} options={options} />
+        );
+      })}
+    </Tab.Navigator>
+  );
+}
+
+export function PatientTabs(): ReactElement {
+  const unreadCount = useMessagesBadgeCount();
+  return (
+    <Tabs
+      tabs={[
+        { name: "Today", icon: "sun" },
+        { name: "Progress", icon: "trending-up" },
+        { name: "Journal", icon: "book-open" },
+        { name: "Messages", icon: "message-circle", badgeCount: unreadCount },
+      ]}
+    />
+  );
+}
+
+export function ClinicianTabs(): ReactElement {
+  const alertCount = useAlertsBadgeCount();
+  const unreadCount = useMessagesBadgeCount();
+  return (
+    <Tabs
+      tabs={[
+        { name: "Patients", icon: "users" },
+        { name: "Library", icon: "grid" },
+        { name: "Alerts", icon: "bell", badgeCount: alertCount },
+        { name: "Messages", icon: "message-circle", badgeCount: unreadCount },
+      ]}
+    />
+  );
+}

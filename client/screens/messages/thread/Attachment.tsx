@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import { getErrorMessage } from "../../../api/errorMessages";
+import type { Message } from "../../../api/generated";
+import { useOpenAttachmentMutation } from "../../../api/messages";
+import { Icon } from "../../../components/Icon";
+import { PressableScale } from "../../../components/PressableScale";
+import { Text } from "../../../components/Text";
+import { Radius, Size, Spacing } from "../../../constants/theme";
+import { createThemedStyles } from "../../../hooks/createThemedStyles";
+import { useTheme } from "../../../hooks/useTheme";
+import { useToast } from "../../../hooks/useToast";
+import { getAttachmentFileName } from "../../../lib/messages";
+
+export function Attachment({
+  message,
+  apiPath,
+}: {
+  message: Message;
+  apiPath: string;
+}): ReactElement {
+  const { t } = useTranslation(["messages", "common"]);
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const showToast = useToast();
+  const opening = useOpenAttachmentMutation();
+  const name = message.attachmentName?.replace(/\.pdf$/, "") ?? t("list.attachmentPreview");
+
+  function openAttachment(): void {
+    opening.mutate(
+      { apiPath, fileName: getAttachmentFileName(message) },
+      {
+        onError: (error) =>
+          showToast({
+            message: getErrorMessage(error, t("attachment.failed")),
+            tone: "error",
+            action: { label: t("common:actions.retry"), onPress: openAttachment },
+          }),
+      },
+    );
+  }
+
+  return (
+    <PressableScale
+      accessibilityLabel={t("attachment.open", { name })}
+      aria-busy={opening.isPending}
+      disabled={opening.isPending}
+      onPress={openAttachment}
+      style={styles.attachment}
+    >
+      <View style={styles.tile}>
+        {opening.isPending ? (
+          <ActivityIndicator aria-hidden color={colors.onPrimary} />
+        ) : (
+          <Icon name="file-text" size={22} color="onPrimary" />
+        )}
+      </View>
+      <View style={styles.body}>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {name}
+        </Text>
+        <Text variant="secondary">{t("attachment.hint")}</Text>
+      </View>
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  attachment: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: Spacing.md,
+    paddingTop: Spacing.xs,
+  },
+  tile: {
+    width: Size.touchTarget,
+    height: Size.button,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: Radius.sm,
+    backgroundColor: colors.primary,
+  },
+  body: { flexShrink: 1 },
+}));

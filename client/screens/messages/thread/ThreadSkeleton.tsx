@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+
+import { Skeleton } from "../../../components/Skeleton";
+import { Radius } from "../../../constants/theme";
+
+const BUBBLES = [
+  { width: "64%", height: 64, alignSelf: "flex-start" },
+  { width: "48%", height: 44, alignSelf: "flex-end" },
+  { width: "74%", height: 86, alignSelf: "flex-start" },
+  { width: "58%", height: 64, alignSelf: "flex-end" },
+] as const;
+
+export function ThreadSkeleton(): ReactElement {
+  return (
+    <>
+      {BUBBLES.map(({ alignSelf, ...size }) => (
+        <Skeleton key={size.width} {...size} radius={Radius.card} style={{ alignSelf }} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "../../components/Avatar";
+import { ListRow } from "../../components/ListRow";
+import { RowGroup } from "../../components/RowGroup";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import type { StackScreenProps } from "../../navigation/routes";
+import { AccountSection } from "./AccountSection";
+import { ClinicianSection } from "./ClinicianSection";
+import { DeleteAccountRow } from "./DeleteAccountRow";
+import { NotificationsSection } from "./NotificationsSection";
+import { PreferencesSection } from "./PreferencesSection";
+import { SignOutRow } from "./SignOutRow";
+
+export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): ReactElement {
+  const { t } = useTranslation("settings");
+  const { displayName, email, role } = useCurrentUser();
+
+  return (
+    <Screen title={t("title")} leading="back">
+      <RowGroup>
+        <ListRow
+          title={displayName}
+          subtitle={`${t(`roles.${role}`)}\n${email}`}
+          leading={<Avatar name={displayName} size={56} />}
+          accessibilityLabel={t("name.edit", { name: displayName })}
+          onPress={() => navigation.navigate("EditName")}
+        />
+      </RowGroup>
+      <NotificationsSection />
+      {role === "patient" && <ClinicianSection />}
+      <PreferencesSection />
+      <AccountSection />
+      <RowGroup>
+        <SignOutRow />
+        <DeleteAccountRow />
+      </RowGroup>
+      <Text variant="caption" align="center">
+        {t("version", { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
+
+import type { User } from "../api/generated";
+import { subscribeToTokenRejection } from "../api/httpClient";
+import { createQueryClient } from "../api/queryClient";
+import { resolveApiUrl } from "./apiConnection";
+import type { Credentials } from "./credentialStore";
+import { createQueryCacheStore, isPersistedQuery, type QueryCacheStore } from "./queryCacheStore";
+import { type Socket, SocketClient } from "./socketClient";
+import type { Services } from "./types";
+
+/** The cache and the socket of one sign-in. */
+export interface AccountRuntime {
+  queryClient: QueryClient;
+  cacheStore: QueryCacheStore;
+  socket: Socket;
+  /** Connects the socket and keeps the cache saved. Returns the function that stops both. */
+  start(): () => void;
+}
+
+export function createAccountRuntime(
+  { token, user }: Credentials,
+  services: Services,
+  onTokenRejected: (user: User) => void,
+): AccountRuntime {
+  const queryClient = createQueryClient(services.crashReporter);
+  const cacheStore = createQueryCacheStore(queryClient, user.id, services);
+  const refetchAll = (): void =>
+    void queryClient.invalidateQueries({ predicate: isPersistedQuery });
+  const rejectToken = (): void => onTokenRejected(user);
+  const socket = new SocketClient({
+    url: resolveApiUrl("/ws").replace(/^http/, "ws"),
+    token,
+    onReconnect: refetchAll,
+    onTokenRejected: rejectToken,
+  });
+
+  function followConnectivity(): void {
+    if (onlineManager.isOnline()) socket.connect();
+    else socket.disconnect();
+  }
+
+  function start(): () => void {
+    followConnectivity();
+    const stopFunctions = [
+      cacheStore.startSaving(),
+      subscribeToTokenRejection(rejectToken),
+      onlineManager.subscribe(followConnectivity),
+      // The system may end a backgrounded app without notice.
+      focusManager.subscribe((isFocused) =>
+        isFocused ? followConnectivity() : void cacheStore.save(),
+      ),
+      socket.subscribeToEvents((event) => {
+        if (event.type === "link:ended") refetchAll();
+      }),
+    ];
+    return () => {
+      stopFunctions.forEach((stop) => stop());
+      socket.disconnect();
+    };
+  }
+
+  return { queryClient, cacheStore, socket, start };
+}

@@ -1,0 +1,18 @@
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+/** Makes React Query's managers the app's one source for "online" and "in the foreground". */
+export function trackConnectivity(): void {
+  // The reachability probe would contact a third party, and API failures tell us more.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener("change", (state) =>
+      setFocused(state === "active"),
+    );
+    return () => subscription.remove();
+  });
+}

@@ -1,0 +1,19 @@
+import { registerApp } from "../client/registerApp";
+import { getDevApiUrl } from "./apiUrl";
+import { PREVIEW_STORAGE_KEYS } from "./previewStorage";
+import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { consoleCrashReporter } from "./standIns/crashReporter";
+import { browserFiles } from "./standIns/files";
+import { browserMediaPicker } from "./standIns/mediaPicker";
+import { browserNotifications } from "./standIns/notifications";
+import { browserTokenStorage } from "./standIns/tokenStorage";
+
+registerApp({
+  apiUrl: localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),
+  tokenStorage: browserTokenStorage,
+  notifications: browserNotifications,
+  files: browserFiles,
+  mediaPicker: browserMediaPicker,
+  DateTimePicker: BrowserDateTimePicker,
+  crashReporter: consoleCrashReporter,
+});

@@ -1,0 +1,49 @@
+import type { Page, Route } from "@playwright/test";
+
+import type { LocalNotification } from "../../client/services/types";
+import { PREVIEW_STORAGE_KEYS } from "../../dev/previewStorage";
+
+export async function openTab(page: Page, title: string) {
+  await page.getByRole("tab", { name: title }).click();
+}
+
+/** Airplane mode. The app's own files still load, as they do from a phone's storage. */
+export async function setOffline(page: Page, isOffline: boolean) {
+  const appFiles = `${new URL(page.url()).origin}/**`;
+  if (isOffline) {
+    await page.route(appFiles, async (route) => route.fulfill({ response: await route.fetch() }));
+  }
+  await page.context().setOffline(isOffline);
+  if (!isOffline) await page.unroute(appFiles);
+}
+
+function routeApiRequests(page: Page, urlPattern: RegExp, handle: (route: Route) => unknown) {
+  return page.route(urlPattern, (route) =>
+    route.request().resourceType() === "xhr" ? handle(route) : route.fallback(),
+  );
+}
+
+/** Leaves matching API requests unanswered, which holds a screen in its loading state. */
+export function stallRequests(page: Page, urlPattern: RegExp) {
+  return routeApiRequests(page, urlPattern, () => undefined);
+}
+
+/** Answers matching API requests with a server fault. `page.unroute(urlPattern)` ends it. */
+export function failRequests(page: Page, urlPattern: RegExp) {
+  return routeApiRequests(page, urlPattern, (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { code: "internal_error", message: "injected fault", fields: [] },
+    }),
+  );
+}
+
+/** The local notifications that the app has shown, or has scheduled for later. */
+export async function listNotifications(
+  page: Page,
+  kind: "presented" | "scheduled" = "presented",
+): Promise<(LocalNotification & { date?: string })[]> {
+  const key = PREVIEW_STORAGE_KEYS[`${kind}Notifications`];
+  return JSON.parse(await page.evaluate((name) => localStorage.getItem(name) ?? "[]", key));
+}
