@@ -28,7 +28,6 @@ export type RootStackParamList = {
 
   // Patients
   PatientTabs: NavigatorScreenParams<PatientTabParamList> | undefined;
-  LinkClinician: undefined;
   GuidedSession: undefined;
   JournalEntry: { entryId?: string } | undefined;
 

@@ -22,7 +22,9 @@ export async function runExercise(page: Page) {
   await expect(page.getByRole("timer")).toBeVisible();
   await expect(async () => {
     await page.clock.fastForward("01:00");
-    await expect(page.getByRole("heading", { name: "How was that?" })).toBeVisible({ timeout: 200 });
+    await expect(page.getByRole("heading", { name: "How was that?" })).toBeVisible({
+      timeout: 200,
+    });
   }).toPass({ intervals: [0] });
 }
 

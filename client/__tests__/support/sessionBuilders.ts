@@ -14,23 +14,12 @@ const EXERCISE_NAMES = ["Heel Slide", "Glute Bridge", "Wall Slide", "Calf Raise"
 export function buildSessionProgram(doses = [{}, {}], overrides = {}) {
   const prescriptions = doses.map((dose, index) =>
     buildPrescription({
-      id: `prescription-${index}`,
-      prescriptionKey: `key-${index}`,
       order: index,
-      sets: 3,
-      reps: 10,
-      holdSeconds: 0,
-      bodySide: null,
-      exerciseId: `exercise-${index}`,
-      exercise: buildExercise({ id: `exercise-${index}`, name: EXERCISE_NAMES[index] }),
+      exercise: buildExercise({ name: EXERCISE_NAMES[index] }),
       ...dose,
     }),
   );
   return buildProgram({
-    id: "program-1",
-    seriesId: "program-1",
-    name: "Knee, weeks 3–6",
-    weekdays: [1, 3, 5],
     startDate: MONDAY,
     effectiveFrom: MONDAY,
     prescriptions,

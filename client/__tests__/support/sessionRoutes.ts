@@ -10,7 +10,10 @@ export const LINK = {
 function mockSaveRoute(urlPattern, buildResponse) {
   mockApi
     .onPut(urlPattern)
-    .reply(({ url, data }) => [200, buildResponse({ id: url.split("/").at(-1), ...JSON.parse(data) })]);
+    .reply(({ url, data }) => [
+      200,
+      buildResponse({ id: url.split("/").at(-1), ...JSON.parse(data) }),
+    ]);
 }
 
 /** Accepts every queued write of `user`. */

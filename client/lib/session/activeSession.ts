@@ -1,10 +1,20 @@
 import { z } from "zod";
 
+import type { Exercise } from "../../api/generated";
 import { REGIONS } from "../../constants/regions";
 import { buildTimeline, type Step } from "../exerciseTimeline";
 import { bodySideSchema } from "../writes";
 import { reduceSession, type SessionEvent } from "./sessionMachine";
 import type { SessionState } from "./sessionState";
+
+/** The fields of an exercise that the session's screens depend on. */
+const exerciseSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  region: z.enum(REGIONS),
+  setupCues: z.array(z.string()),
+  performanceCues: z.array(z.string()),
+});
 
 const prescriptionSchema = z.object({
   id: z.string(),
@@ -17,18 +27,7 @@ const prescriptionSchema = z.object({
   restSeconds: z.int().nullable(),
   resistance: z.string().nullable(),
   note: z.string().nullable(),
-  exercise: z.object({
-    id: z.string(),
-    name: z.string(),
-    region: z.enum(REGIONS),
-    setupCues: z.array(z.string()),
-    performanceCues: z.array(z.string()),
-    figureId: z.string().nullable(),
-    mediaId: z.string().nullable(),
-    mediaUrl: z.string().nullable(),
-    mediaType: z.enum(["image", "video"]).nullable(),
-    thumbnailUrl: z.string().nullable(),
-  }),
+  exercise: z.custom<Exercise>((value) => exerciseSchema.safeParse(value).success),
 });
 
 /** The copy of a program version that a session keeps, so that a new version cannot alter it. */

@@ -1,21 +1,15 @@
+import { summarizeOutcomes } from "../outcomeTotals";
 import type { LogWrite, SessionWrite } from "../writes";
 import { getPrescription, type ActiveSession } from "./activeSession";
 
-/** Computes the totals in the way that the server does for a stored session. */
 export function summarizeSession({ program, state }: ActiveSession): SessionWrite["summary"] {
-  const outcomes = state.entries.flatMap(({ outcome }) => outcome ?? []);
-  const painScores = outcomes.flatMap(({ pain }) => pain ?? []);
-  const effortScores = outcomes.flatMap(({ rpe }) => rpe ?? []);
-  const effortSum = effortScores.reduce((sum, score) => sum + score, 0);
   return {
     id: state.id,
     programId: program.id,
     scheduledDate: state.scheduledDate,
     status: state.status,
-    completedCount: outcomes.filter(({ completed }) => completed).length,
     exerciseCount: state.entries.length,
-    pain: painScores.length > 0 ? Math.max(...painScores) : null,
-    rpe: effortScores.length > 0 ? Math.round((10 * effortSum) / effortScores.length) / 10 : null,
+    ...summarizeOutcomes(state.entries.flatMap(({ outcome }) => outcome ?? [])),
   };
 }
 

@@ -8,7 +8,7 @@ import { playHaptic } from "../../../../services/haptics";
 import { speakCue } from "../../../../services/speech";
 import { emitAppState } from "../../../support/appState";
 import { buildUser } from "../../../support/builders";
-import { mockFigures } from "../../../support/exerciseBuilders";
+import { mockFigures } from "../../../support/mockFigures";
 import { renderScreen } from "../../../support/render";
 import {
   buildLogEvent,
@@ -30,7 +30,9 @@ jest.mock("../../../../services/speech", () => ({
 
 const user = buildUser({ timeZone: "UTC" });
 const HOLD_30 = [{ holdSeconds: 30 }, {}];
-const FINISH_SETS = ["start", "completeSet", "completeSet", "completeSet"].map((type) => ({ type }));
+const FINISH_SETS = ["start", "completeSet", "completeSet", "completeSet"].map((type) => ({
+  type,
+}));
 
 async function renderSession(doses, events = []) {
   const program = buildSessionProgram(doses);
@@ -127,7 +129,14 @@ describe("run", () => {
   it("speaks the counts and cues of a repetition", async () => {
     await startHold();
     await advanceSeconds(32);
-    expect(listSpoken().slice(1)).toEqual(["Get ready.", "1", "Hold", "10 more seconds", "Relax", "2"]);
+    expect(listSpoken().slice(1)).toEqual([
+      "Get ready.",
+      "1",
+      "Hold",
+      "10 more seconds",
+      "Relax",
+      "2",
+    ]);
   });
 
   it("is silent when muted, and announces only the breaks", async () => {
@@ -197,7 +206,9 @@ describe("ending", () => {
     expect(screen.getByText("2 of 2 exercises done")).toBeOnTheScreen();
     expect(await screen.findByText("1-day streak")).toBeOnTheScreen();
     await pressButton("Finish");
-    await waitFor(() => expect(listSavedBodies(/sessions/)).toMatchObject([{ status: "completed" }]));
+    await waitFor(() =>
+      expect(listSavedBodies(/sessions/)).toMatchObject([{ status: "completed" }]),
+    );
   });
 
   it("says that a session with everything skipped does not count", async () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { TodayScreen } from "../../../../screens/patient/today/TodayScreen";
 import { emitAppState } from "../../../support/appState";
 import { buildUser } from "../../../support/builders";
-import { mockFigures } from "../../../support/exerciseBuilders";
+import { mockFigures } from "../../../support/mockFigures";
 import { buildErrorReply, mockApi } from "../../../support/mockApi";
 import { renderScreen } from "../../../support/render";
 import {
