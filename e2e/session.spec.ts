@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { openTab, setOffline } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { completeExercise, completeSession, pressButton } from "./support/session";
@@ -164,7 +166,11 @@ test("accepts an offline session of a version that was replaced meanwhile", asyn
   await setOffline(page, true);
   await completeSession(page, [{ pain: 2 }]);
 
-  await reviseReps(clinician, program, 12);
+  await clinician.post(`/programs/${program.id}/versions`, {
+    id: randomUUID(),
+    baseVersion: program.version,
+    program: { ...program, prescriptions: [{ ...program.prescriptions[0], reps: 12 }] },
+  });
   await setOffline(page, false);
 
   await expect(page.getByText("Sent", { exact: true })).toBeVisible();

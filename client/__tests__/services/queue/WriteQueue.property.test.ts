@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createNetworkError, parseErrorResponse } from "../../../api/apiError";
 import { classifyFailure } from "../../../api/sync";
