@@ -1,5 +1,5 @@
 import { isEntryEditable, mergeJournalEntries } from "../../lib/journal";
-import { buildJournalEntry } from "../support/journalBuilders";
+import { buildJournalEntry } from "../support/historyBuilders";
 
 function buildWrite(overrides) {
   const { id, ...body } = buildJournalEntry(overrides);

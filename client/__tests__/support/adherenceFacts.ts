@@ -21,8 +21,6 @@ export function buildSessionSummary(scheduledDate, overrides = {}) {
     id: `session-${scheduledDate}`,
     programId: "program-1",
     scheduledDate,
-    startedAt: `${scheduledDate}T09:00:00Z`,
-    endedAt: `${scheduledDate}T09:21:00Z`,
     status: "completed",
     completedCount: 4,
     exerciseCount: 4,
@@ -34,4 +32,13 @@ export function buildSessionSummary(scheduledDate, overrides = {}) {
 
 export function buildFacts(sessionDates, schedules = [buildSchedule()]) {
   return { schedules, sessions: sessionDates.map((date) => buildSessionSummary(date)) };
+}
+
+/** The queued write that ends a session on `scheduledDate`. */
+export function buildFinishedSessionWrite(scheduledDate) {
+  const summary = buildSessionSummary(scheduledDate);
+  const { id, programId, status } = summary;
+  const startedAt = `${scheduledDate}T08:00:00Z`;
+  const body = { programId, status, scheduledDate, startedAt, endedAt: `${scheduledDate}T08:20:00Z` };
+  return { kind: "session", id, body, summary, programName: "Knee recovery", programVersion: 1 };
 }

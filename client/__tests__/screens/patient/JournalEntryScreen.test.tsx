@@ -1,0 +1,148 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { journalKeys } from "../../../api/journal";
+import { JournalScreen } from "../../../screens/patient/journal/JournalScreen";
+import { JournalEntryScreen } from "../../../screens/patient/journalEntry/JournalEntryScreen";
+import { buildJournalEntry, buildPage } from "../../support/historyBuilders";
+import { buildErrorReply, mockApi } from "../../support/mockApi";
+import { renderScreen, setOnline } from "../../support/render";
+import { resumeAppAt, startTestsAt } from "../../support/systemTime";
+
+startTestsAt("2027-03-05T12:00:00Z");
+
+beforeEach(() => {
+  mockApi.onGet(/\/journal/).reply(200, buildPage([]));
+  mockApi.onPut(/\/journal\//).reply(({ url, data }) => {
+    const entry = buildJournalEntry({ id: url.split("/").at(-1), ...JSON.parse(data) });
+    return [200, { entry, clinicianNotified: entry.pain >= 7 }];
+  });
+});
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+async function enterScores(pain = 1) {
+  for (let step = 0; step < pain; step += 1) await pressButton("Increase pain");
+  await pressButton("Decrease fatigue");
+  await pressButton("Increase mood");
+}
+
+function renderEditForm() {
+  return renderScreen(JournalEntryScreen, {
+    params: { entryId: "entry-1" },
+    prepareQueryClient: (queryClient) =>
+      queryClient.setQueryData(journalKeys.list("patient-1"), {
+        pages: [buildPage([buildJournalEntry()])],
+        pageParams: [null],
+      }),
+  });
+}
+
+async function waitForSavedEntry() {
+  await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
+  const [{ url, data }] = mockApi.history.put;
+  return { id: url.split("/").at(-1), ...JSON.parse(data) };
+}
+
+test("saves the scores and the trimmed notes, then closes", async () => {
+  const { getCurrentRoute } = await renderScreen(JournalEntryScreen);
+  await enterScores();
+  await fireEvent.changeText(screen.getByLabelText("Notes (optional)"), "  Walked to the shop ");
+  await pressButton("Save entry");
+
+  expect(await waitForSavedEntry()).toMatchObject({ revision: 1, pain: 1, fatigue: 0, mood: 1, notes: "Walked to the shop" });
+  await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
+});
+
+test("names the scores that are still unset", async () => {
+  await renderScreen(JournalEntryScreen);
+  await pressButton("Increase pain");
+  await pressButton("Save entry");
+
+  expect(await screen.findByText("Still to score: fatigue, mood")).toBeOnTheScreen();
+  expect(mockApi.history.put).toHaveLength(0);
+});
+
+test("states the limit for notes that are too long", async () => {
+  await renderScreen(JournalEntryScreen);
+  await enterScores();
+  await fireEvent.changeText(screen.getByLabelText("Notes (optional)"), "a".repeat(5001));
+  await pressButton("Save entry");
+
+  expect(await screen.findByText("Notes can be up to 5000 characters")).toBeOnTheScreen();
+});
+
+test("keeps the input when the phone cannot store the entry", async () => {
+  await renderScreen(JournalEntryScreen);
+  await enterScores();
+  await fireEvent.changeText(screen.getByLabelText("Notes (optional)"), "Sore today");
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("storage is full"));
+  await pressButton("Save entry");
+
+  expect(await screen.findByText("Couldn't save, retry")).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Sore today")).toBeOnTheScreen();
+});
+
+test("keeps a refused entry in the journal after a restart", async () => {
+  mockApi.onPut(/\/journal\//).reply(...buildErrorReply(422, "validation_failed"));
+  const { unmount } = await renderScreen(JournalEntryScreen);
+  await enterScores();
+  await fireEvent.changeText(screen.getByLabelText("Notes (optional)"), "Sore today");
+  await pressButton("Save entry");
+  await waitForSavedEntry();
+  await unmount();
+
+  await renderScreen(JournalScreen);
+
+  expect(await screen.findByText("Couldn't save, retry")).toBeOnTheScreen();
+  expect(screen.getByText("Sore today")).toBeOnTheScreen();
+});
+
+test.each([true, false])("shows the emergency notice after high pain (online: %s)", async (isOnline) => {
+  await setOnline(isOnline);
+  await renderScreen(JournalEntryScreen);
+  await enterScores(7);
+  await pressButton("Save entry");
+
+  expect(await screen.findByText(/emergency number/)).toBeOnTheScreen();
+});
+
+test("asks before discarding input", async () => {
+  const { goBack } = await renderScreen(JournalEntryScreen);
+  await pressButton("Increase pain");
+
+  await goBack();
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("saves an edit as the next revision with the original creation time", async () => {
+  await renderEditForm();
+  await pressButton("Increase pain");
+  await pressButton("Save changes");
+
+  expect(await waitForSavedEntry()).toMatchObject({ id: "entry-1", revision: 2, pain: 4, createdAt: "2027-03-05T08:00:00.000Z" });
+});
+
+test("saves the input as a new entry when the edit window closes during the edit", async () => {
+  await renderEditForm();
+  await pressButton("Increase pain");
+
+  await resumeAppAt("2027-03-06T09:00:00Z");
+  await pressButton("Save as a new entry");
+
+  const savedEntry = await waitForSavedEntry();
+  expect(savedEntry).toMatchObject({ revision: 1, pain: 4, notes: "Stiff after the walk" });
+  expect(savedEntry.id).not.toBe("entry-1");
+});
+
+test("deletes an entry after confirmation, then closes", async () => {
+  mockApi.onDelete(/\/journal\/entry-1/).reply(204);
+  const { getCurrentRoute } = await renderEditForm();
+
+  await pressButton("Delete entry");
+  await pressButton("Delete");
+
+  await waitFor(() => expect(mockApi.history.delete).toHaveLength(1));
+  await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
+});
