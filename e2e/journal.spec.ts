@@ -68,10 +68,15 @@ test("a deleted entry leaves the journal and the server", async ({ api, openApp 
   await pressButton(page, "Delete");
 
   await expect(page.getByRole("heading", { name: "How are you feeling?" })).toBeVisible();
-  await expect.poll(() => patient.get(`/patients/${patient.user.id}/journal`)).toMatchObject({ items: [] });
+  await expect
+    .poll(() => patient.get(`/patients/${patient.user.id}/journal`))
+    .toMatchObject({ items: [] });
 });
 
-test("high pain in the journal alerts the clinician and tells the patient", async ({ api, openApp }) => {
+test("high pain in the journal alerts the clinician and tells the patient", async ({
+  api,
+  openApp,
+}) => {
   const { clinician, patient } = await api.createLinkedPair();
   const page = await openApp(patient);
   await openTab(page, "Journal");

@@ -2,7 +2,10 @@ import { listNotifications, openTab, setOffline } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { completeSession, pressButton } from "./support/session";
 
-const PROGRAM = { weekdays: [1, 3, 5], prescriptions: [{ exercise: "Heel Slide", sets: 1, reps: 2 }] };
+const PROGRAM = {
+  weekdays: [1, 3, 5],
+  prescriptions: [{ exercise: "Heel Slide", sets: 1, reps: 2 }],
+};
 
 test("Acceptance 6: Adherence and streak", async ({ api, clock, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
@@ -24,12 +27,16 @@ test("Acceptance 6: Adherence and streak", async ({ api, clock, openApp }) => {
   await expect(clinicianPage.getByText("67%")).toBeVisible();
 });
 
-test("a session finished offline counts at once and cancels that day's reminder", async ({ api, openApp }) => {
+test("a session finished offline counts at once and cancels that day's reminder", async ({
+  api,
+  openApp,
+}) => {
   const { clinician, patient } = await api.createLinkedPair();
   patient.user = await patient.patch("/me", { reminderTime: "18:00" });
   await api.assignProgram(clinician, patient, PROGRAM);
   const page = await openApp(patient);
-  const getNextReminderTime = async () => (await listNotifications(page, "scheduled")).map(({ date }) => date).sort()[0];
+  const getNextReminderTime = async () =>
+    (await listNotifications(page, "scheduled")).map(({ date }) => date).sort()[0];
   await expect.poll(getNextReminderTime).toBe("2027-03-01T18:00:00.000Z");
   await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
 
@@ -52,5 +59,7 @@ test("accepting the offer on Today schedules reminders", async ({ api, openApp }
 
   await expect
     .poll(() => listNotifications(page, "scheduled"))
-    .toContainEqual(expect.objectContaining({ identifier: "reminder-2027-03-03", target: "Today" }));
+    .toContainEqual(
+      expect.objectContaining({ identifier: "reminder-2027-03-03", target: "Today" }),
+    );
 });

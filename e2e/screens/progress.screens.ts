@@ -74,7 +74,8 @@ for (const [state, interceptRequests] of [
     });
     for (const tab of ["Progress", "Journal"]) {
       await openTab(page, tab);
-      if (state === "error") await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+      if (state === "error")
+        await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
       await capture(page, `${tab.toLowerCase()}-${state}`);
     }
   });
@@ -89,7 +90,10 @@ test("Progress and Journal: empty", async ({ api, openApp, capture }) => {
   await capture(page, "journal-empty");
 
   await api.assignProgram(clinician, patient, { weekdays: [1, 3, 5, 6] });
-  const travelPage = await openApp(patient, { notificationPermission: "undetermined", timezoneId: "America/Los_Angeles" });
+  const travelPage = await openApp(patient, {
+    notificationPermission: "undetermined",
+    timezoneId: "America/Los_Angeles",
+  });
   await scrollToTop(travelPage.getByRole("heading", { name: "Your phone is on Los Angeles time" }));
   await capture(travelPage, "today-reminder-prompts");
   await openTab(travelPage, "Progress");
@@ -105,7 +109,13 @@ test("Two years of history", async ({ api, clock, openApp, capture }) => {
   const program = await api.assignProgram(clinician, patient, {
     name: "Left total knee replacement, strength and balance, phase two",
     sessionsPerDay: 2,
-    prescriptions: ["Heel Slide", "Glute Bridge", "Straight Leg Raise", "Wall Slide", "Bird Dog"].map((exercise) => ({ exercise })),
+    prescriptions: [
+      "Heel Slide",
+      "Glute Bridge",
+      "Straight Leg Raise",
+      "Wall Slide",
+      "Bird Dog",
+    ].map((exercise) => ({ exercise })),
   });
   await clock.set(now);
   const pastDates = listDates(startDate, addCalendarDays(today, -2));
@@ -113,7 +123,11 @@ test("Two years of history", async ({ api, clock, openApp, capture }) => {
     const pain = Math.round(4.5 - index / 240 + Math.sin(index / 25));
     await Promise.all([
       recordSession(patient, program, date, Array(3).fill({ pain, rpe: pain + 1 + (index % 3) })),
-      recordJournalEntry(patient, `${date}T19:00:00Z`, { pain, fatigue: index % 5, mood: 10 - pain }),
+      recordJournalEntry(patient, `${date}T19:00:00Z`, {
+        pain,
+        fatigue: index % 5,
+        mood: 10 - pain,
+      }),
     ]);
   }
   await recordSession(patient, program, addCalendarDays(today, -1), [

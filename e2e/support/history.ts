@@ -4,7 +4,12 @@ import type { Program, SaveJournalEntryRequest, SaveLogRequest } from "../../cli
 import type { Account } from "./api";
 
 /** Saves a session on `scheduledDate`. `outcomes` belong to the program's first exercises. */
-export async function recordSession(patient: Account, program: Program, scheduledDate: string, outcomes: Partial<SaveLogRequest>[]) {
+export async function recordSession(
+  patient: Account,
+  program: Program,
+  scheduledDate: string,
+  outcomes: Partial<SaveLogRequest>[],
+) {
   const sessionId = randomUUID();
   const endedAt = `${scheduledDate}T08:21:00Z`;
   await patient.put(`/sessions/${sessionId}`, {
@@ -26,6 +31,18 @@ export async function recordSession(patient: Account, program: Program, schedule
   }
 }
 
-export function recordJournalEntry(patient: Account, createdAt: string, values: Partial<SaveJournalEntryRequest> = {}) {
-  return patient.put(`/journal/${randomUUID()}`, { revision: 1, pain: 3, fatigue: 4, mood: 7, createdAt, updatedAt: createdAt, ...values });
+export function recordJournalEntry(
+  patient: Account,
+  createdAt: string,
+  values: Partial<SaveJournalEntryRequest> = {},
+) {
+  return patient.put(`/journal/${randomUUID()}`, {
+    revision: 1,
+    pain: 3,
+    fatigue: 4,
+    mood: 7,
+    createdAt,
+    updatedAt: createdAt,
+    ...values,
+  });
 }

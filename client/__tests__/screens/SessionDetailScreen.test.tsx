@@ -16,7 +16,10 @@ async function renderSession(overrides, options = {}) {
 }
 
 test("shows a clinician each exercise with its scores and note", async () => {
-  await renderSession({ logs: [buildLog({ note: "Tight at the end" })] }, { user: buildUser({ role: "clinician" }) });
+  await renderSession(
+    { logs: [buildLog({ note: "Tight at the end" })] },
+    { user: buildUser({ role: "clinician" }) },
+  );
 
   expect(screen.getByLabelText(/^Heel Slide, .*Done, Pain 2 · Effort 4$/)).toBeOnTheScreen();
   expect(screen.getByText("Tight at the end")).toBeOnTheScreen();

@@ -39,6 +39,12 @@ export function buildFinishedSessionWrite(scheduledDate) {
   const summary = buildSessionSummary(scheduledDate);
   const { id, programId, status } = summary;
   const startedAt = `${scheduledDate}T08:00:00Z`;
-  const body = { programId, status, scheduledDate, startedAt, endedAt: `${scheduledDate}T08:20:00Z` };
+  const body = {
+    programId,
+    status,
+    scheduledDate,
+    startedAt,
+    endedAt: `${scheduledDate}T08:20:00Z`,
+  };
   return { kind: "session", id, body, summary, programName: "Knee recovery", programVersion: 1 };
 }

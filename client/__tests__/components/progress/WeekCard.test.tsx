@@ -7,9 +7,9 @@ import { renderScreen } from "../../support/render";
 test("labels each day of the current week with its state", async () => {
   await renderScreen(<WeekCard facts={buildFacts(["2027-03-01"])} today="2027-03-03" />);
 
-  expect(screen.getAllByRole("img").map((cell) => cell.props["aria-label"].split(": ")[1])).toEqual([
-    "Done", "Rest day", "To do today", "Rest day", "Planned", "Rest day", "Rest day",
-  ]);
+  expect(screen.getAllByRole("img").map((cell) => cell.props["aria-label"].split(": ")[1])).toEqual(
+    ["Done", "Rest day", "To do today", "Rest day", "Planned", "Rest day", "Rest day"],
+  );
 });
 
 test("gives the session count of a twice-daily date that has one session", async () => {

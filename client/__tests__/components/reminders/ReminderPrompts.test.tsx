@@ -15,12 +15,19 @@ const PERMISSION_TITLE = "Would a reminder help?";
 
 startTestsAt("2027-03-01T09:00:00Z");
 
-async function renderPrompts({ facts = buildFacts([]), deviceZone = "Europe/London", profileZone = "Europe/London" } = {}) {
+async function renderPrompts({
+  facts = buildFacts([]),
+  deviceZone = "Europe/London",
+  profileZone = "Europe/London",
+} = {}) {
   const services = createFakeServices();
   services.notifications.getPermission.mockResolvedValue("undetermined");
   jest.mocked(getDeviceTimeZone).mockReturnValue(deviceZone);
   mockApi.onGet("/patients/patient-1/progress").reply(200, facts);
-  const app = await renderScreen(<ReminderPrompts />, { services, user: buildUser({ timeZone: profileZone }) });
+  const app = await renderScreen(<ReminderPrompts />, {
+    services,
+    user: buildUser({ timeZone: profileZone }),
+  });
   await waitFor(() => expect(app.queryClient.isFetching() + app.queryClient.isMutating()).toBe(0));
   return app;
 }

@@ -51,7 +51,9 @@ test("leaves one pending notification per date after six launches", async () => 
     await (await launchApp(services)).unmount();
   }
 
-  expect(await services.notifications.listScheduledIdentifiers()).toHaveLength(MAX_PENDING_REMINDERS);
+  expect(await services.notifications.listScheduledIdentifiers()).toHaveLength(
+    MAX_PENDING_REMINDERS,
+  );
 });
 
 test("cancels Monday's reminder when its session is finished offline", async () => {
@@ -66,11 +68,20 @@ test("cancels Monday's reminder when its session is finished offline", async () 
 test("moves the reminders when the time and zone change", async () => {
   const { queryClient, notifications } = await launchApp();
 
-  await act(async () => queryClient.setQueryData(profileKey, { ...USER, reminderTime: "20:30", timeZone: "Europe/Berlin" }));
+  await act(async () =>
+    queryClient.setQueryData(profileKey, {
+      ...USER,
+      reminderTime: "20:30",
+      timeZone: "Europe/Berlin",
+    }),
+  );
 
   await waitFor(() =>
     expect(notifications.schedule).toHaveBeenCalledWith(
-      expect.objectContaining({ identifier: "reminder-2027-03-01", date: new Date("2027-03-01T19:30:00Z") }),
+      expect.objectContaining({
+        identifier: "reminder-2027-03-01",
+        date: new Date("2027-03-01T19:30:00Z"),
+      }),
     ),
   );
 });
@@ -90,7 +101,9 @@ test("reports a scheduling failure", async () => {
 
   await resumeAppAt("2027-03-01T10:00:00Z");
 
-  await waitFor(() => expect(services.crashReporter.recordError).toHaveBeenCalledWith(error, "rebuildReminders"));
+  await waitFor(() =>
+    expect(services.crashReporter.recordError).toHaveBeenCalledWith(error, "rebuildReminders"),
+  );
 });
 
 test("leaves no reminder after sign-out", async () => {

@@ -50,7 +50,13 @@ test("saves the scores and the trimmed notes, then closes", async () => {
   await fireEvent.changeText(screen.getByLabelText("Notes (optional)"), "  Walked to the shop ");
   await pressButton("Save entry");
 
-  expect(await waitForSavedEntry()).toMatchObject({ revision: 1, pain: 1, fatigue: 0, mood: 1, notes: "Walked to the shop" });
+  expect(await waitForSavedEntry()).toMatchObject({
+    revision: 1,
+    pain: 1,
+    fatigue: 0,
+    mood: 1,
+    notes: "Walked to the shop",
+  });
   await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
 });
 
@@ -98,14 +104,17 @@ test("keeps a refused entry in the journal after a restart", async () => {
   expect(screen.getByText("Sore today")).toBeOnTheScreen();
 });
 
-test.each([true, false])("shows the emergency notice after high pain (online: %s)", async (isOnline) => {
-  await setOnline(isOnline);
-  await renderScreen(JournalEntryScreen);
-  await enterScores(7);
-  await pressButton("Save entry");
+test.each([true, false])(
+  "shows the emergency notice after high pain (online: %s)",
+  async (isOnline) => {
+    await setOnline(isOnline);
+    await renderScreen(JournalEntryScreen);
+    await enterScores(7);
+    await pressButton("Save entry");
 
-  expect(await screen.findByText(/emergency number/)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(/emergency number/)).toBeOnTheScreen();
+  },
+);
 
 test("asks before discarding input", async () => {
   const { goBack } = await renderScreen(JournalEntryScreen);
@@ -121,7 +130,12 @@ test("saves an edit as the next revision with the original creation time", async
   await pressButton("Increase pain");
   await pressButton("Save changes");
 
-  expect(await waitForSavedEntry()).toMatchObject({ id: "entry-1", revision: 2, pain: 4, createdAt: "2027-03-05T08:00:00.000Z" });
+  expect(await waitForSavedEntry()).toMatchObject({
+    id: "entry-1",
+    revision: 2,
+    pain: 4,
+    createdAt: "2027-03-05T08:00:00.000Z",
+  });
 });
 
 test("saves the input as a new entry when the edit window closes during the edit", async () => {

@@ -7,7 +7,11 @@ import { renderScreen, setOnline } from "../../support/render";
 import { resumeAppAt, startTestsAt } from "../../support/systemTime";
 
 const JOURNAL_URL = /\/patients\/patient-1\/journal/;
-const EARLIER_ENTRY = buildJournalEntry({ id: "entry-0", notes: "Slept badly", createdAt: "2027-03-02T20:00:00Z" });
+const EARLIER_ENTRY = buildJournalEntry({
+  id: "entry-0",
+  notes: "Slept badly",
+  createdAt: "2027-03-02T20:00:00Z",
+});
 
 startTestsAt("2027-03-05T12:00:00Z");
 
@@ -24,7 +28,9 @@ test("opens a recent entry for editing", async () => {
   mockApi.onGet(JOURNAL_URL).reply(200, buildPage([buildJournalEntry()]));
   const { getCurrentRoute } = await renderScreen(JournalScreen);
 
-  await fireEvent.press(await screen.findByRole("button", { name: "Edit entry from Today, 08:00" }));
+  await fireEvent.press(
+    await screen.findByRole("button", { name: "Edit entry from Today, 08:00" }),
+  );
 
   expect(getCurrentRoute()).toEqual({ name: "JournalEntry", params: { entryId: "entry-1" } });
 });

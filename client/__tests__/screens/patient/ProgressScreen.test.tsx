@@ -13,7 +13,9 @@ startTestsAt("2027-03-05T12:00:00Z");
 
 function mockProgress(sessionDates, schedules?) {
   mockApi.onGet("/patients/patient-1/progress").reply(200, buildFacts(sessionDates, schedules));
-  mockApi.onGet(/\/patients\/patient-1\/sessions/).reply(200, buildPage(sessionDates.map((date) => buildSession(date))));
+  mockApi
+    .onGet(/\/patients\/patient-1\/sessions/)
+    .reply(200, buildPage(sessionDates.map((date) => buildSession(date))));
 }
 
 test("shows the streak and both adherence windows", async () => {
@@ -98,7 +100,9 @@ test("opens a session from the history", async () => {
   mockProgress(["2027-03-03"]);
   const { getCurrentRoute } = await renderScreen(ProgressScreen);
 
-  await fireEvent.press(await screen.findByRole("button", { name: "Wed 3 Mar, 1 of 1 exercise, 21 min, Pain 2" }));
+  await fireEvent.press(
+    await screen.findByRole("button", { name: "Wed 3 Mar, 1 of 1 exercise, 21 min, Pain 2" }),
+  );
 
   expect(getCurrentRoute()).toEqual({
     name: "SessionDetail",
@@ -110,7 +114,9 @@ test("explains what will appear before the first program", async () => {
   mockProgress([], []);
   await renderScreen(ProgressScreen);
 
-  expect(await screen.findByRole("heading", { name: "Your progress starts here" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("heading", { name: "Your progress starts here" }),
+  ).toBeOnTheScreen();
 });
 
 test("loads again after a failure", async () => {
