@@ -36,7 +36,8 @@ impl Scenario {
         let session_id = record_painful_session(&app, &patient, &program).await;
         write_journal_entry(&app, &patient).await;
         let deleted_entry_path = write_journal_entry(&app, &patient).await;
-        patient.delete(&deleted_entry_path).await.expect_ok();
+        let deletion = format!("{deleted_entry_path}?deletedAt=2027-03-01T09:00:00Z");
+        patient.delete(&deletion).await.expect_ok();
         send_message(&app, &patient, &pdf["conversationId"]).await;
         let reset = json!({ "email": patient.email });
         app.anonymous()
@@ -56,6 +57,8 @@ impl Scenario {
 
     async fn delete_account(&self, client: &TestClient) {
         client.delete("/me").await.expect_ok();
+        // Lets the delayed push of the last message run as well.
+        self.app.clock.advance(TimeDelta::minutes(1));
         self.app.run_jobs().await;
     }
 }

@@ -97,13 +97,16 @@ pub async fn assign_exercise(
         .get(&format!("/patients/{}/program", patient.id))
         .await
         .expect_ok();
+    let dose = json!({ "exerciseId": exercise["id"], "sets": 3, "reps": 10, "holdSeconds": 0 });
     let body = json!({
         "id": Uuid::new_v4(),
         "replacedProgramId": active["program"]["id"],
-        "name": "Knee recovery",
-        "weekdays": [1, 3, 5],
-        "startDate": "2027-03-01",
-        "prescriptions": [{ "exerciseId": exercise["id"], "sets": 3, "reps": 10, "holdSeconds": 0 }],
+        "program": {
+            "name": "Knee recovery",
+            "weekdays": [1, 3, 5],
+            "startDate": "2027-03-01",
+            "prescriptions": [{ "dose": dose }],
+        },
     });
     clinician
         .post(&format!("/patients/{}/programs", patient.id), body)
