@@ -1,6 +1,6 @@
 //! A built-in exercise and its file format.
 
-use limbwise_figure::Motion;
+use limbwise_figure::{Equipment, Motion};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::{Uuid, uuid};
@@ -35,22 +35,6 @@ pub enum Position {
     SideLying,
     Quadruped,
     Kneeling,
-}
-
-/// An item that an exercise needs.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub enum Equipment {
-    Mat,
-    Chair,
-    Wall,
-    Step,
-    Table,
-    Band,
-    Weight,
-    Towel,
-    Stick,
-    Ball,
 }
 
 /// Sets, repetitions and the hold of each repetition.
@@ -108,8 +92,9 @@ impl CatalogExercise {
     /// Parses the text of an exercise file.
     pub fn parse(slug: &str, region: Region, source: &str) -> Result<Self, toml::de::Error> {
         let file: ExerciseFile = toml::from_str(source)?;
+        let id = derive_exercise_id(slug);
         Ok(Self {
-            id: derive_exercise_id(slug),
+            id,
             slug: slug.to_owned(),
             name: file.name,
             region,
@@ -121,7 +106,7 @@ impl CatalogExercise {
             muscles: file.muscles,
             has_sides: file.has_sides,
             default_dose: file.dose,
-            motion: file.motion,
+            motion: file.motion.with_appearance(id.as_bytes()[0]),
         })
     }
 }

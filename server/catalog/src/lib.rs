@@ -3,10 +3,13 @@
 //! Each exercise is one file, `exercises/<region>/<slug>.toml`, and each template is one file,
 //! `templates/<slug>.toml`. `docs/adding-an-exercise.md` describes both formats.
 
+mod check;
 mod exercise;
 mod loader;
 mod template;
 
-pub use exercise::{CatalogExercise, Dose, Equipment, Position, Region, derive_exercise_id};
+pub use check::{Problem, check_exercises};
+pub use exercise::{CatalogExercise, Dose, Position, Region, derive_exercise_id};
+pub use limbwise_figure::Equipment;
 pub use loader::{Catalog, CatalogError};
 pub use template::{CatalogTemplate, TemplateItem};

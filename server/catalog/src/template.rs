@@ -17,6 +17,9 @@ pub struct CatalogTemplate {
     /// The region and the stage, as in "Knee: early mobility".
     pub name: String,
     pub region: Region,
+    /// The suggested days, where 0 is Sunday.
+    pub weekdays: Vec<u8>,
+    pub sessions_per_day: u8,
     pub items: Vec<TemplateItem>,
 }
 
@@ -28,10 +31,12 @@ pub struct TemplateItem {
 }
 
 #[derive(Deserialize)]
-#[serde(deny_unknown_fields)]
+#[serde(rename_all = "camelCase", deny_unknown_fields)]
 struct TemplateFile {
     name: String,
     region: Region,
+    weekdays: Vec<u8>,
+    sessions_per_day: u8,
     exercises: Vec<TemplateFileItem>,
 }
 
@@ -72,6 +77,8 @@ impl CatalogTemplate {
             slug: slug.to_owned(),
             name: file.name,
             region: file.region,
+            weekdays: file.weekdays,
+            sessions_per_day: file.sessions_per_day,
             items: file
                 .exercises
                 .into_iter()

@@ -1,62 +1,178 @@
-//! The movement of one exercise.
+//! The movement of one exercise and its file format.
 
-use glam::I16Vec2;
+use std::collections::BTreeSet;
+
 use serde::Deserialize;
 
-use crate::*;
+use crate::draw::arrow::Arrow;
+use crate::draw::body::BodyPart;
+use crate::draw::camera::Camera;
+use crate::draw::head::Appearance;
+use crate::equipment::{Equipment, Prop, Surface, SurfaceKind};
+use crate::name::{NameList, Sided};
+use crate::pose::contact::Target;
+use crate::pose::keyframe::Keyframe;
+use crate::pose::posture::{ArmChoice, Posture};
 
-const FLOOR: [[i16; 2]; 4] = [[200, 600], [760, 600], [760, 680], [200, 680]];
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub enum Playback {
+    /// To the last keyframe, then back the same way.
+    #[default]
+    Reversing,
+    /// From the last keyframe on to the first, pausing at each.
+    Cyclic,
+    /// A smooth loop through four keyframes.
+    Circular,
+}
 
-/// The movement of one exercise. Only the floor is drawn so far.
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase", deny_unknown_fields)]
+struct MotionFile {
+    posture: String,
+    #[serde(default)]
+    arms: ArmChoice,
+    #[serde(default)]
+    support: SurfaceKind,
+    #[serde(default)]
+    props: Vec<Prop>,
+    #[serde(default)]
+    camera: Camera,
+    highlight: NameList<BodyPart>,
+    arrows: Vec<Arrow>,
+    #[serde(default)]
+    playback: Playback,
+    featured_keyframe: Option<usize>,
+    duration_ms: Option<u32>,
+    keyframes: Vec<Keyframe>,
+}
+
+/// The movement of one exercise. `docs/adding-an-exercise.md` describes its file format.
 #[derive(Debug, Clone, Deserialize)]
-pub struct Motion {}
+#[serde(try_from = "MotionFile")]
+pub struct Motion {
+    pub(crate) posture_layers: Vec<Keyframe>,
+    pub(crate) keyframes: Vec<Keyframe>,
+    /// What the posture rests on in place of the floor.
+    pub(crate) support: SurfaceKind,
+    pub(crate) has_mat: bool,
+    pub(crate) props: Vec<Prop>,
+    pub(crate) camera: Camera,
+    pub(crate) highlight: Vec<Sided<BodyPart>>,
+    pub(crate) arrows: Vec<Arrow>,
+    pub(crate) playback: Playback,
+    /// The keyframe that static drawings show as the end pose.
+    pub(crate) featured_keyframe: usize,
+    pub(crate) duration_ms: Option<u32>,
+    pub(crate) appearance: Appearance,
+}
+
+impl TryFrom<MotionFile> for Motion {
+    type Error = String;
+
+    fn try_from(file: MotionFile) -> Result<Self, String> {
+        let posture = Posture::find_by_name(&file.posture)?;
+        let default_featured_keyframe = match file.playback {
+            Playback::Reversing => file.keyframes.len().saturating_sub(1),
+            Playback::Cyclic | Playback::Circular => 1,
+        };
+        let motion = Self {
+            posture_layers: posture.list_layers(&file.arms)?,
+            keyframes: file.keyframes,
+            support: file.support,
+            has_mat: posture.has_mat && file.support == SurfaceKind::Floor,
+            props: file.props,
+            camera: file.camera,
+            highlight: file.highlight.0,
+            arrows: file.arrows,
+            playback: file.playback,
+            featured_keyframe: file.featured_keyframe.unwrap_or(default_featured_keyframe),
+            duration_ms: file.duration_ms,
+            appearance: Appearance::from_seed(0),
+        };
+        motion.validate_references()?;
+        Ok(motion)
+    }
+}
 
 impl Motion {
-    /// The end pose, with the start pose as a silhouette and an arrow for the movement.
-    pub fn render_thumbnail(&self, side: Side) -> Drawing {
-        self.render_end(side)
-    }
-
-    /// The start pose.
-    pub fn render_start(&self, side: Side) -> Drawing {
-        self.render_end(side)
-    }
-
-    /// The end pose, with an arrow for the movement.
-    pub fn render_end(&self, _side: Side) -> Drawing {
-        let path = Outline {
-            splines: vec![FLOOR.map(I16Vec2::from).to_vec()],
-        };
-        let shapes = vec![DrawingShape {
-            role: ColorRole::Floor,
-            shade: 0,
-            path,
-        }];
-        Drawing {
-            width: VIEW_WIDTH,
-            height: VIEW_HEIGHT,
-            shapes,
+    /// Chooses the figure's skin tone and hair from `seed`.
+    #[must_use]
+    pub fn with_appearance(self, seed: u8) -> Self {
+        Self {
+            appearance: Appearance::from_seed(seed),
+            ..self
         }
     }
 
-    /// Every frame of the movement.
-    pub fn render_animation(&self, _side: Side) -> Animation {
-        let frame = AnimationFrame {
-            coordinates: FLOOR.concat(),
-            draw_order: vec![0],
-        };
-        Animation {
-            width: VIEW_WIDTH,
-            height: VIEW_HEIGHT,
-            is_cyclic: false,
-            duration_ms: 1500,
-            shapes: vec![AnimatedShape {
-                role: ColorRole::Floor,
-                shade: 0,
-                offset: 0,
-                point_count: 4,
-            }],
-            frames: vec![frame; 2],
+    /// The equipment that the drawings show.
+    pub fn list_equipment(&self) -> BTreeSet<Equipment> {
+        self.props
+            .iter()
+            .map(Prop::get_kind)
+            .chain(self.has_mat.then_some(Equipment::Mat))
+            .collect()
+    }
+
+    pub(crate) fn count_segments(&self) -> usize {
+        self.keyframes.len() - usize::from(self.playback == Playback::Reversing)
+    }
+
+    pub(crate) fn list_surfaces(&self) -> Vec<Surface> {
+        self.props
+            .iter()
+            .flat_map(Prop::list_surfaces)
+            .chain([Surface::FLOOR])
+            .collect()
+    }
+
+    fn validate_references(&self) -> Result<(), String> {
+        let keyframe_count = self.keyframes.len();
+        if keyframe_count < 2 {
+            return Err(format!(
+                "a motion needs at least 2 keyframes, got {keyframe_count}"
+            ));
         }
+        if self.featured_keyframe >= keyframe_count {
+            return Err(format!("featuredKeyframe must be in 0..{keyframe_count}"));
+        }
+        let segment_count = self.count_segments();
+        if self
+            .arrows
+            .iter()
+            .filter_map(|arrow| arrow.keyframes)
+            .any(|[first, last]| first >= last || last > segment_count)
+        {
+            return Err(format!(
+                "an arrow's keyframes must ascend within 0..={segment_count}"
+            ));
+        }
+        if self
+            .props
+            .iter()
+            .any(|prop| prop.list_boxes().is_empty() && prop.get_anchors().is_empty())
+        {
+            return Err("a prop's points must not be empty".to_owned());
+        }
+
+        let surfaces = self.list_surfaces();
+        let mut contacts = Default::default();
+        self.posture_layers
+            .iter()
+            .for_each(|layer| layer.update_contacts(&mut contacts));
+        for keyframe in &self.keyframes {
+            keyframe.update_contacts(&mut contacts);
+            let targets = contacts.values().map(|contact| contact.target);
+            for target in targets.chain([Target::Surface(self.support)]) {
+                if let Target::Surface(kind) = target
+                    && !surfaces.iter().any(|surface| surface.kind == kind)
+                {
+                    return Err(format!(
+                        "the body rests on `{kind}`, which no prop provides"
+                    ));
+                }
+            }
+        }
+        Ok(())
     }
 }

@@ -3,7 +3,7 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::Outline;
+use super::outline::Outline;
 
 /// Width of every view box. The origin is the top left corner and y points down.
 pub const VIEW_WIDTH: u16 = 960;

@@ -1,6 +1,6 @@
 //! Colours for the renderers on the server: the PDF and the contact sheets.
 
-use crate::ColorRole;
+use super::output::ColorRole;
 
 const GHOST_OPACITY: f32 = 0.16;
 

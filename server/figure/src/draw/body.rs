@@ -1,0 +1,307 @@
+//! The clothed body.
+
+use glam::{Vec2, Vec3};
+use strum::{Display, EnumString, VariantNames};
+
+use super::camera::Projection;
+use super::depth::{Part, Shape, Volume};
+use super::output::ColorRole;
+use super::spline::{Ellipse, trace_capsule};
+use crate::motion::Motion;
+use crate::name::{BodyItem, Limb};
+use crate::pose::joint::Joint;
+use crate::pose::landmark::Landmark;
+use crate::pose::skeleton::{
+    Bone, BonePoint, FOREARM_LENGTH, Pose, SHANK_LENGTH, THIGH_LENGTH, UPPER_ARM_LENGTH,
+};
+
+const FAR_LIMB_SHADE: f32 = 20.0;
+/// Sets a sleeve apart from the trunk behind it.
+const SLEEVE_SHADE: u8 = 9;
+
+/// What a motion can highlight.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Display, EnumString, VariantNames)]
+#[strum(serialize_all = "camelCase")]
+pub enum BodyPart {
+    Neck,
+    Trunk,
+    Chest,
+    Abdomen,
+    Pelvis,
+    Shoulder,
+    Arm,
+    UpperArm,
+    Forearm,
+    Hand,
+    Leg,
+    Thigh,
+    Shank,
+    Foot,
+}
+
+impl BodyItem for BodyPart {
+    fn is_paired(self) -> bool {
+        self >= Self::Shoulder
+    }
+}
+
+impl BodyPart {
+    fn get_group(self) -> Self {
+        match self {
+            Self::Chest | Self::Abdomen => Self::Trunk,
+            Self::UpperArm | Self::Forearm => Self::Arm,
+            Self::Thigh | Self::Shank => Self::Leg,
+            _ => self,
+        }
+    }
+}
+
+/// Draws one side of a posed body.
+#[derive(Clone, Copy)]
+pub struct BodyPainter<'a> {
+    pub motion: &'a Motion,
+    pub pose: &'a Pose,
+    pub projection: &'a Projection,
+    pub limb: Limb,
+}
+
+impl BodyPainter<'_> {
+    pub fn draw_body(&self) -> Vec<Part> {
+        let mut parts = vec![self.draw_trunk(), self.draw_head()];
+        for limb in Limb::BOTH {
+            let painter = Self { limb, ..*self };
+            parts.extend(painter.draw_leg());
+            parts.extend(painter.draw_arm());
+        }
+        parts
+    }
+
+    pub fn locate_point(&self, bone: Bone, offset: [f32; 3]) -> Vec3 {
+        self.pose.locate_point(BonePoint {
+            bone,
+            limb: self.limb,
+            offset: offset.into(),
+        })
+    }
+
+    pub fn project_ellipsoid(&self, bone: Bone, offset: [f32; 3], radii: [f32; 3]) -> Ellipse {
+        let rotation = self.pose.get_rotation(bone, self.limb);
+        self.projection
+            .project_ellipsoid(self.locate_point(bone, offset), rotation, radii.into())
+    }
+
+    /// A sphere on the long axis of a limb bone, `distance` from its origin.
+    fn project_section(&self, bone: Bone, distance: f32, radius: f32) -> Ellipse {
+        self.project_ellipsoid(bone, [0.0, -distance, 0.0], [radius; 3])
+    }
+
+    fn choose_role(&self, part: BodyPart, plain: ColorRole) -> ColorRole {
+        let is_listed = |part: BodyPart| self.motion.highlight.contains(&part.on_limb(self.limb));
+        if is_listed(part) || is_listed(part.get_group()) {
+            ColorRole::Highlight
+        } else {
+            plain
+        }
+    }
+
+    /// Darkens this side by how far its `bone` starts behind that of the opposite side.
+    fn compute_shade(&self, bone: Bone) -> u8 {
+        let [working, other] =
+            Limb::BOTH.map(|limb| Self { limb, ..*self }.locate_point(bone, [0.0; 3]));
+        let lead = self
+            .projection
+            .transform_point((working - other).normalize())
+            .z;
+        let lag = if self.limb == Limb::Working {
+            -lead
+        } else {
+            lead
+        };
+        ((lag * 2.5 - 0.6).clamp(0.0, 1.0) * FAR_LIMB_SHADE) as u8
+    }
+
+    fn create_volume(&self, landmarks: &[Landmark]) -> Volume {
+        let spheres = landmarks.iter().map(|landmark| {
+            let sided = landmark.on_limb(self.limb);
+            (sided.locate_in(self.pose), sided.get_sphere().radius)
+        });
+        Volume::Spheres(spheres.collect())
+    }
+
+    fn draw_trunk(&self) -> Part {
+        let belly = self.pose.values[Joint::BellyExpansion.on_limb(Limb::Working)] / 2.0;
+        let hips = self.project_ellipsoid(Bone::Pelvis, [-0.2, 0.2, 0.0], [5.5, 5.2, 8.6]);
+        let waistband = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.6, 0.0], [4.9, 1.5, 7.5]);
+        let hem = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.2, 0.0], [5.3, 0.9, 8.0]);
+        let waist = self.project_ellipsoid(Bone::Waist, [belly, 4.5, 0.0], [4.9 + belly, 4.0, 7.2]);
+        let ribs = self.project_ellipsoid(Bone::Ribs, [0.2, 3.5, 0.0], [5.4, 3.5, 7.7]);
+        let chest = self.project_ellipsoid(Bone::Chest, [0.1, 3.0, 0.0], [5.7, 5.6, 8.3]);
+        let neck =
+            [(Bone::Neck, 0.0, 2.9), (Bone::Head, 1.0, 2.5)].map(|(bone, height, radius)| {
+                self.project_ellipsoid(bone, [0.0, height, 0.0], [radius; 3])
+            });
+
+        let draw = |part, plain, shade, first, second| {
+            Shape::new(
+                self.choose_role(part, plain),
+                shade,
+                trace_capsule(first, second),
+            )
+        };
+        let mut shapes = vec![
+            draw(
+                BodyPart::Neck,
+                self.motion.appearance.skin,
+                10,
+                neck[0],
+                neck[1],
+            ),
+            draw(BodyPart::Pelvis, ColorRole::Trousers, 0, hips, waistband),
+            draw(BodyPart::Chest, ColorRole::Top, 0, ribs, chest),
+            draw(BodyPart::Abdomen, ColorRole::Top, 0, hem, waist),
+            draw(BodyPart::Abdomen, ColorRole::Top, 0, waist, ribs),
+        ];
+        shapes.extend(Limb::BOTH.map(|limb| Self { limb, ..*self }.draw_shoulder_girdle()));
+
+        let spheres = [
+            Landmark::Pelvis,
+            Landmark::Waist,
+            Landmark::MidBack,
+            Landmark::UpperBack,
+        ]
+        .map(|landmark| (landmark.on_limb(self.limb).locate_in(self.pose), 7.0));
+        Part {
+            shapes,
+            volume: Volume::Spheres(spheres.to_vec()),
+            depth_bias: 0.0,
+        }
+    }
+
+    /// The slope from the neck to one shoulder. The far one is behind the chest.
+    fn draw_shoulder_girdle(&self) -> Shape {
+        let inner = self.project_ellipsoid(Bone::Chest, [-0.8, 7.3, 1.8], [2.9, 2.7, 1.8]);
+        let outer = self.project_section(Bone::UpperArm, 0.0, 3.1);
+        let role = self.choose_role(
+            BodyPart::Shoulder,
+            self.choose_role(BodyPart::Chest, ColorRole::Top),
+        );
+        let is_far = self.compute_shade(Bone::UpperArm) > 12;
+        Shape::new(role, 0, trace_capsule(inner, outer)).on_layer(if is_far { -1 } else { 1 })
+    }
+
+    fn draw_arm(&self) -> [Part; 2] {
+        use Landmark::{Elbow, Fingertips, Forearm, Hand, Shoulder, UpperArm, Wrist};
+        let shade = self.compute_shade(Bone::UpperArm);
+        let trunk_role = self.choose_role(BodyPart::Chest, ColorRole::Top);
+        let draw_sleeve = |part, first, second| {
+            let role = self.choose_role(part, ColorRole::Top);
+            let is_plain = role == ColorRole::Top || role == trunk_role;
+            let shade = if is_plain {
+                SLEEVE_SHADE + shade * 3 / 4
+            } else {
+                shade
+            };
+            Shape::new(role, shade, trace_capsule(first, second))
+        };
+        let shoulder = self.project_section(Bone::UpperArm, 0.1, 3.15);
+        let elbow = self.project_section(Bone::UpperArm, UPPER_ARM_LENGTH, 2.4);
+        let cuff = self.project_ellipsoid(
+            Bone::Forearm,
+            [0.0, 1.2 - FOREARM_LENGTH, 0.0],
+            [1.75, 0.7, 1.75],
+        );
+
+        let hand_role = self.choose_role(BodyPart::Hand, self.motion.appearance.skin);
+        let mut forearm: Vec<_> = self
+            .trace_hand()
+            .map(|points| Shape::new(hand_role, shade / 2, points))
+            .into();
+        let toward_hand =
+            self.locate_point(Bone::Hand, [0.0; 3]) - self.locate_point(Bone::Forearm, [0.0; 3]);
+        let is_hand_nearer = self.projection.transform_point(toward_hand).z > FOREARM_LENGTH / 2.0;
+        forearm.push(
+            draw_sleeve(BodyPart::Forearm, elbow, cuff).on_layer(if is_hand_nearer {
+                -1
+            } else {
+                1
+            }),
+        );
+        [
+            Part {
+                shapes: vec![draw_sleeve(BodyPart::UpperArm, shoulder, elbow)],
+                volume: self.create_volume(&[Shoulder, UpperArm, Elbow]),
+                depth_bias: 1.5,
+            },
+            Part {
+                shapes: forearm,
+                volume: self.create_volume(&[Elbow, Forearm, Wrist, Hand, Fingertips]),
+                depth_bias: 1.5,
+            },
+        ]
+    }
+
+    fn trace_hand(&self) -> [Vec<Vec2>; 4] {
+        let wrist = self.project_ellipsoid(Bone::Hand, [0.0, 0.0, 0.0], [1.45, 1.5, 1.3]);
+        let knuckles = self.project_ellipsoid(Bone::Fingers, [0.0; 3], [1.85, 1.1, 1.0]);
+        let middle = self.project_ellipsoid(Bone::Fingertips, [0.0; 3], [1.7, 0.85, 0.82]);
+        let tips = self.project_ellipsoid(Bone::Fingertips, [0.1, -1.4, 0.0], [1.3, 0.85, 0.68]);
+        let grip = (self.pose.values[Joint::FingerFlexion.on_limb(self.limb)] / 90.0).max(0.0);
+        let thumb_base = self.project_ellipsoid(Bone::Hand, [0.8, -1.2, -0.3], [0.95; 3]);
+        let thumb_tip =
+            self.project_ellipsoid(Bone::Hand, [2.8 - grip, -3.5, -0.5 - grip], [0.62; 3]);
+        [
+            (wrist, knuckles),
+            (knuckles, middle),
+            (middle, tips),
+            (thumb_base, thumb_tip),
+        ]
+        .map(|(first, second)| trace_capsule(first, second))
+    }
+
+    fn draw_leg(&self) -> [Part; 2] {
+        use Landmark::{Ankle, Calf, Forefoot, Heel, Hip, Knee, LowerThigh, Thigh, Toes};
+        let shade = self.compute_shade(Bone::Thigh);
+        let draw = |part, plain, first, second| {
+            Shape::new(
+                self.choose_role(part, plain),
+                shade,
+                trace_capsule(first, second),
+            )
+        };
+        let hip = self.project_section(Bone::Thigh, 0.3, 4.9);
+        let knee = self.project_section(Bone::Thigh, THIGH_LENGTH, 3.35);
+        let calf = self.project_ellipsoid(Bone::Shank, [-0.35, -8.0, 0.0], [3.4, 5.0, 3.2]);
+        let cuff =
+            self.project_ellipsoid(Bone::Shank, [0.0, 2.2 - SHANK_LENGTH, 0.0], [2.1, 0.7, 2.1]);
+        let ankle = self.project_section(Bone::Shank, SHANK_LENGTH - 0.9, 1.85);
+        let heel = self.project_ellipsoid(Bone::Foot, [-1.2, -2.1, 0.0], [2.1, 1.9, 1.9]);
+        let instep = self.project_ellipsoid(Bone::Foot, [0.4, -1.3, 0.0], [2.5, 2.3, 2.0]);
+        let ball = self.project_ellipsoid(Bone::Toes, [0.0; 3], [1.7, 1.6, 2.4]);
+        let toes = self.project_ellipsoid(Bone::Toes, [2.6, -0.35, -0.2], [1.7, 1.25, 1.9]);
+
+        let toward_foot =
+            self.locate_point(Bone::Foot, [0.0; 3]) - self.locate_point(Bone::Shank, [0.0; 3]);
+        let is_foot_nearer = self.projection.transform_point(toward_foot).z > SHANK_LENGTH / 2.0;
+        let trouser_layer = if is_foot_nearer { -1 } else { 1 };
+        let shank = vec![
+            Shape::new(self.motion.appearance.skin, shade, ankle.trace()),
+            draw(BodyPart::Foot, ColorRole::Shoes, heel, ball),
+            draw(BodyPart::Foot, ColorRole::Shoes, instep, ball),
+            draw(BodyPart::Foot, ColorRole::Shoes, ball, toes),
+            draw(BodyPart::Shank, ColorRole::Trousers, knee, calf).on_layer(trouser_layer),
+            draw(BodyPart::Shank, ColorRole::Trousers, calf, cuff).on_layer(trouser_layer),
+        ];
+        [
+            Part {
+                shapes: vec![draw(BodyPart::Thigh, ColorRole::Trousers, hip, knee)],
+                volume: self.create_volume(&[Hip, Thigh, LowerThigh, Knee]),
+                depth_bias: -1.8,
+            },
+            Part {
+                shapes: shank,
+                volume: self.create_volume(&[Knee, Calf, Ankle, Heel, Forefoot, Toes]),
+                depth_bias: -1.8,
+            },
+        ]
+    }
+}

@@ -1,0 +1,261 @@
+//! Equipment.
+
+use glam::{Quat, Vec3};
+
+use super::camera::Projection;
+use super::depth::{Part, Shape, Volume};
+use super::output::ColorRole;
+use super::spline::{trace_capsule, trace_polygon};
+use crate::equipment::{Cuboid, Prop};
+use crate::pose::landmark::{Anchor, Landmark};
+use crate::pose::skeleton::Pose;
+
+const BAND_RADIUS: f32 = 0.6;
+const STRAP_RADIUS: f32 = 1.0;
+const STICK_RADIUS: f32 = 0.75;
+const STICK_LENGTH: f32 = 52.0;
+
+/// The faces of `cuboid` that the viewer sees, each in its own shade.
+pub fn draw_box(cuboid: &Cuboid, role: ColorRole, projection: &Projection) -> Vec<Shape> {
+    let size = cuboid.maximum - cuboid.minimum;
+    let draw_face = |(axis, shade): (usize, u8)| {
+        let facing = projection.transform_point(Vec3::AXES[axis]).z;
+        let origin = cuboid.minimum + Vec3::AXES[axis] * size * f32::from(u8::from(facing > 0.0));
+        let [first, second] = [1, 2].map(|step| Vec3::AXES[(axis + step) % 3] * size);
+        let corners = [Vec3::ZERO, first, first + second, second]
+            .map(|corner| projection.project_point(origin + corner));
+        (facing.abs() > 0.02).then(|| Shape::new(role, shade, trace_polygon(&corners)))
+    };
+    [(0, 6), (2, 14), (1, 0)]
+        .into_iter()
+        .filter_map(draw_face)
+        .collect()
+}
+
+/// Draws furniture and the props that move with one pose.
+pub struct PropPainter<'a> {
+    pub pose: &'a Pose,
+    pub projection: &'a Projection,
+    /// Where walls are cut off.
+    pub wall_height: f32,
+}
+
+impl PropPainter<'_> {
+    pub fn draw_prop(&self, prop: &Prop) -> Vec<Part> {
+        let positions: Vec<Vec3> = prop
+            .get_anchors()
+            .iter()
+            .map(|anchor| anchor.locate_in(self.pose))
+            .collect();
+        match *prop {
+            Prop::Wall { .. } => self.draw_furniture(prop, ColorRole::Floor),
+            Prop::Chair { .. } | Prop::Step { .. } | Prop::Table { .. } => {
+                self.draw_furniture(prop, ColorRole::Furniture)
+            }
+            Prop::Band { ref points } => self.draw_strap(points, &positions, BAND_RADIUS),
+            Prop::Towel {
+                ref points,
+                radius: None,
+            } => self.draw_strap(points, &positions, STRAP_RADIUS),
+            Prop::Towel {
+                radius: Some(radius),
+                ..
+            } => vec![self.draw_roll(positions[0], positions[positions.len() - 1], radius)],
+            Prop::Stick { length, .. } => {
+                self.draw_stick(positions[0], positions[1], length.unwrap_or(STICK_LENGTH))
+            }
+            Prop::Ball { radius, .. } => vec![self.draw_ball(
+                positions.iter().sum::<Vec3>() / positions.len() as f32,
+                radius,
+            )],
+            Prop::Weight { at } => self
+                .draw_cuff(at, 1.0, 3.0)
+                .map_or_else(|| self.draw_dumbbell(at), |cuff| vec![cuff]),
+        }
+    }
+
+    fn draw_furniture(&self, prop: &Prop, role: ColorRole) -> Vec<Part> {
+        let draw_part = |mut cuboid: Cuboid| {
+            if matches!(prop, Prop::Wall { .. }) {
+                cuboid.maximum.y = self.wall_height;
+            }
+            Part {
+                shapes: draw_box(&cuboid, role, self.projection),
+                volume: Volume::Box(cuboid),
+                depth_bias: 0.0,
+            }
+        };
+        prop.list_boxes().into_iter().map(draw_part).collect()
+    }
+
+    fn draw_rod(&self, start: Vec3, end: Vec3, radius: f32) -> Part {
+        let [first, second] =
+            [start, end].map(|center| self.projection.project_sphere(center, radius));
+        Part {
+            shapes: vec![Shape::new(
+                ColorRole::Accessory,
+                0,
+                trace_capsule(first, second),
+            )],
+            volume: Volume::from_segment(start, end, radius),
+            depth_bias: 1.0,
+        }
+    }
+
+    /// A band or towel through `anchors`, with a loop around each limb and a knot at each fixed end.
+    fn draw_strap(&self, anchors: &[Anchor], positions: &[Vec3], radius: f32) -> Vec<Part> {
+        let segments = positions
+            .windows(2)
+            .map(|pair| self.draw_rod(pair[0], pair[1], radius));
+        let ends = anchors.iter().filter_map(|&anchor| match anchor {
+            Anchor::World(position) => Some(self.draw_rod(position, position, radius + 0.7)),
+            Anchor::Body { .. } => self.draw_cuff(anchor, 0.25, radius * 2.0),
+        });
+        segments.chain(ends).collect()
+    }
+
+    /// A ring around the limb at `anchor`, or `None` where the anchor is not inside a limb.
+    fn draw_cuff(&self, anchor: Anchor, thickness: f32, width: f32) -> Option<Part> {
+        use Landmark::*;
+        let Anchor::Body { landmark, .. } = anchor else {
+            return None;
+        };
+        let (along, radius) = match landmark.item {
+            UpperArm | Elbow | Forearm | Wrist | Thigh | LowerThigh | Knee | Calf | Ankle => {
+                (Vec3::Y, landmark.get_sphere().radius)
+            }
+            Forefoot => (Vec3::X, 2.0),
+            _ => return None,
+        };
+        let rotation = self
+            .pose
+            .get_rotation(landmark.get_sphere().center.bone, landmark.limb);
+        let radii = (Vec3::ONE - along) * (radius + thickness) + along * 0.3;
+        let center = anchor.locate_in(self.pose);
+        let [first, second] = [-0.5, 0.5].map(|side| {
+            self.projection.project_ellipsoid(
+                center + rotation * along * width * side,
+                rotation,
+                radii,
+            )
+        });
+        Some(Part {
+            shapes: vec![Shape::new(
+                ColorRole::Accessory,
+                0,
+                trace_capsule(first, second),
+            )],
+            volume: Volume::Spheres(vec![(center, radius)]),
+            depth_bias: 4.5,
+        })
+    }
+
+    /// A cylinder with a darker core on the end that the viewer sees.
+    fn draw_roll(&self, start: Vec3, end: Vec3, radius: f32) -> Part {
+        let rotation = Quat::from_rotation_arc(Vec3::Z, (end - start).normalize_or(Vec3::Z));
+        let project_disc = |center, radius| {
+            self.projection
+                .project_ellipsoid(center, rotation, Vec3::new(radius, radius, 0.4))
+        };
+        let near_end = if self.projection.transform_point(end - start).z > 0.0 {
+            end
+        } else {
+            start
+        };
+        let shapes = vec![
+            Shape::new(
+                ColorRole::Accessory,
+                0,
+                trace_capsule(project_disc(start, radius), project_disc(end, radius)),
+            ),
+            Shape::new(
+                ColorRole::Accessory,
+                18,
+                project_disc(near_end, radius * 0.62).trace(),
+            ),
+            Shape::new(
+                ColorRole::Accessory,
+                0,
+                project_disc(near_end, radius * 0.32).trace(),
+            ),
+        ];
+        Part {
+            shapes,
+            volume: Volume::from_segment(start, end, radius),
+            depth_bias: -1.0,
+        }
+    }
+
+    /// Three rods, so that the stick can pass in front of one limb and behind another.
+    fn draw_stick(&self, first_grip: Vec3, second_grip: Vec3, length: f32) -> Vec<Part> {
+        let center = first_grip.midpoint(second_grip);
+        let extent = (second_grip - first_grip).normalize_or(Vec3::Y)
+            * length.max(first_grip.distance(second_grip));
+        [-0.5, -1.0 / 6.0, 1.0 / 6.0, 0.5]
+            .windows(2)
+            .map(|pair| {
+                self.draw_rod(
+                    center + extent * pair[0],
+                    center + extent * pair[1],
+                    STICK_RADIUS,
+                )
+            })
+            .collect()
+    }
+
+    fn draw_ball(&self, center: Vec3, radius: f32) -> Part {
+        let mut lit = self.projection.project_sphere(center, radius * 0.86);
+        lit.center += glam::vec2(-0.08, 0.1) * radius;
+        let shapes = vec![
+            Shape::new(
+                ColorRole::Accessory,
+                14,
+                self.projection.project_sphere(center, radius).trace(),
+            ),
+            Shape::new(ColorRole::Accessory, 0, lit.trace()),
+        ];
+        Part {
+            shapes,
+            volume: Volume::Spheres(vec![(center, radius)]),
+            depth_bias: 0.0,
+        }
+    }
+
+    /// A dumbbell whose handle runs across the palm.
+    fn draw_dumbbell(&self, anchor: Anchor) -> Vec<Part> {
+        let (rotation, palm_offset) = match anchor {
+            Anchor::Body { landmark, .. } => (
+                self.pose
+                    .get_rotation(landmark.get_sphere().center.bone, landmark.limb),
+                landmark.limb.mirror_vector(Vec3::new(0.0, -0.6, -1.2)),
+            ),
+            Anchor::World(_) => (Quat::IDENTITY, Vec3::ZERO),
+        };
+        let locate = |distance: f32| {
+            anchor.locate_in(self.pose) + rotation * (palm_offset + Vec3::X * distance)
+        };
+        let draw_head = |side: f32| {
+            let [inner, outer] = [3.2, 4.8].map(|distance| {
+                self.projection.project_ellipsoid(
+                    locate(distance * side),
+                    rotation,
+                    Vec3::new(0.6, 2.1, 2.1),
+                )
+            });
+            Part {
+                shapes: vec![Shape::new(
+                    ColorRole::Accessory,
+                    0,
+                    trace_capsule(inner, outer),
+                )],
+                volume: Volume::Spheres(vec![(locate(4.0 * side), 2.1)]),
+                depth_bias: 1.5,
+            }
+        };
+        vec![
+            self.draw_rod(locate(-3.0), locate(3.0), 0.7),
+            draw_head(-1.0),
+            draw_head(1.0),
+        ]
+    }
+}

@@ -1,0 +1,270 @@
+//! Assembles the floor, the equipment, the body and the arrows, and frames them.
+
+use glam::{Quat, Vec2, Vec3, Vec3Swizzles, vec2, vec3};
+
+use super::body::BodyPainter;
+use super::camera::{Bounds, Projection};
+use super::depth::{Part, Shape, sort_shapes};
+use super::output::{ColorRole, VIEW_HEIGHT, VIEW_WIDTH};
+use super::props::PropPainter;
+use super::spline::trace_rounded_polygon;
+use crate::equipment::Prop;
+use crate::motion::{Motion, Playback};
+use crate::name::{Limb, Sided};
+use crate::pose::landmark::{Anchor, Landmark};
+use crate::pose::skeleton::Pose;
+use crate::pose::timeline::Timeline;
+
+pub const VIEW_SIZE: Vec2 = vec2(VIEW_WIDTH as f32, VIEW_HEIGHT as f32);
+/// The share of the view box that the subject fills.
+const FILL_RATIO: f32 = 0.92;
+/// A part that moves less than this has no silhouette in the thumbnail.
+const GHOST_DISTANCE: f32 = 0.8;
+
+/// A solved motion and everything about it that is the same in every frame.
+pub struct Scene<'a> {
+    motion: &'a Motion,
+    pub timeline: Timeline,
+    projection: Projection,
+    wall_height: f32,
+    /// The floor and the walls, which are behind everything else.
+    pub backdrop: Vec<Shape>,
+    /// The rectangle that the view box shows.
+    pub view: Bounds,
+    /// A hundredth of the view's height, before the arrows enlarge the view.
+    arrow_unit: f32,
+}
+
+fn is_backdrop(prop: &Prop) -> bool {
+    matches!(prop, Prop::Wall { span: None, .. })
+}
+
+/// The smallest rectangle with the view box's aspect ratio that holds `subject` with a margin.
+fn fit_view(subject: Bounds) -> Bounds {
+    let half_size = VIEW_SIZE * (subject.get_size() / VIEW_SIZE).max_element() / FILL_RATIO / 2.0;
+    Bounds {
+        minimum: subject.get_center() - half_size,
+        maximum: subject.get_center() + half_size,
+    }
+}
+
+fn list_points(shapes: &[Shape]) -> impl Iterator<Item = Vec2> {
+    shapes.iter().flat_map(|shape| shape.points.iter().copied())
+}
+
+impl<'a> Scene<'a> {
+    pub fn new(motion: &'a Motion) -> Self {
+        let timeline = Timeline::solve(motion);
+        let highest_point = timeline
+            .list_poses()
+            .flat_map(|pose| Landmark::list_solid().map(|landmark| landmark.locate_in(pose).y))
+            .fold(0.0, f32::max);
+        let mut scene = Self {
+            motion,
+            timeline,
+            projection: Projection::new(&motion.camera),
+            wall_height: highest_point + 8.0,
+            backdrop: Vec::new(),
+            view: Bounds::enclose_points([]),
+            arrow_unit: 1.0,
+        };
+        scene.backdrop = scene.draw_backdrop();
+
+        let mut subject = scene.list_subject_points();
+        scene.view = fit_view(Bounds::enclose_points(subject.iter().copied()));
+        scene.arrow_unit = scene.view.get_size().y / 100.0;
+        subject.extend(list_points(&scene.draw_arrows()));
+        scene.view = fit_view(Bounds::enclose_points(subject));
+        scene
+    }
+
+    pub fn get_start_pose(&self) -> &Pose {
+        &self.timeline.frames[0].pose
+    }
+
+    pub fn get_end_pose(&self) -> &Pose {
+        &self.timeline.keyframes[self.motion.featured_keyframe]
+            .frame
+            .pose
+    }
+
+    /// The points that must be in view in every frame.
+    fn list_subject_points(&self) -> Vec<Vec2> {
+        let (landmarks, margin): (Vec<Sided<Landmark>>, f32) = match self.motion.camera.zoom {
+            Some(zoom) => zoom.get_subject(),
+            None => (Landmark::list_solid().collect(), 1.5),
+        };
+        let mut points = Vec::new();
+        for pose in self.timeline.list_poses() {
+            for landmark in &landmarks {
+                let center = self.projection.project_point(landmark.locate_in(pose));
+                let reach = landmark.get_sphere().radius + margin;
+                points.extend([center - reach, center + reach]);
+            }
+        }
+        if self.motion.camera.zoom.is_none() {
+            points.extend(list_points(&self.backdrop[..1]));
+            for pose in [self.get_start_pose(), self.get_end_pose()] {
+                let props = self.draw_props(pose, |prop| !matches!(prop, Prop::Wall { .. }));
+                points.extend(props.iter().flat_map(|part| list_points(&part.shapes)));
+            }
+        }
+        points
+    }
+
+    fn draw_backdrop(&self) -> Vec<Shape> {
+        let walls = self.draw_props(self.get_start_pose(), is_backdrop);
+        let wall_shapes = walls.into_iter().flat_map(|part| part.shapes);
+        [self.draw_floor()].into_iter().chain(wall_shapes).collect()
+    }
+
+    /// A mat, or a shadow, under whatever comes near the floor.
+    fn draw_floor(&self) -> Shape {
+        let height_limit = if self.motion.has_mat { 20.0 } else { 8.0 };
+        let body = self
+            .timeline
+            .list_poses()
+            .flat_map(|pose| Landmark::list_solid().map(|landmark| landmark.locate_in(pose)));
+        let props = self
+            .motion
+            .props
+            .iter()
+            .filter(|prop| !matches!(prop, Prop::Wall { .. }));
+        let furniture = props
+            .clone()
+            .flat_map(Prop::list_boxes)
+            .flat_map(|cuboid| [cuboid.minimum, cuboid.maximum]);
+        let anchors = props
+            .flat_map(Prop::get_anchors)
+            .filter_map(|anchor| match anchor {
+                Anchor::World(position) => Some(*position),
+                Anchor::Body { .. } => None,
+            });
+        let low_points = body
+            .chain(furniture)
+            .chain(anchors)
+            .filter(|point| point.y < height_limit);
+        let footprint = Bounds::enclose_points(low_points.map(Vec3::xz).chain([Vec2::ZERO]));
+        let (center, half_size) = (footprint.get_center(), footprint.get_size() / 2.0);
+        let center = vec3(center.x, 0.0, center.y);
+
+        let points = if self.motion.has_mat {
+            let half_size = (half_size + vec2(5.5, 4.0)).max(vec2(30.0, 16.0));
+            let corners = [(-1.0, -1.0), (1.0, -1.0), (1.0, 1.0), (-1.0, 1.0)].map(|(x, z)| {
+                self.projection
+                    .project_point(center + vec3(x * half_size.x, 0.0, z * half_size.y))
+            });
+            trace_rounded_polygon(&corners, 1.2)
+        } else {
+            let radii = (half_size * 1.3 + 7.0).max(Vec2::splat(18.0));
+            self.projection
+                .project_ellipsoid(center, Quat::IDENTITY, vec3(radii.x, 0.0, radii.y))
+                .trace()
+        };
+        Shape::new(ColorRole::Floor, 0, points)
+    }
+
+    fn draw_props(&self, pose: &Pose, is_included: fn(&Prop) -> bool) -> Vec<Part> {
+        let painter = PropPainter {
+            pose,
+            projection: &self.projection,
+            wall_height: self.wall_height,
+        };
+        self.motion
+            .props
+            .iter()
+            .filter(|prop| is_included(prop))
+            .flat_map(|prop| painter.draw_prop(prop))
+            .collect()
+    }
+
+    fn draw_body(&self, pose: &Pose) -> Vec<Part> {
+        BodyPainter {
+            motion: self.motion,
+            pose,
+            projection: &self.projection,
+            limb: Limb::Working,
+        }
+        .draw_body()
+    }
+
+    /// The body and its equipment, in an order that is the same for every pose, and their indexes
+    /// from back to front.
+    pub fn draw_pose(&self, pose: &Pose) -> (Vec<Shape>, Vec<usize>) {
+        let mut parts = self.draw_props(pose, |prop| !is_backdrop(prop));
+        parts.extend(self.draw_body(pose));
+        let order = sort_shapes(&parts, &self.projection);
+        (
+            parts.into_iter().flat_map(|part| part.shapes).collect(),
+            order,
+        )
+    }
+
+    /// The silhouette of the parts of the start pose that are elsewhere in the end pose.
+    pub fn draw_ghost(&self) -> Vec<Shape> {
+        let [start, end] = [self.get_start_pose(), self.get_end_pose()].map(|pose| {
+            self.draw_body(pose)
+                .into_iter()
+                .flat_map(|part| part.shapes)
+        });
+        let has_moved = |(start, end): &(Shape, Shape)| {
+            let [start, end] =
+                [start, end].map(|shape| Bounds::enclose_points(shape.points.iter().copied()));
+            start
+                .minimum
+                .distance(end.minimum)
+                .max(start.maximum.distance(end.maximum))
+                > GHOST_DISTANCE
+        };
+        let moved = start
+            .zip(end)
+            .filter(has_moved)
+            .filter(|(shape, _)| shape.role != ColorRole::Eye);
+        moved
+            .map(|(shape, _)| Shape::new(ColorRole::Ghost, 0, shape.points))
+            .collect()
+    }
+
+    pub fn draw_effort_arrows(&self, pose: &Pose, growth: f32) -> Vec<Shape> {
+        let outlines = self.motion.arrows.iter().filter_map(|arrow| {
+            arrow.trace_effort(pose, &self.projection, self.arrow_unit, growth)
+        });
+        outlines
+            .map(|points| Shape::new(ColorRole::Arrow, 0, points))
+            .collect()
+    }
+
+    /// Every arrow, as a drawing of the end pose shows them.
+    pub fn draw_arrows(&self) -> Vec<Shape> {
+        let poses: Vec<&Pose> = self.timeline.list_poses().collect();
+        let body = Landmark::list_solid().map(|landmark| {
+            self.projection
+                .project_point(landmark.locate_in(self.get_end_pose()))
+        });
+        let body_center = Bounds::enclose_points(body).get_center();
+        let last_keyframe = match self.motion.playback {
+            Playback::Circular => self.motion.count_segments(),
+            Playback::Reversing | Playback::Cyclic => self.motion.featured_keyframe,
+        };
+        let mut shapes = self.draw_effort_arrows(self.get_end_pose(), 1.0);
+        for arrow in self
+            .motion
+            .arrows
+            .iter()
+            .filter(|arrow| arrow.push.is_none())
+        {
+            let [first, last] = arrow
+                .keyframes
+                .unwrap_or([0, last_keyframe])
+                .map(|index| index * self.timeline.frames_per_segment);
+            let points = arrow.trace_movement(
+                &poses[first..=last],
+                &self.projection,
+                self.arrow_unit,
+                body_center,
+            );
+            shapes.push(Shape::new(ColorRole::Arrow, 0, points));
+        }
+        shapes
+    }
+}

@@ -1,0 +1,145 @@
+//! Control points of closed quadratic B-splines for the basic shapes.
+
+use std::f32::consts::TAU;
+
+use glam::{Mat2, Vec2, vec2};
+
+/// The number of curve segments around the ends of a capsule, or around an ellipse.
+const ARC_SEGMENT_COUNT: usize = 8;
+
+/// The image of the unit circle under `axes`, moved to `center`.
+#[derive(Debug, Clone, Copy)]
+pub struct Ellipse {
+    pub center: Vec2,
+    axes: Mat2,
+}
+
+impl Ellipse {
+    /// The silhouette of an ellipsoid whose three semi-axes project to `semi_axes`.
+    pub fn from_semi_axes(center: Vec2, semi_axes: [Vec2; 3]) -> Self {
+        // The Cholesky factor of the sum of the semi-axes' outer products.
+        let sum = |get_term: fn(Vec2) -> f32| semi_axes.into_iter().map(get_term).sum::<f32>();
+        let width = sum(|axis| axis.x * axis.x).sqrt().max(1e-4);
+        let shear = sum(|axis| axis.x * axis.y) / width;
+        let height = (sum(|axis| axis.y * axis.y) - shear * shear)
+            .max(1e-8)
+            .sqrt();
+        Self {
+            center,
+            axes: Mat2::from_cols(vec2(width, shear), vec2(0.0, height)),
+        }
+    }
+
+    pub fn from_radius(center: Vec2, radius: f32) -> Self {
+        Self {
+            center,
+            axes: Mat2::IDENTITY * radius,
+        }
+    }
+
+    pub fn trace(&self) -> Vec<Vec2> {
+        self.trace_whole(ARC_SEGMENT_COUNT)
+    }
+
+    fn trace_whole(&self, point_count: usize) -> Vec<Vec2> {
+        self.trace_arc(0.0, TAU, point_count)
+            .take(point_count)
+            .collect()
+    }
+
+    /// The polygon that circumscribes an arc, with one extra point along each end's tangent.
+    fn trace_arc(
+        &self,
+        start: f32,
+        sweep: f32,
+        segment_count: usize,
+    ) -> impl Iterator<Item = Vec2> {
+        let step = sweep / segment_count as f32;
+        (0..segment_count + 2).map(move |index| {
+            let direction = Vec2::from_angle(start + step * (index as f32 - 0.5));
+            self.center + self.axes * direction / (step / 2.0).cos()
+        })
+    }
+
+    /// How far the ellipse reaches in the direction `angle`.
+    fn measure_support(&self, angle: f32) -> f32 {
+        let normal = Vec2::from_angle(angle);
+        self.center.dot(normal) + (self.axes.transpose() * normal).length()
+    }
+
+    /// The start and sweep of the arc whose outward normals run from `from` to `to`.
+    fn find_arc(&self, from: f32, to: f32) -> (f32, f32) {
+        let [start, end] =
+            [from, to].map(|angle| (self.axes.transpose() * Vec2::from_angle(angle)).to_angle());
+        (start, (end - start).rem_euclid(TAU))
+    }
+}
+
+/// The convex hull of two ellipses, always with the same number of control points.
+pub fn trace_capsule(first: Ellipse, second: Ellipse) -> Vec<Vec2> {
+    const SAMPLE_COUNT: usize = 16;
+    let measure_lead = |angle: f32| second.measure_support(angle) - first.measure_support(angle);
+    let mut samples: [(f32, f32); SAMPLE_COUNT] = std::array::from_fn(|index| {
+        let angle = TAU * index as f32 / SAMPLE_COUNT as f32;
+        (measure_lead(angle), angle)
+    });
+    samples.sort_by(|left, right| left.0.total_cmp(&right.0));
+    let [(lowest, trailing), .., (highest, leading)] = samples;
+    if highest <= 0.02 || lowest >= -0.02 {
+        let outer = if highest + lowest < 0.0 {
+            first
+        } else {
+            second
+        };
+        return outer.trace_whole(ARC_SEGMENT_COUNT + 4);
+    }
+
+    // The two common tangents are where neither ellipse leads.
+    let find_tangent = |mut inside: f32, mut outside: f32| {
+        for _ in 0..12 {
+            let middle = inside.midpoint(outside);
+            if measure_lead(middle) > 0.0 {
+                inside = middle
+            } else {
+                outside = middle
+            }
+        }
+        inside
+    };
+    let trailing = leading + (trailing - leading).rem_euclid(TAU);
+    let (entry, exit) = (
+        find_tangent(leading, trailing - TAU),
+        find_tangent(leading, trailing),
+    );
+    let (second_start, second_sweep) = second.find_arc(entry, exit);
+    let (first_start, first_sweep) = first.find_arc(exit, entry);
+    let share = second_sweep / (first_sweep + second_sweep);
+    let second_count =
+        ((share * ARC_SEGMENT_COUNT as f32).round() as usize).clamp(2, ARC_SEGMENT_COUNT - 2);
+    second
+        .trace_arc(second_start, second_sweep, second_count)
+        .chain(first.trace_arc(first_start, first_sweep, ARC_SEGMENT_COUNT - second_count))
+        .collect()
+}
+
+/// A polygon with sharp corners.
+pub fn trace_polygon(corners: &[Vec2]) -> Vec<Vec2> {
+    corners.iter().flat_map(|&corner| [corner; 2]).collect()
+}
+
+/// A polygon whose corners are rounded over about `radius`.
+pub fn trace_rounded_polygon(corners: &[Vec2], radius: f32) -> Vec<Vec2> {
+    let count = corners.len();
+    (0..count)
+        .flat_map(|index| {
+            let corner = corners[index];
+            let inset =
+                |neighbor: Vec2| corner.move_towards(corner.midpoint(neighbor), radius * 2.0);
+            [
+                inset(corners[(index + count - 1) % count]),
+                corner,
+                inset(corners[(index + 1) % count]),
+            ]
+        })
+        .collect()
+}
