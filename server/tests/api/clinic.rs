@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use crate::support::*;
 
-pub const EXERCISE_SLUGS: [&str; 3] = ["glute-bridge", "heel-slide", "straight-leg-raise"];
+pub const EXERCISE_SLUGS: [&str; 3] = ["glute-bridge", "heel-slide", "wall-slide"];
 
 pub struct Clinic {
     pub app: TestApp,
