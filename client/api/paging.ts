@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 
 export type PagedQuery = Pick<
   UseInfiniteQueryResult,
@@ -14,4 +14,14 @@ export type PagedQuery = Pick<
 export function loadNextPage(query: PagedQuery): void {
   if (query.hasNextPage && query.fetchStatus === "idle" && !query.isError)
     void query.fetchNextPage();
+}
+
+/** The `useInfiniteQuery` options shared by every endpoint that pages by cursor. */
+export const PAGING_OPTIONS = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
+};
+
+export function listPageItems<Item>(data: InfiniteData<{ items: Item[] }>): Item[] {
+  return data.pages.flatMap((page) => page.items);
 }

@@ -10,7 +10,7 @@ interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
   message?: string;
-  action?: Pick<ButtonProps, "label" | "onPress" | "icon" | "variant">;
+  action?: Pick<ButtonProps, "label" | "onPress" | "icon" | "variant" | "busy">;
   /** For one section of a screen rather than the whole screen. */
   compact?: boolean;
 }

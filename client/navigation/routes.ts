@@ -33,8 +33,9 @@ export type RootStackParamList = {
 
   // Clinicians
   ClinicianTabs: NavigatorScreenParams<ClinicianTabParamList> | undefined;
-  InvitePatient: undefined;
+  InvitePatient: { code: string };
   PatientDetail: { patientId: string };
+  ExerciseHistory: { patientId: string; prescriptionKey: string; exerciseName: string };
 
   ProgramBuilder: { patientId: string; mode: "new" | "edit" };
   ExerciseEditor: { exerciseId?: string; sourceExerciseId?: string } | undefined;

@@ -1,0 +1,36 @@
+import { screen } from "@testing-library/react-native";
+
+import type { ExerciseLog } from "../../../api/generated";
+import { ExerciseHistoryScreen } from "../../../screens/clinician/exerciseHistory/ExerciseHistoryScreen";
+import { buildExerciseLog, buildPage, buildPatientOverview } from "../../support/clinicianBuilders";
+import { mockApi } from "../../support/mockApi";
+import { renderClinicianScreen } from "../../support/renderClinicianScreen";
+
+function renderHistory(logs: ExerciseLog[]) {
+  mockApi.onGet("/patients/patient-1").reply(200, buildPatientOverview());
+  mockApi.onGet("/patients/patient-1/prescriptions/key-1/logs").reply(200, buildPage(logs));
+  return renderClinicianScreen(ExerciseHistoryScreen, {
+    params: { patientId: "patient-1", prescriptionKey: "key-1", exerciseName: "Heel Slide" },
+  });
+}
+
+test("the chart marks a change of dose", async () => {
+  await renderHistory([
+    buildExerciseLog({ reps: 12 }),
+    buildExerciseLog({ id: "log-0", loggedAt: "2027-03-03T09:00:00Z" }),
+  ]);
+  expect(await screen.findByRole("img", { name: /To 3 × 12 on 5 Mar/ })).toBeOnTheScreen();
+});
+
+test("a skipped log shows its reason and note", async () => {
+  await renderHistory([
+    buildExerciseLog({ completed: false, skipReason: "too_hard", note: "Knee gave way" }),
+  ]);
+  expect(await screen.findByText("Skipped · Too hard")).toBeOnTheScreen();
+  expect(screen.getByText("Knee gave way")).toBeOnTheScreen();
+});
+
+test("an exercise with no logs says so", async () => {
+  await renderHistory([]);
+  expect(await screen.findByRole("heading", { name: "Not logged yet" })).toBeOnTheScreen();
+});

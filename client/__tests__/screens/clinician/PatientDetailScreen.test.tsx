@@ -1,0 +1,164 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { PatientDetailScreen } from "../../../screens/clinician/patientDetail/PatientDetailScreen";
+import {
+  buildExerciseLog,
+  buildPage,
+  buildPatientOverview,
+  buildRecommendation,
+  buildSession,
+} from "../../support/clinicianBuilders";
+import { buildPrescription, buildProgram } from "../../support/exerciseBuilders";
+import { buildJournalEntry } from "../../support/historyBuilders";
+import { buildErrorReply, mockApi } from "../../support/mockApi";
+import { mockFigures } from "../../support/mockFigures";
+import { renderClinicianScreen } from "../../support/renderClinicianScreen";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ regionCode: "US" }],
+  getCalendars: () => [{ timeZone: "UTC" }],
+}));
+
+const PATIENT_PATH = "/patients/patient-1";
+const ROUTE_OPTIONS = { params: { patientId: "patient-1" } };
+const PROGRAMS = [
+  buildProgram({ id: "program-2", version: 2, prescriptions: [buildPrescription({ reps: 12 })] }),
+  buildProgram({ status: "archived", prescriptions: [buildPrescription()] }),
+];
+
+function renderPatient({
+  patient = buildPatientOverview(),
+  recommendations = [] as object[],
+} = {}) {
+  mockFigures();
+  mockApi.onGet(PATIENT_PATH).reply(200, patient);
+  mockApi.onGet(`${PATIENT_PATH}/progress`).reply(200, patient.recentProgress);
+  mockApi.onGet(`${PATIENT_PATH}/programs`).reply(200, buildPage(PROGRAMS));
+  mockApi.onGet(`${PATIENT_PATH}/journal`).reply(200, buildPage([buildJournalEntry()]));
+  mockApi.onGet(`${PATIENT_PATH}/recommendations`).reply(() => [200, recommendations]);
+  mockApi
+    .onGet(`${PATIENT_PATH}/sessions`)
+    .reply(({ url, params }) => [
+      200,
+      params?.cursor || url?.includes("cursor")
+        ? buildPage([
+            buildSession("2027-03-01", [buildExerciseLog({ note: "From the second page" })]),
+          ])
+        : buildPage(
+            [buildSession("2027-03-05", [buildExerciseLog({ note: "Easier today" })])],
+            "page-2",
+          ),
+    ]);
+  mockApi.onGet("/alerts").reply(200, []);
+  return renderClinicianScreen(PatientDetailScreen, ROUTE_OPTIONS);
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+test("the copied summary includes notes from every page inside its window", async () => {
+  await renderPatient();
+  await screen.findByText(/3 notes/);
+  await pressButton("Copy summary");
+  await screen.findByText("Summary copied");
+  expect(setStringAsync).toHaveBeenCalledWith(
+    expect.stringContaining("- 1 Mar, Heel Slide: From the second page"),
+  );
+});
+
+test.each([
+  ["Edit program", "edit", buildPatientOverview()],
+  ["Assign program", "new", buildPatientOverview({ program: null })],
+])("%s opens the builder in %s mode", async (name, mode, patient) => {
+  const { getCurrentRoute } = await renderPatient({ patient });
+  await pressButton(name);
+  expect(getCurrentRoute()).toEqual({
+    name: "ProgramBuilder",
+    params: { patientId: "patient-1", mode },
+  });
+});
+
+test.each([
+  ["Sessions", "Easier today"],
+  ["Journal", "Stiff after the walk"],
+  ["Versions", "Heel Slide: Reps 10 → 12"],
+  ["Exercises", "3 × 12"],
+])('the %s section shows "%s"', async (name, expectedText) => {
+  await renderPatient();
+  await userEvent.press(await screen.findByRole("tab", { name }));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a recommendation shows its rule, scores and basis", async () => {
+  await renderPatient({ recommendations: [buildRecommendation()] });
+  await screen.findByRole("heading", { name: "Consider increasing reps to 12" });
+  for (const text of [
+    /in each of the last 3 logs/,
+    /Pain 3, 2, 1 · effort 4, 4, 4/,
+    /Silbernagel.*not these exact thresholds/,
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test.each([
+  ["Apply", "apply", "Heel Slide is now 3 × 12"],
+  ["Dismiss", "dismiss", "Suggestion dismissed"],
+])("%s closes the recommendation", async (label, action, expectedToast) => {
+  const recommendations = [buildRecommendation()];
+  mockApi.onPost(`/recommendations/recommendation-1/${action}`).reply(() => {
+    recommendations.pop();
+    return [204];
+  });
+  await renderPatient({ recommendations });
+  await pressButton(`${label} suggestion for Heel Slide`);
+  await screen.findByText(expectedToast);
+  await waitFor(() =>
+    expect(screen.queryByText("Consider increasing reps to 12")).not.toBeOnTheScreen(),
+  );
+});
+
+test("a suggestion to reduce is never collapsed behind a progression", async () => {
+  const reduction = buildRecommendation({
+    id: "recommendation-2",
+    kind: "regress",
+    text: "Consider reducing sets to 2",
+  });
+  await renderPatient({ recommendations: [buildRecommendation(), reduction] });
+  expect(await screen.findByText("Consider reducing sets to 2")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Show 1 more suggestion" })).toBeOnTheScreen();
+});
+
+test("retrying a failed PDF repeats the request with the same message id", async () => {
+  mockApi.onPost("/programs/program-1/pdf").networkErrorOnce();
+  mockApi.onPost("/programs/program-1/pdf").reply(200, {});
+  await renderPatient();
+  await pressButton("Share PDF");
+  await pressButton("Retry");
+  await screen.findByText("PDF sent to Helen Brandt");
+  const [firstBody, secondBody] = mockApi.history.post.map(({ data }) => JSON.parse(data));
+  expect(firstBody).toEqual({ id: expect.any(String), paperSize: "letter" });
+  expect(secondBody).toEqual(firstBody);
+});
+
+test("End link asks first, then leaves the screen and removes the cached records", async () => {
+  mockApi.onDelete("/links/link-1").reply(204);
+  const { getCurrentRoute, queryClient } = await renderPatient();
+  await pressButton("More actions");
+  await pressButton("End link");
+  await screen.findByRole("heading", { name: "End your link with Helen Brandt?" });
+  expect(mockApi.history.delete).toHaveLength(0);
+  mockApi.onGet(/patient-1/).reply(...buildErrorReply(404, "not_found"));
+  await pressButton("End link");
+  await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
+  expect(queryClient.getQueryData(["journal", "patient-1"])).toBeUndefined();
+});
+
+test("a patient whose link has ended shows no records", async () => {
+  mockApi.onGet(PATIENT_PATH).reply(...buildErrorReply(404, "not_found"));
+  await renderClinicianScreen(PatientDetailScreen, ROUTE_OPTIONS);
+  expect(await screen.findByRole("heading", { name: "No longer linked" })).toBeOnTheScreen();
+});

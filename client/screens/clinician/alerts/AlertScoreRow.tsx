@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { AlertScore } from "../../../api/generated";
+import { PainBadge } from "../../../components/PainBadge";
+import { Quote } from "../../../components/Quote";
+import { Text } from "../../../components/Text";
+import { Spacing } from "../../../constants/theme";
+
+export function AlertScoreRow({ score, time }: { score: AlertScore; time: string }): ReactElement {
+  const { t } = useTranslation("alerts");
+  const source = score.exerciseName ?? t("journalSource");
+  return (
+    <View accessible style={styles.score}>
+      <View style={styles.header}>
+        <View style={styles.source}>
+          <Text variant="bodyStrong">
+            {score.isSkipped ? t("skippedExercise", { name: source }) : source}
+          </Text>
+          <Text variant="secondary">{time}</Text>
+        </View>
+        <PainBadge pain={score.pain} />
+      </View>
+      {score.note ? <Quote>{score.note}</Quote> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { gap: Spacing.sm },
+  header: { flexDirection: "row", alignItems: "center", gap: Spacing.md },
+  source: { flex: 1 },
+});

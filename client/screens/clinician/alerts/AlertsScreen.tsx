@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+
+import { useAcknowledgedAlertsQuery, useOpenAlertsQuery } from "../../../api/alerts";
+import { loadNextPage } from "../../../api/paging";
+import { Banner } from "../../../components/Banner";
+import { Chip } from "../../../components/Chip";
+import { ChipRow } from "../../../components/ChipRow";
+import { EmptyState } from "../../../components/EmptyState";
+import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
+import { QueryState } from "../../../components/QueryState";
+import { Screen } from "../../../components/Screen";
+import { SettingsButton } from "../../../components/SettingsButton";
+import { SkeletonRows } from "../../../components/Skeleton";
+import { Spacing } from "../../../constants/theme";
+import { useListProps } from "../../../hooks/useListProps";
+import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
+import { AlertCard } from "./AlertCard";
+
+export function AlertsScreen(): ReactElement {
+  const { t } = useTranslation("alerts");
+  const [status, setStatus] = useState<"open" | "acknowledged">("open");
+  const openQuery = useOpenAlertsQuery();
+  const acknowledgedQuery = useAcknowledgedAlertsQuery();
+  const { permission, requestPermission } = useNotificationPermission();
+  const isOpen = status === "open";
+  const query = isOpen ? openQuery : acknowledgedQuery;
+  const { contentContainerStyle, ...listProps } = useListProps(query.refetch);
+  const openCount = openQuery.data?.length ?? 0;
+
+  const toolbar = (
+    <ChipRow role="tablist" accessibilityLabel={t("filters.label")}>
+      <Chip
+        role="tab"
+        label={openCount > 0 ? t("filters.openWithCount", { total: openCount }) : t("filters.open")}
+        selected={isOpen}
+        onPress={() => setStatus("open")}
+      />
+      <Chip
+        role="tab"
+        label={t("filters.acknowledged")}
+        selected={!isOpen}
+        onPress={() => setStatus("acknowledged")}
+      />
+    </ChipRow>
+  );
+  const permissionPrompt =
+    permission === "undetermined" ? (
+      <Banner
+        icon="bell"
+        title={t("permission.title")}
+        message={t("permission.message")}
+        action={{ label: t("permission.action"), onPress: requestPermission }}
+      />
+    ) : undefined;
+
+  return (
+    <Screen title={t("title")} trailing={<SettingsButton />} toolbar={toolbar} scroll={false}>
+      <QueryState
+        padded
+        query={query}
+        skeleton={[0, 1].map((key) => (
+          <SkeletonRows key={key} count={3} leading="avatar" />
+        ))}
+      >
+        {(alerts) => (
+          <FlatList
+            key={status}
+            {...listProps}
+            contentContainerStyle={[contentContainerStyle, styles.content]}
+            data={alerts}
+            keyExtractor={(alert) => alert.id}
+            renderItem={({ item }) => <AlertCard alert={item} />}
+            onEndReached={isOpen ? undefined : () => loadNextPage(acknowledgedQuery)}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="alerts"
+                title={t(`empty.${status}.title`)}
+                message={t(`empty.${status}.message`)}
+              />
+            }
+            ListFooterComponent={
+              isOpen ? permissionPrompt : <LoadMoreFooter query={acknowledgedQuery} />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: Spacing.md },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+
+import { loadNextPage } from "../../../api/paging";
+import { usePatientQuery, usePrescriptionLogsQuery } from "../../../api/patients";
+import { EmptyState } from "../../../components/EmptyState";
+import { GroupedRow } from "../../../components/GroupedRow";
+import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
+import { QueryState } from "../../../components/QueryState";
+import { Screen } from "../../../components/Screen";
+import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
+import { Radius } from "../../../constants/theme";
+import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { useListProps } from "../../../hooks/useListProps";
+import { useToday } from "../../../hooks/useToday";
+import type { StackScreenProps } from "../../../navigation/routes";
+import { ExerciseLogRow } from "./ExerciseLogRow";
+import { ExerciseTrend } from "./ExerciseTrend";
+
+export function ExerciseHistoryScreen({
+  route,
+}: StackScreenProps<"ExerciseHistory">): ReactElement {
+  const { t } = useTranslation("patients");
+  const { patientId, prescriptionKey, exerciseName } = route.params;
+  const clinician = useCurrentUser();
+  const timeZone = usePatientQuery(patientId).data?.timeZone ?? clinician.timeZone;
+  const today = useToday(timeZone);
+  const query = usePrescriptionLogsQuery(patientId, prescriptionKey);
+  const listProps = useListProps(query.refetch);
+
+  const skeleton = (
+    <>
+      <Skeleton height={220} radius={Radius.card} />
+      <SkeletonRows />
+    </>
+  );
+  return (
+    <Screen title={exerciseName} leading="back" scroll={false}>
+      <QueryState padded query={query} skeleton={skeleton}>
+        {(logs) => (
+          <FlatList
+            {...listProps}
+            data={logs}
+            keyExtractor={(log) => log.id}
+            renderItem={({ item, index }) => (
+              <GroupedRow index={index} count={logs.length}>
+                <ExerciseLogRow log={item} timeZone={timeZone} today={today} />
+              </GroupedRow>
+            )}
+            onEndReached={() => loadNextPage(query)}
+            ListHeaderComponent={
+              logs.length > 0 ? (
+                <ExerciseTrend logs={logs} timeZone={timeZone} today={today} />
+              ) : undefined
+            }
+            ListEmptyComponent={
+              <EmptyState
+                illustration="progress"
+                title={t("exerciseHistory.empty.title")}
+                message={t("exerciseHistory.empty.message")}
+              />
+            }
+            ListFooterComponent={<LoadMoreFooter query={query} />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { ExerciseLog } from "../../../api/generated";
+import { Badge } from "../../../components/Badge";
+import { ListRow, ROW_PADDING } from "../../../components/ListRow";
+import { PainBadge } from "../../../components/PainBadge";
+import { Quote } from "../../../components/Quote";
+import { formatDateHeading } from "../../../lib/dateFormat";
+import type { CalendarDate } from "../../../lib/dates";
+import { formatDose } from "../../../lib/dose";
+import { getDateInZone } from "../../../lib/timeZones";
+
+interface ExerciseLogRowProps {
+  log: ExerciseLog;
+  timeZone: string;
+  today: CalendarDate;
+}
+
+export function ExerciseLogRow({ log, timeZone, today }: ExerciseLogRowProps): ReactElement {
+  const { t } = useTranslation(["patients", "common", "session"]);
+  const skippedText = log.skipReason
+    ? t("exerciseHistory.skippedWithReason", {
+        reason: t(`session:skip.reasons.${log.skipReason}`),
+      })
+    : t("exerciseHistory.skipped");
+  return (
+    <View accessible>
+      <ListRow
+        title={formatDateHeading(getDateInZone(log.loggedAt, timeZone), today)}
+        subtitle={log.completed ? formatDose(log) : skippedText}
+        trailing={
+          <View style={styles.scores}>
+            {log.rpe !== null && (
+              <Badge
+                label={t("common:scores.namedValue", {
+                  name: t("common:scores.effort.name"),
+                  value: log.rpe,
+                })}
+              />
+            )}
+            {log.pain !== null && <PainBadge pain={log.pain} />}
+          </View>
+        }
+      />
+      {log.note ? (
+        <View style={styles.note}>
+          <Quote>{log.note}</Quote>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scores: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: 6,
+    maxWidth: "55%",
+  },
+  note: { paddingHorizontal: ROW_PADDING, paddingBottom: ROW_PADDING },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { hasErrorCode } from "../../../api/apiError";
+import { usePatientQuery } from "../../../api/patients";
+import { EmptyState } from "../../../components/EmptyState";
+import { QueryState } from "../../../components/QueryState";
+import { Screen } from "../../../components/Screen";
+import { Skeleton } from "../../../components/Skeleton";
+import { Radius, Size } from "../../../constants/theme";
+import type { StackScreenProps } from "../../../navigation/routes";
+import { PatientMenu } from "./PatientMenu";
+import { PatientRecordList } from "./PatientRecordList";
+
+export function PatientDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<"PatientDetail">): ReactElement {
+  const { t } = useTranslation("patients");
+  const query = usePatientQuery(route.params.patientId);
+
+  if (hasErrorCode(query.error, "not_found")) {
+    return (
+      <Screen title={t("detail.fallbackTitle")} leading="back">
+        <EmptyState
+          illustration="link"
+          title={t("detail.unlinked.title")}
+          message={t("detail.unlinked.message")}
+          action={{ label: t("backToPatients"), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  const skeleton = (
+    <>
+      <Skeleton height={Size.touchTarget} radius={Radius.pill} />
+      <Skeleton height={120} radius={Radius.card} />
+      <Skeleton height={260} radius={Radius.card} />
+    </>
+  );
+  return (
+    <Screen
+      title={query.data?.displayName ?? t("detail.fallbackTitle")}
+      leading="back"
+      trailing={query.data && <PatientMenu patient={query.data} />}
+      scroll={false}
+    >
+      <QueryState padded query={query} skeleton={skeleton}>
+        {(patient) => <PatientRecordList patient={patient} />}
+      </QueryState>
+    </Screen>
+  );
+}

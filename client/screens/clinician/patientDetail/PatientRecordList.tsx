@@ -1,0 +1,99 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { useOpenAlertsQuery } from "../../../api/alerts";
+import type { PatientOverview } from "../../../api/generated";
+import { loadNextPage } from "../../../api/paging";
+import { invalidatePatientData } from "../../../api/patients";
+import { useProgressQuery } from "../../../api/progress";
+import { Chip } from "../../../components/Chip";
+import { ChipRow } from "../../../components/ChipRow";
+import { EmptyState } from "../../../components/EmptyState";
+import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
+import { QueryState } from "../../../components/QueryState";
+import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
+import { Radius, Spacing } from "../../../constants/theme";
+import { useListProps } from "../../../hooks/useListProps";
+import { useToday } from "../../../hooks/useToday";
+import { AlertCard } from "../alerts/AlertCard";
+import { PatientActions } from "./PatientActions";
+import { RecommendationList } from "./RecommendationList";
+import { SummaryCard } from "./SummaryCard";
+import { RECORD_SECTIONS, useRecordSection, type RecordSection } from "./useRecordSection";
+
+const EMPTY_ILLUSTRATIONS = {
+  charts: "progress",
+  exercises: "program",
+  sessions: "progress",
+  journal: "journal",
+  versions: "program",
+} as const;
+
+/** One virtualized list for every section, so that switching sections keeps the scroll position. */
+export function PatientRecordList({ patient }: { patient: PatientOverview }): ReactElement {
+  const { t } = useTranslation("patients");
+  const queryClient = useQueryClient();
+  const today = useToday(patient.timeZone);
+  const [section, setSection] = useState<RecordSection>("charts");
+  const { rows, query, pagedQuery } = useRecordSection(section, patient, today);
+  const progressQuery = useProgressQuery(patient.id);
+  const alertsQuery = useOpenAlertsQuery();
+  const openAlerts = alertsQuery.data?.filter(({ patientId }) => patientId === patient.id);
+  const listProps = useListProps(() =>
+    Promise.all([invalidatePatientData(queryClient, patient.id), alertsQuery.refetch()]),
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <PatientActions patient={patient} />
+      {progressQuery.data && (
+        <SummaryCard patient={patient} progress={progressQuery.data} today={today} />
+      )}
+      {progressQuery.isLoading && <Skeleton height={112} radius={Radius.card} />}
+      {openAlerts?.map((alert) => (
+        <AlertCard key={alert.id} alert={alert} isOnPatientScreen />
+      ))}
+      <RecommendationList patientId={patient.id} />
+      <ChipRow role="tablist" accessibilityLabel={t("detail.sectionsLabel")}>
+        {RECORD_SECTIONS.map((option) => (
+          <Chip
+            key={option}
+            role="tab"
+            label={t(`detail.sections.${option}`)}
+            selected={option === section}
+            onPress={() => setSection(option)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+
+  return (
+    <FlatList
+      {...listProps}
+      data={rows}
+      renderItem={({ item }) => item.element}
+      onEndReached={pagedQuery && (() => loadNextPage(pagedQuery))}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={<SkeletonRows />}>
+          {() => (
+            <EmptyState
+              compact
+              illustration={EMPTY_ILLUSTRATIONS[section]}
+              title={t(`detail.empty.${section}.title`)}
+              message={t(`detail.empty.${section}.message`)}
+            />
+          )}
+        </QueryState>
+      }
+      ListFooterComponent={pagedQuery && <LoadMoreFooter query={pagedQuery} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: Spacing.md, marginBottom: Spacing.md },
+});

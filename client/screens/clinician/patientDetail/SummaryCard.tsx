@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { PatientOverview, Progress } from "../../../api/generated";
+import { Card } from "../../../components/Card";
+import { Divider } from "../../../components/Divider";
+import { IconButton } from "../../../components/IconButton";
+import { Stat } from "../../../components/Stat";
+import { Text } from "../../../components/Text";
+import { HIGH_PAIN_THRESHOLD } from "../../../constants/scores";
+import { Spacing } from "../../../constants/theme";
+import { useCopyText } from "../../../hooks/useCopyText";
+import type { CalendarDate } from "../../../lib/dates";
+import { formatPatientSummary, listSummaryHighlights } from "../../../lib/patientSummaryFormat";
+import { formatPercent } from "../../../lib/progressFormat";
+import { usePatientSummary } from "./usePatientSummary";
+
+interface SummaryCardProps {
+  patient: PatientOverview;
+  progress: Progress;
+  today: CalendarDate;
+}
+
+export function SummaryCard({ patient, progress, today }: SummaryCardProps): ReactElement {
+  const { t } = useTranslation(["patients", "common"]);
+  const copyText = useCopyText();
+  const { summary, isComplete } = usePatientSummary(patient, progress, today);
+  const { program, latestPain } = patient;
+  const highlights = listSummaryHighlights(summary);
+
+  function copySummary(): void {
+    const text = formatPatientSummary(patient, summary);
+    if (isComplete) copyText(text, t("summary.copied"));
+    else copyText(`${text}\n${t("record.incomplete")}`, t("summary.copiedIncomplete"));
+  }
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Text variant="label" role="heading" style={styles.title}>
+          {program
+            ? t("summary.program", { name: program.name, version: program.version })
+            : t("summary.noProgram")}
+        </Text>
+        <IconButton
+          icon="copy"
+          iconSize={19}
+          accessibilityLabel={t("summary.copy")}
+          onPress={copySummary}
+          style={styles.copyButton}
+        />
+      </View>
+      <View style={styles.stats}>
+        <Stat value={formatPercent(summary.weekAdherence.percent)} label={t("summary.week")} />
+        <Stat value={formatPercent(summary.monthAdherence.percent)} label={t("summary.month")} />
+        <Stat
+          value={String(latestPain?.pain ?? t("common:noValue"))}
+          label={t("common:scores.pain.name")}
+          color={latestPain && latestPain.pain >= HIGH_PAIN_THRESHOLD ? "danger" : "text"}
+        />
+        <Stat
+          value={String(summary.effortTrend?.last ?? t("common:noValue"))}
+          label={t("common:scores.effort.name")}
+        />
+      </View>
+      {highlights.length > 0 && (
+        <>
+          <Divider />
+          <View>
+            {highlights.map((highlight) => (
+              <Text key={highlight} variant="secondary" numberOfLines={3}>
+                {highlight}
+              </Text>
+            ))}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: Spacing.lg },
+  title: { flex: 1 },
+  copyButton: { margin: -Spacing.md },
+  stats: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: Spacing.md,
+  },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "../../../components/Avatar";
+import { ListRow } from "../../../components/ListRow";
+import { PainBadge } from "../../../components/PainBadge";
+import { Text } from "../../../components/Text";
+import { formatPercent } from "../../../lib/progressFormat";
+import type { TriagedPatient } from "../../../lib/triage";
+import { formatTriageStatus } from "../../../lib/triageFormat";
+
+interface PatientRowProps {
+  triagedPatient: TriagedPatient;
+  now: number;
+}
+
+export const PatientRow = memo(function PatientRow({
+  triagedPatient,
+  now,
+}: PatientRowProps): ReactElement {
+  const { t } = useTranslation("patients");
+  const navigation = useNavigation();
+  const { patient, adherencePercent } = triagedPatient;
+  const { displayName, latestPain, openAlert } = patient;
+  const status = formatTriageStatus(triagedPatient, now);
+  const percent = formatPercent(adherencePercent);
+  const labelParts = [
+    displayName,
+    openAlert && t("row.openAlert"),
+    status,
+    latestPain && t("row.latestPain", { pain: latestPain.pain }),
+    adherencePercent !== null && t("row.adherence", { percent }),
+  ];
+
+  return (
+    <ListRow
+      title={displayName}
+      titleLines={2}
+      subtitle={
+        <Text variant="secondary" style={styles.status}>
+          {status}
+        </Text>
+      }
+      accessibilityLabel={labelParts.filter(Boolean).join(", ")}
+      leading={<Avatar name={displayName} hasAlert={openAlert !== null} />}
+      trailing={
+        <View style={styles.scores}>
+          {latestPain && <PainBadge pain={latestPain.pain} />}
+          <Text variant="number" color="textSubtle" style={styles.percent}>
+            {percent}
+          </Text>
+        </View>
+      }
+      showChevron={false}
+      onPress={() => navigation.navigate("PatientDetail", { patientId: patient.id })}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  status: { fontSize: 13, lineHeight: 18 },
+  scores: { alignItems: "flex-end", gap: 1 },
+  percent: { fontSize: 14 },
+});

@@ -1,0 +1,146 @@
+import type { Page } from "@playwright/test";
+
+import type { PatientOverview } from "../../client/api/generated";
+import { failRequests, openTab, setOffline, stallRequests } from "../support/app";
+import { expect, test } from "../support/screens";
+import { pressButton } from "../support/session";
+
+const CLINICIAN_NAME = "Dana Okafor";
+const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre";
+
+async function openPatient(page: Page, name: string) {
+  await page.getByRole("searchbox").fill(name);
+  await page.getByRole("button", { name }).click();
+}
+
+function scrollToTop(page: Page, role: "tab" | "heading", name: string) {
+  return page.getByRole(role, { name }).evaluate((element) => element.scrollIntoView());
+}
+
+test("patients", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signInDemo(CLINICIAN_NAME));
+  await expect(page.getByText("Marta Silva")).toBeVisible();
+  await capture(page, "patients-full");
+  await setOffline(page, true);
+  await capture(page, "patients-offline");
+  await page.getByRole("searchbox").fill("nobody");
+  await capture(page, "patients-no-matches");
+});
+
+test("patients, 500 with long names", async ({ api, openApp, capture }) => {
+  const clinician = await api.signInDemo(CLINICIAN_NAME);
+  const demoPatients = await clinician.get<PatientOverview[]>("/patients");
+  const json = Array.from({ length: 500 }, (_, index) => ({
+    ...demoPatients[index % demoPatients.length],
+    id: `patient-${index}`,
+    ...(index % 3 === 0 && { displayName: LONG_NAME }),
+  }));
+  const page = await openApp(clinician, {
+    before: (newPage) =>
+      newPage.route(/\/patients$/, async (route) =>
+        route.fulfill({ response: await route.fetch(), json }),
+      ),
+  });
+  await expect(page.getByRole("heading", { name: "Needs attention" })).toBeVisible();
+  await capture(page, "patients-500");
+});
+
+test("a new clinician invites a patient", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.createClinician(), {
+    notificationPermission: "undetermined",
+  });
+  await expect(page.getByText("Invite your first patient")).toBeVisible();
+  await capture(page, "patients-empty");
+  await pressButton(page, "Invite patient");
+  await expect(page.getByRole("button", { name: "Copy code" })).toBeVisible();
+  await capture(page, "invite-full");
+  await pressButton(page, "Back");
+  await capture(page, "patients-pending-invite");
+  await openTab(page, "Alerts");
+  await capture(page, "alerts-empty");
+});
+
+for (const [state, interceptRequests] of [
+  ["loading", stallRequests],
+  ["error", failRequests],
+] as const) {
+  async function waitForState(page: Page) {
+    const element =
+      state === "error"
+        ? page.getByRole("heading", { name: "Couldn’t load this" })
+        : page.getByRole("progressbar");
+    await expect(element.first()).toBeVisible();
+  }
+
+  test(`patients and alerts, ${state}`, async ({ api, openApp, capture }) => {
+    const page = await openApp(await api.signInDemo(CLINICIAN_NAME), {
+      before: (newPage) => interceptRequests(newPage, /\/(patients|alerts)/),
+    });
+    await waitForState(page);
+    await capture(page, `patients-${state}`);
+    await openTab(page, "Alerts");
+    await waitForState(page);
+    await capture(page, `alerts-${state}`);
+  });
+
+  test(`patient detail, ${state}`, async ({ api, openApp, capture }) => {
+    const page = await openApp(await api.signInDemo(CLINICIAN_NAME), {
+      before: (newPage) => interceptRequests(newPage, /\/patients\/.+/),
+    });
+    await openPatient(page, "Helen Brandt");
+    await waitForState(page);
+    await capture(page, `patient-detail-${state}`);
+  });
+}
+
+test("patient detail", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signInDemo(CLINICIAN_NAME));
+  await openPatient(page, "Helen Brandt");
+  await expect(page.getByRole("button", { name: "Copy summary" })).toBeVisible();
+  await capture(page, "patient-detail-full");
+  for (const section of ["Charts", "Sessions", "Journal", "Versions", "Exercises"]) {
+    await openTab(page, section);
+    await scrollToTop(page, "tab", section);
+    await capture(page, `patient-detail-${section.toLowerCase()}`);
+  }
+  await page.getByRole("button", { name: /×/ }).first().click();
+  await expect(page.getByRole("heading", { name: "Every log" })).toBeVisible();
+  await capture(page, "exercise-history-full");
+});
+
+test("patient detail with an open alert", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signInDemo(CLINICIAN_NAME));
+  await openPatient(page, "Marta Silva");
+  await expect(page.getByRole("button", { name: "Copy summary" })).toBeVisible();
+  await capture(page, "patient-detail-alert");
+  await setOffline(page, true);
+  await pressButton(page, "Share PDF");
+  await capture(page, "patient-detail-offline");
+  await pressButton(page, "More actions");
+  await capture(page, "patient-detail-menu");
+});
+
+test("patient detail with no program and a long name", async ({ api, openApp, capture }) => {
+  const clinician = await api.createClinician();
+  await api.link(clinician, await api.createPatient({ displayName: LONG_NAME }));
+  const page = await openApp(clinician);
+  await openPatient(page, LONG_NAME);
+  await expect(page.getByText("Nothing to chart yet")).toBeVisible();
+  await capture(page, "patient-detail-empty");
+  await pressButton(page, "More actions");
+  await pressButton(page, "End link");
+  await expect(page.getByRole("dialog", { name: "End your link" })).toBeVisible();
+  await capture(page, "patient-detail-end-link");
+});
+
+test("alerts", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signInDemo(CLINICIAN_NAME));
+  await openTab(page, "Alerts");
+  await expect(page.getByRole("button", { name: "Acknowledge alert" }).first()).toBeVisible();
+  await capture(page, "alerts-full");
+  await setOffline(page, true);
+  await capture(page, "alerts-offline");
+  await setOffline(page, false);
+  await openTab(page, "Acknowledged");
+  await capture(page, "alerts-acknowledged");
+});
