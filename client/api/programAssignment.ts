@@ -11,7 +11,7 @@ import {
   type Program,
   type ProgramInput,
 } from "./generated";
-import { invalidatePatient } from "./patients";
+import { invalidatePatientData } from "./patients";
 import { programKeys } from "./programs";
 
 export interface ProgramSave {
@@ -60,7 +60,7 @@ export function useSaveProgramMutation(
     async onSuccess(program) {
       queryClient.setQueryData(programKeys.active(patientId), program);
       queryClient.setQueryData(programKeys.detail(program.id), program);
-      void invalidatePatient(queryClient, patientId);
+      void invalidatePatientData(queryClient, patientId);
       await onSaved(program);
     },
     async onError(error) {
