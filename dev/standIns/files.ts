@@ -1,4 +1,5 @@
 import { httpClient } from "../../client/api/httpClient";
+import { resolveApiUrl } from "../../client/services/apiConnection";
 import type { FileService, PickedMedia, UploadOptions } from "../../client/services/types";
 
 const CACHE_NAME = "files";
@@ -29,7 +30,7 @@ async function upload<Response>(
 ): Promise<Response> {
   const form = new FormData();
   form.append("file", await (await fetch(media.uri)).blob(), media.fileName);
-  const response = await httpClient.post<Response>(apiPath, form, {
+  const response = await httpClient.post<Response>(resolveApiUrl(apiPath), form, {
     signal,
     timeout: 0,
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
@@ -40,7 +41,10 @@ async function upload<Response>(
 /** Keeps files in Cache Storage, which survives a reload. Sharing a file downloads it. */
 export const browserFiles: FileService = {
   async download(apiPath, fileName) {
-    const { data } = await httpClient.get<Blob>(apiPath, { responseType: "blob", timeout: 0 });
+    const { data } = await httpClient.get<Blob>(resolveApiUrl(apiPath), {
+      responseType: "blob",
+      timeout: 0,
+    });
     await writeBlob(fileName, data);
     return URL.createObjectURL(data);
   },

@@ -76,13 +76,14 @@ export function createApi(serverUrl: string, getNow: () => Date) {
       startDate: getDateInZone(getNow(), patient.user.timeZone),
       ...programOptions,
       prescriptions: await Promise.all(
-        prescriptions.map(async ({ exercise, ...dose }) => ({
-          exerciseId: (await findExercise(clinician, exercise)).id,
-          sets: 3,
-          reps: 10,
-          holdSeconds: 0,
-          ...dose,
-        })),
+        prescriptions.map(async ({ exercise, note, progressionEnabled, ...dose }) => {
+          const { id: exerciseId } = await findExercise(clinician, exercise);
+          return {
+            dose: { exerciseId, sets: 3, reps: 10, holdSeconds: 0, ...dose },
+            note,
+            progressionEnabled,
+          };
+        }),
       ),
     };
     return clinician.post<Program>(`${patientPath}/programs`, {

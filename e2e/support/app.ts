@@ -1,10 +1,14 @@
-import type { Page, Route } from "@playwright/test";
+import { expect, type Page, type Route } from "@playwright/test";
 
 import type { LocalNotification } from "../../client/services/types";
 import { PREVIEW_STORAGE_KEYS } from "../../dev/previewStorage";
 
 export async function openTab(page: Page, title: string) {
   await page.getByRole("tab", { name: title }).click();
+}
+
+export async function openSettings(page: Page) {
+  await page.getByRole("button", { name: "Settings", exact: true }).last().click();
 }
 
 /** Airplane mode. The app's own files still load, as they do from a phone's storage. */
@@ -46,4 +50,14 @@ export async function listNotifications(
 ): Promise<(LocalNotification & { date?: string })[]> {
   const key = PREVIEW_STORAGE_KEYS[`${kind}Notifications`];
   return JSON.parse(await page.evaluate((name) => localStorage.getItem(name) ?? "[]", key));
+}
+
+/** Waits until the query cache on disk contains `text`, so that a reload will find it. */
+export async function waitForStoredCache(page: Page, text: string) {
+  const readStoredFiles = () =>
+    page.evaluate(async () => {
+      const responses = await (await caches.open("files")).matchAll();
+      return (await Promise.all(responses.map((response) => response.text()))).join();
+    });
+  await expect.poll(async () => (await readStoredFiles()).includes(text)).toBe(true);
 }

@@ -2,6 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from "@react-naviga
 import { notifyManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { act, render, renderHook, waitFor } from "@testing-library/react-native";
 import {
+  act as actSync,
   type ComponentType,
   createElement,
   isValidElement,
@@ -38,11 +39,9 @@ const TestStack = Stack as any;
 
 // Query updates arrive on a timer, outside any act() of the test.
 notifyManager.setNotifyFunction((notify) => {
-  const environment = globalThis as { IS_REACT_ACT_ENVIRONMENT?: boolean };
-  const isActEnvironment = environment.IS_REACT_ACT_ENVIRONMENT;
-  environment.IS_REACT_ACT_ENVIRONMENT = false;
-  notify();
-  environment.IS_REACT_ACT_ENVIRONMENT = isActEnvironment;
+  if ("IS_REACT_ACT_ENVIRONMENT" in globalThis && globalThis.IS_REACT_ACT_ENVIRONMENT)
+    actSync(notify);
+  else notify();
 });
 
 beforeEach(() => onlineManager.setOnline(true));
