@@ -120,8 +120,8 @@ fn convert_built_in_template(template: &CatalogTemplate) -> Template {
         name: template.name.clone(),
         is_built_in: true,
         region: Some(template.region),
-        weekdays: vec![1, 3, 5],
-        sessions_per_day: 1,
+        weekdays: template.weekdays.iter().copied().map(i16::from).collect(),
+        sessions_per_day: template.sessions_per_day.into(),
         items: items.collect(),
     }
 }
