@@ -42,6 +42,9 @@ async fn main() -> anyhow::Result<()> {
 
     let config = ProductionConfig::parse();
     logging::init_logging();
+    if config.mail_from.email.domain() == "localhost" {
+        tracing::warn!("MAIL_FROM is not set to a real domain, so the relay may refuse all mail");
+    }
 
     let state = AppState::new(Dependencies {
         mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from)?),

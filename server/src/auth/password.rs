@@ -1,27 +1,29 @@
-use std::{num::NonZero, sync::Arc, thread::available_parallelism};
+use std::{num::NonZero, thread::available_parallelism};
 
 use argon2::{
     Argon2,
     password_hash::{self, PasswordHasher as _, PasswordVerifier},
 };
-use tokio::sync::Semaphore;
 use unicode_normalization::UnicodeNormalization;
 
-use crate::error::{ApiError, ApiResult};
+use crate::{
+    blocking::BlockingPool,
+    error::{ApiError, ApiResult},
+};
 
 /// Each hash in progress holds 19 MiB.
 const MAX_CONCURRENT_HASHES: usize = 4;
 
 /// Runs argon2 off the async threads, a bounded number at a time.
 pub struct PasswordHasher {
-    permits: Arc<Semaphore>,
+    pool: BlockingPool,
 }
 
 impl Default for PasswordHasher {
     fn default() -> Self {
         let core_count = available_parallelism().map_or(1, NonZero::get);
         Self {
-            permits: Arc::new(Semaphore::new(core_count.min(MAX_CONCURRENT_HASHES))),
+            pool: BlockingPool::new(core_count.min(MAX_CONCURRENT_HASHES)),
         }
     }
 }
@@ -29,7 +31,8 @@ impl Default for PasswordHasher {
 impl PasswordHasher {
     pub async fn hash_password(&self, password: &str) -> ApiResult<String> {
         let password = normalize_password(password);
-        self.run_blocking(move || Argon2::default().hash_password(password.as_bytes()))
+        self.pool
+            .run_task(move || Argon2::default().hash_password(password.as_bytes()))
             .await?
             .map(|hash| hash.to_string())
             .map_err(ApiError::internal)
@@ -50,27 +53,11 @@ impl PasswordHasher {
         };
         let password = normalize_password(password);
         let verify = move || Argon2::default().verify_password(password.as_bytes(), &hash);
-        match self.run_blocking(verify).await? {
+        match self.pool.run_task(verify).await? {
             Ok(()) => Ok(true),
             Err(password_hash::Error::PasswordInvalid) => Ok(false),
             Err(error) => Err(ApiError::internal(error)),
         }
-    }
-
-    async fn run_blocking<T: Send + 'static>(
-        &self,
-        work: impl FnOnce() -> T + Send + 'static,
-    ) -> ApiResult<T> {
-        let permit = Arc::clone(&self.permits)
-            .acquire_owned()
-            .await
-            .map_err(ApiError::internal)?;
-        // The task owns the permit, so the bound also holds when the request is cancelled.
-        let task = tokio::task::spawn_blocking(move || {
-            let _permit = permit;
-            work()
-        });
-        Ok(task.await?)
     }
 }
 
