@@ -18,7 +18,7 @@ function buildProgram(exerciseCount: number, holdSeconds = 0) {
   };
 }
 
-test("Acceptance 3: Hold time", async ({ api, openApp }) => {
+test("acceptance check 3: hold time", async ({ api, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, buildProgram(1, 30));
   const page = await openApp(patient);
@@ -37,7 +37,7 @@ test("Acceptance 3: Hold time", async ({ api, openApp }) => {
   await expect(timer).toHaveText("Hold29");
 });
 
-test("Acceptance 9: Offline session", async ({ api, openApp }) => {
+test("acceptance check 9: offline session", async ({ api, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, buildProgram(2));
   const page = await openApp(patient);
@@ -166,10 +166,16 @@ test("accepts an offline session of a version that was replaced meanwhile", asyn
   await setOffline(page, true);
   await completeSession(page, [{ pain: 2 }]);
 
+  const [prescription] = program.prescriptions;
   await clinician.post(`/programs/${program.id}/versions`, {
     id: randomUUID(),
     baseVersion: program.version,
-    program: { ...program, prescriptions: [{ ...program.prescriptions[0], reps: 12 }] },
+    program: {
+      ...program,
+      prescriptions: [
+        { prescriptionKey: prescription.prescriptionKey, dose: { ...prescription, reps: 12 } },
+      ],
+    },
   });
   await setOffline(page, false);
 
