@@ -15,6 +15,7 @@ import {
   type ListSessionsResponse,
   type Session,
 } from "./generated";
+import { PAGING_OPTIONS } from "./paging";
 
 type HistoryData = InfiniteData<ListSessionsResponse>;
 
@@ -34,8 +35,7 @@ export function useSessionHistory(patientId: string): SessionHistory {
     queryKey: sessionKeys.history(patientId),
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listSessions({ path: { patientId }, query: { cursor }, signal })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...PAGING_OPTIONS,
   });
   const pages = query.data?.pages;
   const sessions = useMemo(() => {

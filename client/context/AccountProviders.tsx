@@ -5,7 +5,7 @@ import type { User } from "../api/generated";
 import { useServices } from "../hooks/useServices";
 import { writeStoredUser } from "../services/credentialStore";
 import { type Account, AccountContext } from "./AccountContext";
-import { SyncProvider } from "./SyncContext";
+import { SyncProvider } from "./SyncProvider";
 
 interface AccountProvidersProps extends Omit<Account, "user"> {
   /** The profile saved on the phone, shown until the server answers. */

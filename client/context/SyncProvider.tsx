@@ -1,5 +1,5 @@
 import { onlineManager, useQueryClient } from "@tanstack/react-query";
-import { createContext, useEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 
 import { refreshSyncedQueries, sendWrite } from "../api/sync";
@@ -10,13 +10,7 @@ import { createQueueStorage } from "../services/queue/queueStorage";
 import { WriteQueue } from "../services/queue/WriteQueue";
 import { createSessionStorage } from "../services/session/sessionStorage";
 import { SessionStore } from "../services/session/SessionStore";
-
-interface SyncContextValue {
-  queue: WriteQueue;
-  sessionStore: SessionStore;
-}
-
-export const SyncContext = createContext<SyncContextValue | null>(null);
+import { SyncContext, type SyncContextValue } from "./SyncContext";
 
 /** Owns the signed-in user's write queue and unfinished session. Mount it once per sign-in. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
