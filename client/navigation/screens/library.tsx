@@ -1,3 +1,21 @@
-import type { Area } from "../area";
+import { ProgramBuilderScreen } from "../../screens/clinician/builder/ProgramBuilderScreen";
+import { ExerciseEditorScreen } from "../../screens/clinician/exerciseEditor/ExerciseEditorScreen";
+import { LibraryScreen } from "../../screens/clinician/library/LibraryScreen";
+import { ExerciseDetailScreen } from "../../screens/exercise/ExerciseDetailScreen";
+import { removeAllDrafts } from "../../services/programDrafts";
+import { defineScreen, type Area } from "../area";
 
-export const libraryArea: Area = {};
+export const libraryArea: Area = {
+  tabScreens: { Library: LibraryScreen },
+  stackScreens: [
+    defineScreen({ name: "ExerciseDetail", component: ExerciseDetailScreen }),
+    defineScreen({ name: "ExerciseEditor", component: ExerciseEditorScreen, role: "clinician" }),
+    defineScreen({ name: "ProgramBuilder", component: ProgramBuilderScreen, role: "clinician" }),
+  ],
+  async cleanUp({ userId, reason }) {
+    // Drafts hold notes about patients. They outlast only a sign-out that the user did not choose.
+    if (reason !== "expired") {
+      await removeAllDrafts(userId);
+    }
+  },
+};

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../../api/errorMessages";
@@ -22,6 +22,8 @@ export function ClinicianActions({ exercise }: { exercise: Exercise }): ReactEle
   const { data: starredIds } = useStarsQuery();
   const archiveMutation = useArchiveExerciseMutation();
   const [openSheet, setOpenSheet] = useState<"menu" | "archive" | null>(null);
+  // A ref, because the sheet can call the `onHidden` of the last render in which it was visible.
+  const isArchived = useRef(false);
 
   const isOwner = exercise.ownerId === user.id;
   if (!isOwner && !exercise.isBuiltIn) {
@@ -55,8 +57,17 @@ export function ClinicianActions({ exercise }: { exercise: Exercise }): ReactEle
     });
   }
 
+  function archive(): void {
+    archiveMutation.mutate(exercise, {
+      onSuccess: () => {
+        isArchived.current = true;
+        setOpenSheet(null);
+      },
+    });
+  }
+
   function leaveAfterArchiving(): void {
-    if (archiveMutation.isSuccess) {
+    if (isArchived.current) {
       showToast({ message: t("detail.archiveDone", { name: exercise.name }), tone: "success" });
       navigation.goBack();
     }
@@ -79,14 +90,14 @@ export function ClinicianActions({ exercise }: { exercise: Exercise }): ReactEle
         onClose={() => setOpenSheet(null)}
       />
       <ConfirmSheet
-        visible={openSheet === "archive" && !archiveMutation.isSuccess}
+        visible={openSheet === "archive"}
         title={t("detail.archiveTitle", { name: exercise.name })}
         message={t("detail.archiveMessage")}
         confirmLabel={t("detail.archiveConfirm")}
         destructive
         busy={archiveMutation.isPending}
         error={archiveMutation.error ? getErrorMessage(archiveMutation.error) : undefined}
-        onConfirm={() => archiveMutation.mutate(exercise)}
+        onConfirm={archive}
         onCancel={() => setOpenSheet(null)}
         onHidden={leaveAfterArchiving}
       />

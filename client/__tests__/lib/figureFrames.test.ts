@@ -1,0 +1,41 @@
+import { interpolateFrame, traceShape } from "../../lib/figureFrames";
+
+const FRAMES = [
+  { coordinates: [0, 0], drawOrder: [0, 1] },
+  { coordinates: [10, 100], drawOrder: [1, 0] },
+  { coordinates: [30, 100], drawOrder: [1, 0] },
+];
+
+describe("interpolateFrame", () => {
+  it.each([
+    [0, [0, 0]],
+    [0.25, [5, 50]],
+    [0.75, [20, 100]],
+    [1, [30, 100]],
+    [-0.5, [0, 0]],
+    [1.5, [30, 100]],
+  ])("blends the coordinates at progress %d", (progress, expected) => {
+    expect(interpolateFrame(FRAMES, progress).coordinates).toEqual(expected);
+  });
+
+  it("takes the draw order of the nearest frame", () => {
+    expect(interpolateFrame(FRAMES, 0.2).drawOrder).toEqual([0, 1]);
+    expect(interpolateFrame(FRAMES, 0.3).drawOrder).toEqual([1, 0]);
+  });
+});
+
+describe("traceShape", () => {
+  it("closes a curve through the midpoints of the shape's own control points", () => {
+    const sink = { moveTo: jest.fn(), quadTo: jest.fn(), close: jest.fn() };
+
+    traceShape(sink, { role: "top", shade: 0, offset: 2, pointCount: 3 }, [9, 9, 0, 0, 8, 0, 8, 4]);
+
+    expect(sink.moveTo.mock.calls).toEqual([[4, 2]]);
+    expect(sink.quadTo.mock.calls).toEqual([
+      [0, 0, 4, 0],
+      [8, 0, 8, 2],
+      [8, 4, 4, 2],
+    ]);
+    expect(sink.close).toHaveBeenCalledTimes(1);
+  });
+});

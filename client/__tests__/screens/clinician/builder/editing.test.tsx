@@ -1,0 +1,181 @@
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+import { addCalendarDays } from "../../../../lib/dates";
+import { getDateInZone } from "../../../../lib/timeZones";
+import {
+  ACTIVE_PROGRAM,
+  addExercises,
+  listRowNames,
+  press,
+  renderBuilder,
+  SAVE_LABEL,
+  saveProgram,
+} from "./renderBuilder";
+
+const getSaveButton = () => screen.getByRole("button", { name: SAVE_LABEL });
+
+async function setStartDate(dayOffset: number) {
+  await press("Starts today");
+  const date = addCalendarDays(getDateInZone(Date.now(), "UTC"), dayOffset);
+  await fireEvent.changeText(screen.getByLabelText("Start date"), date);
+}
+
+describe("a new program", () => {
+  it("enables Save only with a name, a day and an exercise, and says what is missing", async () => {
+    await renderBuilder("new");
+    expect(screen.getByText("To save, add a name, a day and an exercise.")).toBeOnTheScreen();
+
+    await userEvent.paste(screen.getByLabelText("Name"), "Knee");
+    await addExercises("Heel Slide");
+    expect(screen.getByText("To save, add a day.")).toBeOnTheScreen();
+    expect(getSaveButton()).toBeDisabled();
+
+    await press("Monday", "checkbox");
+    expect(getSaveButton()).toBeEnabled();
+  });
+
+  it("does not accept spaces as a name", async () => {
+    await renderBuilder("new");
+
+    await userEvent.paste(screen.getByLabelText("Name"), "   ");
+
+    expect(screen.getByText(/To save, add a name/)).toBeOnTheScreen();
+  });
+
+  it("assigns the picked exercises in the order of selection, at their default doses", async () => {
+    await renderBuilder("new", ACTIVE_PROGRAM);
+    await userEvent.paste(screen.getByLabelText("Name"), " Knee ");
+    await press("Every day", "checkbox");
+    await addExercises("Heel Slide", "Glute Bridge");
+
+    expect(await saveProgram()).toMatchObject({
+      url: "/patients/patient-1/programs",
+      body: {
+        replacedProgramId: ACTIVE_PROGRAM.id,
+        program: {
+          name: "Knee",
+          weekdays: [1, 2, 3, 4, 5, 6, 0],
+          prescriptions: [
+            { dose: { exerciseId: "heel-slide", sets: 3, reps: 10, holdSeconds: 0 } },
+            { dose: { exerciseId: "glute-bridge", sets: 2, reps: 12, holdSeconds: 5 } },
+          ],
+        },
+      },
+    });
+  });
+
+  it("says that a future start ends the current program now", async () => {
+    await renderBuilder("new", ACTIVE_PROGRAM);
+
+    await setStartDate(10);
+
+    expect(screen.getByText(/“Knee, weeks 3–6” ends as soon as you save/)).toBeOnTheScreen();
+  });
+
+  it("refuses a start date more than a year away", async () => {
+    await renderBuilder("new");
+
+    await setStartDate(400);
+
+    expect(screen.getByText("Choose a start date within a year of today")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Starts today" })).toBeOnTheScreen();
+  });
+});
+
+describe("an existing program", () => {
+  beforeEach(() => renderBuilder("edit", ACTIVE_PROGRAM));
+
+  it("saves every field of a prescription as the next version, under the same key", async () => {
+    await press(/^Heel Slide, 3 sets/);
+    await press("Increase Reps");
+    await press("Increase Hold seconds");
+    await press("Left", "checkbox");
+    await press("More options for Heel Slide");
+    await userEvent.paste(screen.getByLabelText("Resistance"), "Red band");
+    await press("Increase Rest between sets (s)");
+    await fireEvent(screen.getByRole("switch"), "valueChange", false);
+    await press("Done");
+
+    const { url, body } = await saveProgram();
+
+    expect({ url, baseVersion: body.baseVersion }).toEqual({
+      url: "/programs/program-1/versions",
+      baseVersion: 1,
+    });
+    expect(body.program.prescriptions[0]).toEqual({
+      prescriptionKey: "key-heel-slide",
+      note: "Go gently",
+      progressionEnabled: false,
+      dose: {
+        exerciseId: "heel-slide",
+        sets: 3,
+        reps: 11,
+        holdSeconds: 5,
+        bodySide: "left",
+        resistance: "Red band",
+        restSeconds: 45,
+      },
+    });
+  });
+
+  it("saves sessions per day and precautions", async () => {
+    await press("Once a day");
+    await press("3 times a day");
+    await press(/^Precautions/);
+    await userEvent.paste(screen.getByLabelText(/should avoid/), "No stairs");
+    await press("Done");
+
+    expect((await saveProgram()).body.program).toMatchObject({
+      sessionsPerDay: 3,
+      precautions: "No stairs",
+    });
+  });
+
+  it("fixes a start date that has passed", () => {
+    expect(screen.getByText("Started 6 Jan 2020")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Start/ })).toBeNull();
+  });
+
+  it("offers a chosen side for the exercises that have none", async () => {
+    await press(/^Heel Slide, 3 sets/);
+    await press("Left", "checkbox");
+
+    await press("Set left");
+
+    expect(screen.getAllByRole("button", { name: /left side/ })).toHaveLength(3);
+  });
+
+  it("restores a removed exercise to its index on Undo", async () => {
+    await press(/^Glute Bridge, 3 sets/);
+    await press("Remove Glute Bridge");
+    expect(listRowNames()).toEqual(["Heel Slide", "Bird Dog"]);
+
+    await press("Undo");
+
+    expect(listRowNames()).toEqual(["Heel Slide", "Glute Bridge", "Bird Dog"]);
+  });
+
+  it("reorders through a screen reader's actions", async () => {
+    await fireEvent(screen.getByRole("button", { name: /^Bird Dog, 3/ }), "accessibilityAction", {
+      nativeEvent: { actionName: "moveUp" },
+    });
+
+    expect(listRowNames()).toEqual(["Heel Slide", "Bird Dog", "Glute Bridge"]);
+  });
+
+  it("reorders with buttons", async () => {
+    await press("Reorder Heel Slide");
+    await press("Move down");
+    await press("Move down");
+    await press("Done");
+
+    expect(listRowNames()).toEqual(["Glute Bridge", "Bird Dog", "Heel Slide"]);
+  });
+
+  it("previews the program as the patient sees it", async () => {
+    await press(/^Preview as Helen/);
+
+    expect(screen.getByText("What Helen sees")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Heel Slide, .*Go gently$/ })).toBeOnTheScreen();
+  });
+});

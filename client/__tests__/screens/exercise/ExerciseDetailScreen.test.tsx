@@ -1,0 +1,99 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import type { Exercise } from "../../../api/generated";
+import { programKeys } from "../../../api/programs";
+import { ExerciseDetailScreen } from "../../../screens/exercise/ExerciseDetailScreen";
+import { buildUser } from "../../support/builders";
+import {
+  buildCustomExercise,
+  buildExercise,
+  buildPrescription,
+  buildProgram,
+} from "../../support/exerciseBuilders";
+import { mockApi } from "../../support/mockApi";
+import { mockFigures } from "../../support/mockFigures";
+import { renderScreen, setOnline } from "../../support/render";
+
+const press = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole("button", { name }));
+
+beforeEach(mockFigures);
+
+describe("for a patient", () => {
+  async function renderPrescription() {
+    const prescription = buildPrescription({
+      holdSeconds: 30,
+      bodySide: "left",
+      resistance: "Red band",
+      note: "Stop at a right angle",
+    });
+    const program = buildProgram({ precautions: "No kneeling", prescriptions: [prescription] });
+    await setOnline(false);
+    await renderScreen(ExerciseDetailScreen, {
+      params: { exerciseId: "heel-slide", programId: program.id, prescriptionId: prescription.id },
+      prepareQueryClient: (client) => client.setQueryData(programKeys.detail(program.id), program),
+    });
+    await screen.findByRole("heading", { name: "Heel Slide" });
+  }
+
+  it("shows the prescription and the cues from the cached program", async () => {
+    await renderPrescription();
+
+    for (const text of [
+      "3 × 10, hold 30 s",
+      "Left",
+      "Red band",
+      "Stop at a right angle",
+      "No kneeling",
+      "Lie on your back.",
+      "Slide it back slowly.",
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it("offers neither the other side nor a clinician's actions", async () => {
+    await renderPrescription();
+
+    expect(screen.queryByRole("radio")).toBeNull();
+    expect(screen.queryByRole("button", { name: "Exercise actions" })).toBeNull();
+  });
+});
+
+describe("for a clinician", () => {
+  async function openMenu(exercise: Exercise) {
+    mockApi.onGet(`/exercises/${exercise.id}`).reply(200, exercise);
+    mockApi.onGet("/stars").reply(200, []);
+    const result = await renderScreen(ExerciseDetailScreen, {
+      user: buildUser({ role: "clinician" }),
+      params: { exerciseId: exercise.id },
+    });
+    await press("Exercise actions");
+    return result;
+  }
+
+  it("lets a built-in exercise be copied but not edited", async () => {
+    const { getCurrentRoute } = await openMenu(buildExercise());
+    expect(screen.queryByRole("button", { name: "Edit exercise" })).toBeNull();
+
+    await press(/^Make a copy/);
+
+    await waitFor(() =>
+      expect(getCurrentRoute()).toEqual({
+        name: "ExerciseEditor",
+        params: { sourceExerciseId: "heel-slide" },
+      }),
+    );
+  });
+
+  it("archives a custom exercise after confirmation, and leaves", async () => {
+    mockApi.onDelete("/exercises/doorway-stretch").reply(204);
+    const { getCurrentRoute } = await openMenu(buildCustomExercise());
+
+    await press("Archive exercise");
+    await press("Archive");
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
+    expect(mockApi.history.delete).toHaveLength(1);
+  });
+});
