@@ -97,6 +97,7 @@ pub enum Prop {
     Towel {
         points: Vec<Anchor>,
         radius: Option<f32>,
+        width: Option<f32>,
     },
     Stick {
         points: [Anchor; 2],
@@ -245,6 +246,7 @@ impl Prop {
             Self::Towel {
                 points,
                 radius: Some(radius),
+                ..
             } => {
                 return create_rounded_surface(SurfaceKind::Towel, points, *radius);
             }

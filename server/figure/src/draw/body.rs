@@ -18,6 +18,7 @@ use crate::pose::skeleton::{
 const FAR_LIMB_SHADE: f32 = 20.0;
 /// Sets a sleeve apart from the trunk behind it.
 const SLEEVE_SHADE: u8 = 9;
+const SOLE_SHADE: u8 = 24;
 
 /// What a motion can highlight.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Display, EnumString, VariantNames)]
@@ -133,7 +134,11 @@ impl BodyPainter<'_> {
         let hips = self.project_ellipsoid(Bone::Pelvis, [-0.2, 0.2, 0.0], [5.5, 5.2, 8.6]);
         let waistband = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.6, 0.0], [4.9, 1.5, 7.5]);
         let hem = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.2, 0.0], [5.3, 0.9, 8.0]);
-        let waist = self.project_ellipsoid(Bone::Waist, [belly, 4.5, 0.0], [4.9 + belly, 4.0, 7.2]);
+        let waist = self.project_ellipsoid(
+            Bone::Waist,
+            [belly, 4.5, 0.0],
+            [4.9 + belly, 4.0 + belly.max(0.0) * 1.5, 7.2],
+        );
         let ribs = self.project_ellipsoid(Bone::Ribs, [0.2, 3.5, 0.0], [5.4, 3.5, 7.7]);
         let chest = self.project_ellipsoid(Bone::Chest, [0.1, 3.0, 0.0], [5.7, 5.6, 8.3]);
         let neck =
@@ -179,7 +184,7 @@ impl BodyPainter<'_> {
 
     /// The slope from the neck to one shoulder. The far one is behind the chest.
     fn draw_shoulder_girdle(&self) -> Shape {
-        let inner = self.project_ellipsoid(Bone::Chest, [-0.8, 7.3, 1.8], [2.9, 2.7, 1.8]);
+        let inner = self.project_ellipsoid(Bone::Chest, [-0.7, 7.4, 1.6], [3.3, 3.1, 2.0]);
         let outer = self.project_section(Bone::UpperArm, 0.0, 3.1);
         let role = self.choose_role(
             BodyPart::Shoulder,
@@ -274,10 +279,17 @@ impl BodyPainter<'_> {
         let cuff =
             self.project_ellipsoid(Bone::Shank, [0.0, 2.2 - SHANK_LENGTH, 0.0], [2.1, 0.7, 2.1]);
         let ankle = self.project_section(Bone::Shank, SHANK_LENGTH - 0.9, 1.85);
-        let heel = self.project_ellipsoid(Bone::Foot, [-1.2, -2.1, 0.0], [2.1, 1.9, 1.9]);
-        let instep = self.project_ellipsoid(Bone::Foot, [0.4, -1.3, 0.0], [2.5, 2.3, 2.0]);
-        let ball = self.project_ellipsoid(Bone::Toes, [0.0; 3], [1.7, 1.6, 2.4]);
-        let toes = self.project_ellipsoid(Bone::Toes, [2.6, -0.35, -0.2], [1.7, 1.25, 1.9]);
+        let heel = self.project_ellipsoid(Bone::Foot, [-1.2, -1.7, 0.0], [2.1, 1.7, 1.9]);
+        let instep = self.project_ellipsoid(Bone::Foot, [0.4, -1.1, 0.0], [2.5, 2.1, 2.0]);
+        let ball = self.project_ellipsoid(Bone::Toes, [0.0, 0.3, 0.0], [1.7, 1.3, 2.4]);
+        let toes = self.project_ellipsoid(Bone::Toes, [2.5, 0.0, -0.2], [1.7, 1.0, 1.9]);
+        let heel_sole = self.project_ellipsoid(Bone::Foot, [-1.3, -3.1, 0.0], [2.1, 0.9, 2.0]);
+        let ball_sole = self.project_ellipsoid(Bone::Toes, [0.0, -0.8, 0.0], [1.7, 0.8, 2.5]);
+        let toe_sole = self.project_ellipsoid(Bone::Toes, [2.6, -0.8, -0.2], [1.7, 0.8, 2.0]);
+        let draw_sole = |first, second| Shape {
+            shade: shade + SOLE_SHADE,
+            ..draw(BodyPart::Foot, ColorRole::Shoes, first, second)
+        };
 
         let toward_foot =
             self.locate_point(Bone::Foot, [0.0; 3]) - self.locate_point(Bone::Shank, [0.0; 3]);
@@ -285,6 +297,8 @@ impl BodyPainter<'_> {
         let trouser_layer = if is_foot_nearer { -1 } else { 1 };
         let shank = vec![
             Shape::new(self.motion.appearance.skin, shade, ankle.trace()),
+            draw_sole(heel_sole, ball_sole),
+            draw_sole(ball_sole, toe_sole),
             draw(BodyPart::Foot, ColorRole::Shoes, heel, ball),
             draw(BodyPart::Foot, ColorRole::Shoes, instep, ball),
             draw(BodyPart::Foot, ColorRole::Shoes, ball, toes),

@@ -99,8 +99,8 @@ impl BodyPainter<'_> {
                 .push(Shape::new(skin, 9, ear.trace()).on_layer(choose_layer(Vec3::Z * side, 0.3)));
             let visibility = (to_view(vec3(0.8, 0.0, 0.6 * side)).z * 5.0).clamp(0.0, 1.0);
             let eye = project(
-                [4.9, 4.4, 2.0 * side],
-                [0.42, 0.55, 0.45].map(|radius| radius * visibility),
+                [4.8, 4.3, 1.9 * side],
+                [0.38, 0.5, 0.42].map(|radius| radius * visibility),
             );
             shapes.push(Shape::new(ColorRole::Eye, 0, eye.trace()).on_layer(1));
         }

@@ -1,11 +1,11 @@
 //! Equipment.
 
-use glam::{Quat, Vec3};
+use glam::{Quat, Vec2, Vec3, vec2};
 
 use super::camera::Projection;
 use super::depth::{Part, Shape, Volume};
 use super::output::ColorRole;
-use super::spline::{trace_capsule, trace_polygon};
+use super::spline::{trace_capsule, trace_polygon, trace_rounded_polygon};
 use crate::equipment::{Cuboid, Prop};
 use crate::pose::landmark::{Anchor, Landmark};
 use crate::pose::skeleton::Pose;
@@ -54,8 +54,12 @@ impl PropPainter<'_> {
             }
             Prop::Band { ref points } => self.draw_strap(points, &positions, BAND_RADIUS),
             Prop::Towel {
+                width: Some(width), ..
+            } => vec![self.draw_sheet(positions[0], positions[positions.len() - 1], width)],
+            Prop::Towel {
                 ref points,
                 radius: None,
+                ..
             } => self.draw_strap(points, &positions, STRAP_RADIUS),
             Prop::Towel {
                 radius: Some(radius),
@@ -124,30 +128,50 @@ impl PropPainter<'_> {
             UpperArm | Elbow | Forearm | Wrist | Thigh | LowerThigh | Knee | Calf | Ankle => {
                 (Vec3::Y, landmark.get_sphere().radius)
             }
-            Forefoot => (Vec3::X, 2.0),
+            Forefoot => (Vec3::X, 2.1),
             _ => return None,
         };
         let rotation = self
             .pose
             .get_rotation(landmark.get_sphere().center.bone, landmark.limb);
-        let radii = (Vec3::ONE - along) * (radius + thickness) + along * 0.3;
         let center = anchor.locate_in(self.pose);
-        let [first, second] = [-0.5, 0.5].map(|side| {
-            self.projection.project_ellipsoid(
-                center + rotation * along * width * side,
-                rotation,
-                radii,
-            )
+        let direction = self
+            .projection
+            .project_point(rotation * along)
+            .normalize_or(Vec2::Y);
+        let half_size = vec2(width / 2.0 + 0.2, radius + thickness);
+        let corners = [(-1.0, -1.0), (1.0, -1.0), (1.0, 1.0), (-1.0, 1.0)].map(|corner| {
+            self.projection.project_point(center) + direction.rotate(Vec2::from(corner) * half_size)
         });
         Some(Part {
             shapes: vec![Shape::new(
                 ColorRole::Accessory,
                 0,
-                trace_capsule(first, second),
+                trace_rounded_polygon(&corners, 0.6),
             )],
             volume: Volume::Spheres(vec![(center, radius)]),
             depth_bias: 4.5,
         })
+    }
+
+    /// A towel that lies flat, at the height of `start`.
+    fn draw_sheet(&self, start: Vec3, end: Vec3, width: f32) -> Part {
+        let end = end.with_y(start.y);
+        let across = (end - start).cross(Vec3::Y).normalize_or(Vec3::Z) * width / 2.0;
+        let corners = [start - across, end - across, end + across, start + across];
+        let cuboid = Cuboid {
+            minimum: corners.into_iter().fold(Vec3::INFINITY, Vec3::min),
+            maximum: corners.into_iter().fold(Vec3::NEG_INFINITY, Vec3::max),
+        };
+        let points = trace_rounded_polygon(
+            &corners.map(|corner| self.projection.project_point(corner)),
+            0.5,
+        );
+        Part {
+            shapes: vec![Shape::new(ColorRole::Accessory, 0, points)],
+            volume: Volume::Box(cuboid),
+            depth_bias: 0.0,
+        }
     }
 
     /// A cylinder with a darker core on the end that the viewer sees.
@@ -205,7 +229,7 @@ impl PropPainter<'_> {
 
     fn draw_ball(&self, center: Vec3, radius: f32) -> Part {
         let mut lit = self.projection.project_sphere(center, radius * 0.86);
-        lit.center += glam::vec2(-0.08, 0.1) * radius;
+        lit.center += vec2(-0.08, 0.1) * radius;
         let shapes = vec![
             Shape::new(
                 ColorRole::Accessory,

@@ -102,6 +102,13 @@ impl<'a> Scene<'a> {
                 points.extend([center - reach, center + reach]);
             }
         }
+        let anchors = self.motion.props.iter().flat_map(Prop::get_anchors);
+        for anchor in anchors.filter(|anchor| matches!(anchor, Anchor::World(_))) {
+            let center = self
+                .projection
+                .project_point(anchor.locate_in(self.get_start_pose()));
+            points.extend([center - margin, center + margin]);
+        }
         if self.motion.camera.zoom.is_none() {
             points.extend(list_points(&self.backdrop[..1]));
             for pose in [self.get_start_pose(), self.get_end_pose()] {
@@ -125,11 +132,7 @@ impl<'a> Scene<'a> {
             .timeline
             .list_poses()
             .flat_map(|pose| Landmark::list_solid().map(|landmark| landmark.locate_in(pose)));
-        let props = self
-            .motion
-            .props
-            .iter()
-            .filter(|prop| !matches!(prop, Prop::Wall { .. }));
+        let props = self.motion.props.iter().filter(|prop| !is_backdrop(prop));
         let furniture = props
             .clone()
             .flat_map(Prop::list_boxes)

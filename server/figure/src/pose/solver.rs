@@ -1,9 +1,12 @@
 //! Inverse kinematics by weighted, damped least squares.
 
+use super::joint::mobility::ORIENTATION;
 use super::joint::{Joint, JointValues};
 use super::skeleton::{BonePoint, Pose};
 
 const ITERATION_LIMIT: usize = 120;
+const RESTART_LIMIT: usize = 2;
+const RESTART_THRESHOLD: f32 = 3.0;
 const TOLERANCE: f32 = 0.03;
 /// Damping starts high, so that only the most mobile joints move at first.
 const INITIAL_DAMPING: f64 = 0.3;
@@ -57,6 +60,24 @@ pub fn solve_pose(
     mobility: &JointValues,
     constraints: &[Constraint],
 ) -> Pose {
+    let mut pose = iterate_steps(initial, mobility, constraints);
+    // A distant start can drag the stiff joints along. A restart keeps only the mobile joints' progress.
+    for _ in 0..RESTART_LIMIT {
+        let mut restart = pose.values;
+        for joint in Joint::list_all().filter(|&joint| mobility[joint] <= ORIENTATION) {
+            restart[joint] = initial[joint];
+        }
+        if Joint::list_all()
+            .all(|joint| (restart[joint] - pose.values[joint]).abs() < RESTART_THRESHOLD)
+        {
+            break;
+        }
+        pose = iterate_steps(restart, mobility, constraints);
+    }
+    pose
+}
+
+fn iterate_steps(initial: JointValues, mobility: &JointValues, constraints: &[Constraint]) -> Pose {
     let mut values = initial;
     values.clamp_to_ranges();
     let mut pose = Pose::new(values);
