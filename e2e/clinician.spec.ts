@@ -1,6 +1,6 @@
 import { listNotifications, openTab } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { recordSession } from "./support/records";
+import { recordSession } from "./support/history";
 import { completeExercise, completeSession, pressButton } from "./support/session";
 
 test("Acceptance 1: Invite and link", async ({ api, openApp }) => {
@@ -51,8 +51,8 @@ test("Acceptance 5: High-pain alert", async ({ api, openApp, server }) => {
 test("Acceptance 7: Progression recommendation", async ({ api, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
   const program = await api.assignProgram(clinician, patient, { startDate: "2027-02-27" });
-  await recordSession(patient, program, "2027-02-27T09:00:00Z", { pain: 2, rpe: 4 });
-  await recordSession(patient, program, "2027-02-28T09:00:00Z", { pain: 2, rpe: 4 });
+  await recordSession(patient, program, "2027-02-27", [{ pain: 2, rpe: 4 }]);
+  await recordSession(patient, program, "2027-02-28", [{ pain: 2, rpe: 4 }]);
 
   const patientPage = await openApp(patient);
   await completeSession(patientPage, [{ pain: 2, effort: 4 }]);

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import {
@@ -34,6 +41,14 @@ export interface BottomSheetProps {
 export function BottomSheet(props: BottomSheetProps): ReactElement {
   const { t } = useTranslation("common");
   const styles = useStyles();
+
+  // Android unmounts the panel without re-rendering it, so its props would hold a stale onHidden.
+  const latestOnHidden = useRef(props.onHidden);
+  useLayoutEffect(() => {
+    latestOnHidden.current = props.onHidden;
+  });
+  const notifyHidden = useCallback(() => latestOnHidden.current?.(), []);
+
   return (
     <Modal
       visible={props.visible}
@@ -51,7 +66,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
           style={StyleSheet.absoluteFill}
           onPress={props.onClose}
         />
-        <SheetPanel {...props} />
+        <SheetPanel {...props} onHidden={notifyHidden} />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -76,8 +91,7 @@ function SheetPanel({
   }, [visible, offsetY]);
 
   // Modal's onDismiss is iOS-only, but every platform unmounts the content after dismissal.
-  const notifyHidden = useEffectEvent(() => onHidden?.());
-  useEffect(() => () => notifyHidden(), []);
+  useEffect(() => () => onHidden?.(), [onHidden]);
 
   const dragGesture = usePanGesture({
     onUpdate: (event) => {
@@ -110,6 +124,7 @@ function SheetPanel({
         </GestureDetector>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

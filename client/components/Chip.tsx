@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: Size.touchTarget,
     minWidth: Size.touchTarget,
     maxWidth: "100%",
-    paddingHorizontal: 15,
+    paddingHorizontal: 13,
     paddingVertical: Spacing.xs,
     borderRadius: Radius.pill,
     backgroundColor: colors.controlFill,

@@ -8,7 +8,7 @@ import { useTheme } from "./useTheme";
 
 type ListProps = Pick<
   ScrollViewProps,
-  "contentContainerStyle" | "keyboardShouldPersistTaps" | "refreshControl"
+  "contentContainerStyle" | "keyboardShouldPersistTaps" | "refreshControl" | "tabIndex"
 >;
 
 /**
@@ -29,6 +29,8 @@ export function useListProps(onRefresh?: () => Promise<unknown>): ListProps {
       paddingBottom: bottomInset + Spacing.lg,
     },
     keyboardShouldPersistTaps: "handled",
+    // Lets a hardware keyboard scroll content that has no controls.
+    tabIndex: 0,
     refreshControl: onRefresh && (
       <RefreshControl
         // An offline refetch is paused and stays pending until the connection returns.

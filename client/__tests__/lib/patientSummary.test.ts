@@ -1,8 +1,8 @@
 import { buildPatientSummary } from "../../lib/patientSummary";
 import { formatPatientSummary } from "../../lib/patientSummaryFormat";
 import { buildSchedule, buildSessionSummary } from "../support/adherenceFacts";
-import { buildExerciseLog, buildPatientOverview, buildSession } from "../support/clinicianBuilders";
-import { buildJournalEntry } from "../support/historyBuilders";
+import { buildPatientOverview } from "../support/clinicianBuilders";
+import { buildLog, buildJournalEntry, buildSession } from "../support/historyBuilders";
 
 const TODAY = "2027-03-07";
 const patient = buildPatientOverview();
@@ -25,10 +25,12 @@ test("the copied text has adherence, trends, skipped exercises and notes", () =>
         ],
       },
       sessions: [
-        buildSession("2027-03-03", [
-          buildExerciseLog({ note: "Easier\ntoday" }),
-          buildExerciseLog({ exerciseName: "Mini Squat", completed: false }),
-        ]),
+        buildSession("2027-03-03", {
+          logs: [
+            buildLog({ note: "Easier\ntoday" }),
+            buildLog({ exerciseName: "Mini Squat", completed: false }),
+          ],
+        }),
       ],
       journalEntries: [buildJournalEntry()],
     },
@@ -64,7 +66,7 @@ test("an absent score is not read as 0", () => {
 
 test("records older than 28 days are excluded", () => {
   const sessions = [
-    buildSession("2027-02-07", [buildExerciseLog({ completed: false, note: "Old" })]),
+    buildSession("2027-02-07", { logs: [buildLog({ completed: false, note: "Old" })] }),
   ];
   expect(buildPatientSummary({ ...EMPTY_RECORDS, sessions }, TODAY)).toMatchObject({
     skippedExercises: [],

@@ -1,19 +1,9 @@
-import type {
-  Alert,
-  ExerciseLog,
-  PatientOverview,
-  Recommendation,
-  Session,
-} from "../../api/generated";
+import type { Alert, PatientOverview, Recommendation } from "../../api/generated";
 import { buildFacts } from "./adherenceFacts";
 
 /** Sunday of the first week of the default Monday, Wednesday and Friday schedule. */
 export const SUNDAY_NOON = "2027-03-07T12:00:00Z";
 export const FIRST_WEEK_DATES = ["2027-03-01", "2027-03-03", "2027-03-05"];
-
-export function buildPage<Item>(items: Item[], nextCursor: string | null = null) {
-  return { items, nextCursor };
-}
 
 export function buildPatientOverview(
   overrides: Partial<PatientOverview> = {},
@@ -90,45 +80,5 @@ export function buildRecommendation(overrides: Partial<Recommendation> = {}): Re
     })),
     createdAt: "2027-03-05T09:21:00Z",
     ...overrides,
-  };
-}
-
-export function buildExerciseLog(overrides: Partial<ExerciseLog> = {}): ExerciseLog {
-  return {
-    id: "log-1",
-    sessionId: "session-1",
-    prescriptionId: "prescription-heel-slide",
-    prescriptionKey: "key-heel-slide",
-    revision: 1,
-    completed: true,
-    rpe: 4,
-    pain: 2,
-    note: null,
-    skipReason: null,
-    loggedAt: "2027-03-05T09:10:00Z",
-    order: 0,
-    exerciseId: "heel-slide",
-    exerciseName: "Heel Slide",
-    sets: 3,
-    reps: 10,
-    holdSeconds: 0,
-    bodySide: null,
-    ...overrides,
-  };
-}
-
-export function buildSession(scheduledDate: string, logs: ExerciseLog[]): Session {
-  return {
-    id: `session-${scheduledDate}`,
-    patientId: "patient-1",
-    programId: "program-1",
-    programName: "Knee, weeks 3–6",
-    programVersion: 1,
-    status: "completed",
-    scheduledDate,
-    startedAt: `${scheduledDate}T09:00:00Z`,
-    endedAt: `${scheduledDate}T09:21:00Z`,
-    exerciseCount: logs.length,
-    logs,
   };
 }

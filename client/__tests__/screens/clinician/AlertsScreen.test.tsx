@@ -3,12 +3,8 @@ import { screen, userEvent } from "@testing-library/react-native";
 import type { Alert } from "../../../api/generated";
 import { AlertsScreen } from "../../../screens/clinician/alerts/AlertsScreen";
 import { ClinicianEventListener } from "../../../screens/clinician/ClinicianEventListener";
-import {
-  buildAlert,
-  buildPage,
-  buildPatientOverview,
-  SUNDAY_NOON,
-} from "../../support/clinicianBuilders";
+import { buildAlert, buildPatientOverview, SUNDAY_NOON } from "../../support/clinicianBuilders";
+import { buildPage } from "../../support/historyBuilders";
 import { buildErrorReply, mockApi } from "../../support/mockApi";
 import { renderClinicianScreen } from "../../support/renderClinicianScreen";
 

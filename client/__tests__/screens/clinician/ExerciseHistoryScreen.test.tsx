@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import type { ExerciseLog } from "../../../api/generated";
 import { ExerciseHistoryScreen } from "../../../screens/clinician/exerciseHistory/ExerciseHistoryScreen";
-import { buildExerciseLog, buildPage, buildPatientOverview } from "../../support/clinicianBuilders";
+import { buildPatientOverview } from "../../support/clinicianBuilders";
+import { buildLog, buildPage } from "../../support/historyBuilders";
 import { mockApi } from "../../support/mockApi";
 import { renderClinicianScreen } from "../../support/renderClinicianScreen";
 
@@ -16,15 +17,15 @@ function renderHistory(logs: ExerciseLog[]) {
 
 test("the chart marks a change of dose", async () => {
   await renderHistory([
-    buildExerciseLog({ reps: 12 }),
-    buildExerciseLog({ id: "log-0", loggedAt: "2027-03-03T09:00:00Z" }),
+    buildLog({ reps: 12, loggedAt: "2027-03-05T09:00:00Z" }),
+    buildLog({ id: "log-0", loggedAt: "2027-03-03T09:00:00Z" }),
   ]);
   expect(await screen.findByRole("img", { name: /To 3 × 12 on 5 Mar/ })).toBeOnTheScreen();
 });
 
 test("a skipped log shows its reason and note", async () => {
   await renderHistory([
-    buildExerciseLog({ completed: false, skipReason: "too_hard", note: "Knee gave way" }),
+    buildLog({ completed: false, skipReason: "too_hard", note: "Knee gave way" }),
   ]);
   expect(await screen.findByText("Skipped · Too hard")).toBeOnTheScreen();
   expect(screen.getByText("Knee gave way")).toBeOnTheScreen();

@@ -2,15 +2,14 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import { PatientDetailScreen } from "../../../screens/clinician/patientDetail/PatientDetailScreen";
+import { buildPatientOverview, buildRecommendation } from "../../support/clinicianBuilders";
 import {
-  buildExerciseLog,
+  buildLog,
+  buildJournalEntry,
   buildPage,
-  buildPatientOverview,
-  buildRecommendation,
   buildSession,
-} from "../../support/clinicianBuilders";
+} from "../../support/historyBuilders";
 import { buildPrescription, buildProgram } from "../../support/exerciseBuilders";
-import { buildJournalEntry } from "../../support/historyBuilders";
 import { buildErrorReply, mockApi } from "../../support/mockApi";
 import { mockFigures } from "../../support/mockFigures";
 import { renderClinicianScreen } from "../../support/renderClinicianScreen";
@@ -40,14 +39,14 @@ function renderPatient({
   mockApi.onGet(`${PATIENT_PATH}/recommendations`).reply(() => [200, recommendations]);
   mockApi
     .onGet(`${PATIENT_PATH}/sessions`)
-    .reply(({ url, params }) => [
+    .reply(({ url }) => [
       200,
-      params?.cursor || url?.includes("cursor")
+      url?.includes("cursor")
         ? buildPage([
-            buildSession("2027-03-01", [buildExerciseLog({ note: "From the second page" })]),
+            buildSession("2027-03-01", { logs: [buildLog({ note: "From the second page" })] }),
           ])
         : buildPage(
-            [buildSession("2027-03-05", [buildExerciseLog({ note: "Easier today" })])],
+            [buildSession("2027-03-05", { logs: [buildLog({ note: "Easier today" })] })],
             "page-2",
           ),
     ]);

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { AlertScore } from "../../../api/generated";
-import { PainBadge } from "../../../components/PainBadge";
 import { Quote } from "../../../components/Quote";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
@@ -20,7 +19,9 @@ export function AlertScoreRow({ score, time }: { score: AlertScore; time: string
           </Text>
           <Text variant="secondary">{time}</Text>
         </View>
-        <PainBadge pain={score.pain} />
+        <Text variant="heading" color="danger">
+          {t("pain", { pain: score.pain })}
+        </Text>
       </View>
       {score.note ? <Quote>{score.note}</Quote> : null}
     </View>
