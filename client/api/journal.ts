@@ -16,6 +16,7 @@ import {
   listJournalEntries,
   type ListJournalEntriesResponse,
 } from "./generated";
+import { listPageItems, PAGING_OPTIONS } from "./paging";
 
 const PAGE_SIZE = 100;
 
@@ -43,18 +44,13 @@ export function useJournal(patientId: string): Journal {
           signal,
         })
       ).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...PAGING_OPTIONS,
   });
-  const pages = query.data?.pages;
+  const { data } = query;
   const entries = useMemo(() => {
-    const mergedEntries = mergeJournalEntries(
-      patientId,
-      pages?.flatMap((page) => page.items) ?? [],
-      writes,
-    );
-    return pages || mergedEntries.length > 0 ? mergedEntries : undefined;
-  }, [patientId, pages, writes]);
+    const mergedEntries = mergeJournalEntries(patientId, data ? listPageItems(data) : [], writes);
+    return data || mergedEntries.length > 0 ? mergedEntries : undefined;
+  }, [patientId, data, writes]);
   return { query, entries };
 }
 

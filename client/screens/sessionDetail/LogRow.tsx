@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { ExerciseLog } from "../../api/generated";
 import { Badge } from "../../components/Badge";
@@ -8,15 +8,14 @@ import { ExerciseThumbnail } from "../../components/figure/ExerciseThumbnail";
 import { Icon } from "../../components/Icon";
 import { ListRow, ROW_PADDING } from "../../components/ListRow";
 import { PainBadge } from "../../components/PainBadge";
+import { Quote } from "../../components/Quote";
 import { Text } from "../../components/Text";
-import { Radius, Spacing } from "../../constants/theme";
-import { createThemedStyles } from "../../hooks/createThemedStyles";
+import { Spacing } from "../../constants/theme";
 import { describeDose, formatDoseDetails } from "../../lib/dose";
 import { formatScores } from "../../lib/session/outcomeFormat";
 
 export function LogRow({ log }: { log: ExerciseLog }): ReactElement {
   const { t } = useTranslation(["progress", "session"]);
-  const styles = useStyles();
   const skipLabel = log.skipReason
     ? t("session.skippedWithReason", { reason: t(`session:skip.reasons.${log.skipReason}`) })
     : t("session.skipped");
@@ -47,20 +46,14 @@ export function LogRow({ log }: { log: ExerciseLog }): ReactElement {
       />
       {log.note ? (
         <View style={styles.note}>
-          <Text selectable>{log.note}</Text>
+          <Quote>{log.note}</Quote>
         </View>
       ) : null}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   badges: { flexDirection: "row", flexWrap: "wrap", gap: Spacing.xs, marginTop: Spacing.xs },
-  note: {
-    marginHorizontal: ROW_PADDING,
-    marginBottom: ROW_PADDING,
-    padding: Spacing.md,
-    borderRadius: Radius.md,
-    backgroundColor: colors.surfaceRecessed,
-  },
-}));
+  note: { marginHorizontal: ROW_PADDING, marginBottom: ROW_PADDING },
+});

@@ -59,6 +59,7 @@ test("leaves one pending notification per date after six launches", async () => 
 test("cancels Monday's reminder when its session is finished offline", async () => {
   const { queue, listIdentifiers } = await launchApp();
 
+  mockApi.onPut().networkError();
   await setOnline(false);
   await act(() => queue.enqueue(buildFinishedSessionWrite("2027-03-01")));
 

@@ -82,7 +82,7 @@ test("keeps the input when the phone cannot store the entry", async () => {
   await renderScreen(JournalEntryScreen);
   await enterScores();
   await fireEvent.changeText(screen.getByLabelText("Notes (optional)"), "Sore today");
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("storage is full"));
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error("storage is full"));
   await pressButton("Save entry");
 
   expect(await screen.findByText("Couldn't save, retry")).toBeOnTheScreen();

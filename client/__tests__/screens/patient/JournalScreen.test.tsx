@@ -47,8 +47,12 @@ test("removes Edit when the entry is 24 hours old", async () => {
 
 test("loads earlier pages until they cover the chart's range", async () => {
   const firstPage = buildPage([buildJournalEntry(), buildJournalEntry({ id: "entry-2" })], "next");
-  mockApi.onGet(/journal.*cursor=next/).reply(200, buildPage([EARLIER_ENTRY]));
-  mockApi.onGet(JOURNAL_URL).reply(200, firstPage);
+  mockApi
+    .onGet(JOURNAL_URL)
+    .reply(({ params }) => [
+      200,
+      params.cursor === "next" ? buildPage([EARLIER_ENTRY]) : firstPage,
+    ]);
   await renderScreen(JournalScreen);
 
   expect(await screen.findByText("Slept badly")).toBeOnTheScreen();

@@ -62,6 +62,7 @@ test("counts and lists a session that is only on the phone", async () => {
   });
   await screen.findByLabelText("2-day streak");
 
+  mockApi.onPut().networkError();
   await setOnline(false);
   await act(() => queue.enqueue(buildFinishedSessionWrite("2027-03-05")));
 
