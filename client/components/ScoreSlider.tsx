@@ -1,7 +1,7 @@
 import Slider from "@react-native-community/slider";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import {
   HIGH_PAIN_THRESHOLD,
@@ -18,6 +18,9 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 const THUMB_SIZE = 32;
+
+/** Below this width, divided by the font scale, the buttons move under the title. */
+const MIN_INLINE_WIDTH = 360;
 
 interface ScoreSliderProps {
   kind: ScoreKind;
@@ -44,6 +47,8 @@ export function ScoreSlider({
   const { t } = useTranslation("common");
   const { colors } = useTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const score = value ?? 0;
   const title = t(`scores.${kind}.title`);
   const noun = t(`scores.${kind}.noun`);
@@ -62,8 +67,8 @@ export function ScoreSlider({
 
   return (
     <Container style={styles.container}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
+      <View style={isStacked ? styles.stackedHeader : styles.header}>
+        <View style={isStacked ? styles.stackedTitles : styles.titles}>
           <Text variant="heading">{title}</Text>
           <Text color="textSubtle">{level}</Text>
         </View>
@@ -83,7 +88,7 @@ export function ScoreSlider({
             maxFontSizeMultiplier={1.5}
             style={styles.value}
           >
-            {value ?? t("noValue")}
+            {value ?? t("scores.unsetSymbol")}
           </Text>
           <IconButton
             icon="plus"
@@ -147,15 +152,17 @@ export function ScoreSlider({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { gap: 0 },
-  header: {
+  header: { flexDirection: "row", alignItems: "center" },
+  stackedHeader: { gap: Spacing.sm },
+  titles: { flex: 1 },
+  stackedTitles: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    alignItems: "baseline",
     justifyContent: "space-between",
-    rowGap: Spacing.sm,
+    columnGap: Spacing.sm,
   },
-  titles: { flexGrow: 1, flexBasis: 84 },
-  stepper: { flexDirection: "row", alignItems: "center" },
+  stepper: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   value: { minWidth: 56 },
   sliderArea: { justifyContent: "center" },
   slider: { height: Size.sessionTouchTarget },

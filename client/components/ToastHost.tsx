@@ -41,7 +41,9 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   const { message, tone = "neutral", action } = toast;
   const color = tone === "error" ? "onBadge" : "onPrimary";
   return (
-    <View style={[styles.host, { bottom: bottomOffset + Spacing.md }]}>
+    <View
+      style={[styles.host, !action && styles.passThrough, { bottom: bottomOffset + Spacing.md }]}
+    >
       <Animated.View
         key={message}
         entering={FadeInDown.duration(180)}
@@ -73,6 +75,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
 
 const useStyles = createThemedStyles(({ colors }) => ({
   host: { position: "absolute", left: Spacing.lg, right: Spacing.lg, pointerEvents: "box-none" },
+  passThrough: { pointerEvents: "none" },
   toast: {
     flexDirection: "row",
     alignItems: "center",
