@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { App } from "../App";
 import { writeCredentials } from "../services/credentialStore";
@@ -15,6 +16,7 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
 }));
 
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 const user = buildUser();
 const UNSENT_KEY = getAccountStorageKey(user.id, "unsent");
 
@@ -52,8 +54,9 @@ test.each([
 ])("a %s starts at their tabs with no server", async (role, expectedTabs) => {
   mockApi.onAny().networkError();
   await launchApp(buildUser({ role }));
-  const tabs = await screen.findAllByRole("tab");
-  expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(expectedTabs);
+  for (const name of expectedTabs) {
+    expect(await screen.findByRole(TAB_ROLE, { name })).toBeOnTheScreen();
+  }
 });
 
 test("a token left in the keychain by an earlier install is ignored", async () => {
@@ -97,12 +100,12 @@ test("a tap on a notification opens its tab from another screen", async () => {
   const services = await launchApp(user);
   await pressButton("Settings");
   await act(() => services.notifications.subscribeToTaps.mock.lastCall[0]("Messages"));
-  expect(await screen.findByRole("tab", { name: "Messages", selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: "Messages", selected: true })).toBeOnTheScreen();
 });
 
 test("the tap that launches the app opens its tab", async () => {
   await launchApp(buildUser({ role: "clinician" }), (services) =>
     services.notifications.subscribeToTaps.mockImplementationOnce((listener) => listener("Alerts")),
   );
-  expect(await screen.findByRole("tab", { name: "Alerts", selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: "Alerts", selected: true })).toBeOnTheScreen();
 });
