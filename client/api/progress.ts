@@ -23,5 +23,7 @@ export function useProgressQuery(patientId: string): UseQueryResult<Progress> {
     queryKey: progressKeys.detail(patientId),
     queryFn: async ({ signal }) => (await getProgress({ path: { patientId }, signal })).data,
     select: addQueuedSessions,
+    // A component that mounts after a failed load must not return its parent to the loading state.
+    retryOnMount: false,
   });
 }

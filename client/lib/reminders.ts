@@ -1,4 +1,9 @@
-import { type AdherenceFacts, findNextScheduledDate, isCountingSession } from "./adherence";
+import {
+  findNextScheduledDate,
+  isCountingSession,
+  type ScheduleFacts,
+  type SessionFacts,
+} from "./adherence";
 import { addCalendarDays, type CalendarDate } from "./dates";
 import { getDateInZone, getInstantInZone } from "./timeZones";
 
@@ -7,7 +12,9 @@ export const MAX_PENDING_REMINDERS = 60;
 
 export const REMINDER_ID_PREFIX = "reminder-";
 
-export interface ReminderSettings {
+interface ReminderInputs {
+  schedules: readonly ScheduleFacts[];
+  finishedDate: CalendarDate | undefined;
   /** Wall time in `timeZone`, as `HH:mm`. */
   reminderTime: string;
   timeZone: string;
@@ -20,22 +27,25 @@ export interface Reminder {
   triggerAt: Date;
 }
 
-/** Lists one reminder after `now` for each scheduled date whose session is still to be done. */
+/** Finds the newest date that needs no reminder because its session was completed or counts. */
+export function findLastFinishedDate(sessions: readonly SessionFacts[]): CalendarDate | undefined {
+  return sessions
+    .filter((session) => session.status === "completed" || isCountingSession(session))
+    .map((session) => session.scheduledDate)
+    .sort()
+    .at(-1);
+}
+
+/** Lists one reminder after `now` for each scheduled date other than `finishedDate`. */
 export function listReminders(
-  { schedules, sessions }: AdherenceFacts,
-  { reminderTime, timeZone }: ReminderSettings,
+  { schedules, finishedDate, reminderTime, timeZone }: ReminderInputs,
   now: Date,
 ): Reminder[] {
-  const finishedDates = new Set(
-    sessions
-      .filter((session) => session.status === "completed" || isCountingSession(session))
-      .map((session) => session.scheduledDate),
-  );
   const reminders: Reminder[] = [];
   let date = findNextScheduledDate(schedules, getDateInZone(now, timeZone));
   while (date && reminders.length < MAX_PENDING_REMINDERS) {
     const triggerAt = getInstantInZone(date, reminderTime, timeZone);
-    if (triggerAt > now && !finishedDates.has(date)) {
+    if (triggerAt > now && date !== finishedDate) {
       reminders.push({ id: `${REMINDER_ID_PREFIX}${date}`, date, triggerAt });
     }
     date = findNextScheduledDate(schedules, addCalendarDays(date, 1));

@@ -1,4 +1,4 @@
-import { listReminders, MAX_PENDING_REMINDERS } from "../../lib/reminders";
+import { findLastFinishedDate, listReminders, MAX_PENDING_REMINDERS } from "../../lib/reminders";
 import {
   buildFacts,
   buildSchedule,
@@ -10,14 +10,21 @@ const EVENING_SETTINGS = { reminderTime: "18:00", timeZone: "UTC" };
 const MONDAY_MORNING = new Date("2027-03-01T09:00:00Z");
 const DAILY_FACTS = buildFacts([], [buildSchedule({ weekdays: EVERY_DAY })]);
 
+function listRemindersFor({ schedules, sessions }, settings, now) {
+  return listReminders(
+    { schedules, finishedDate: findLastFinishedDate(sessions), ...settings },
+    now,
+  );
+}
+
 function listBerlinInstants(reminderTime, now) {
-  return listReminders(DAILY_FACTS, { reminderTime, timeZone: "Europe/Berlin" }, new Date(now))
+  return listRemindersFor(DAILY_FACTS, { reminderTime, timeZone: "Europe/Berlin" }, new Date(now))
     .slice(0, 2)
     .map((reminder) => reminder.triggerAt.toISOString());
 }
 
 test("reminds on scheduled dates only, with the date as the identifier", () => {
-  const reminders = listReminders(buildFacts([]), EVENING_SETTINGS, MONDAY_MORNING);
+  const reminders = listRemindersFor(buildFacts([]), EVENING_SETTINGS, MONDAY_MORNING);
   expect(reminders.slice(0, 3).map((reminder) => reminder.id)).toEqual([
     "reminder-2027-03-01",
     "reminder-2027-03-03",
@@ -34,21 +41,25 @@ test.each([
     schedules: [buildSchedule()],
     sessions: [buildSessionSummary("2027-03-01", overrides)],
   };
-  expect(listReminders(facts, EVENING_SETTINGS, MONDAY_MORNING)[0].date).toBe(expected);
+  expect(listRemindersFor(facts, EVENING_SETTINGS, MONDAY_MORNING)[0].date).toBe(expected);
 });
 
 test("omits today's reminder once its time has passed", () => {
-  const [reminder] = listReminders(buildFacts([]), EVENING_SETTINGS, new Date("2027-03-01T18:00Z"));
+  const [reminder] = listRemindersFor(
+    buildFacts([]),
+    EVENING_SETTINGS,
+    new Date("2027-03-01T18:00Z"),
+  );
   expect(reminder.date).toBe("2027-03-03");
 });
 
 test("stops at the end of the program", () => {
   const facts = buildFacts([], [buildSchedule({ effectiveTo: "2027-03-04" })]);
-  expect(listReminders(facts, EVENING_SETTINGS, MONDAY_MORNING)).toHaveLength(2);
+  expect(listRemindersFor(facts, EVENING_SETTINGS, MONDAY_MORNING)).toHaveLength(2);
 });
 
 test("stays within the number of notifications that iOS keeps", () => {
-  expect(listReminders(DAILY_FACTS, EVENING_SETTINGS, MONDAY_MORNING)).toHaveLength(
+  expect(listRemindersFor(DAILY_FACTS, EVENING_SETTINGS, MONDAY_MORNING)).toHaveLength(
     MAX_PENDING_REMINDERS,
   );
 });

@@ -56,7 +56,7 @@ export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   meter: { flexGrow: 1, gap: Spacing.xs },
-  labels: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
+  labels: { flexDirection: "row", alignItems: "baseline", gap: Spacing.sm },
   track: { height: 5, borderRadius: Radius.pill, backgroundColor: colors.controlFill },
   bar: { height: "100%", borderRadius: Radius.pill },
 }));

@@ -9,7 +9,7 @@ import { describeDay } from "../../lib/progressFormat";
 import { Text } from "../Text";
 import { DayMarker, MAX_CALENDAR_FONT_SCALE } from "./DayMarker";
 
-const MARKER_SIZE = 34;
+export const MARKER_SIZE = 33;
 
 interface DayGridProps {
   /** Whole weeks, starting on a Monday. */
@@ -64,7 +64,7 @@ export function DayGrid({ days, today, variant }: DayGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: Spacing.xs, marginHorizontal: -Spacing.xs },
+  grid: { gap: 6, marginHorizontal: -Spacing.xs },
   row: { flexDirection: "row" },
   cell: { flex: 1, alignItems: "center" },
 });

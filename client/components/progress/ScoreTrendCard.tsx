@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { ScoreKind } from "../../constants/scores";
 import type { CalendarDate } from "../../lib/dates";
@@ -47,13 +48,14 @@ export function ScoreTrendCard({
           {isWeekly && <Text variant="caption">{t("chart.byWeek")}</Text>}
           <ChipRow wrap role="radiogroup" accessibilityLabel={t("chart.range")}>
             {CHART_RANGES.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                label={t(`chart.ranges.${option}`)}
-                selected={option === range}
-                onPress={() => onRangeChange(option)}
-              />
+              <View key={option} style={styles.option}>
+                <Chip
+                  role="radio"
+                  label={t(`chart.ranges.${option}`)}
+                  selected={option === range}
+                  onPress={() => onRangeChange(option)}
+                />
+              </View>
             ))}
           </ChipRow>
         </>
@@ -61,3 +63,5 @@ export function ScoreTrendCard({
     />
   );
 }
+
+const styles = StyleSheet.create({ option: { flexGrow: 1, minWidth: "30%" } });

@@ -5,7 +5,7 @@ import { useProgressQuery } from "../../api/progress";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useServices } from "../../hooks/useServices";
-import { listReminders } from "../../lib/reminders";
+import { findLastFinishedDate, listReminders } from "../../lib/reminders";
 import { replaceReminders } from "../../services/reminderScheduler";
 
 /** Rebuilds the patient's pending reminders on foreground and whenever one of their inputs changes. */
@@ -14,12 +14,14 @@ export function ReminderSync(): null {
   const { id: patientId, reminderTime, timeZone } = useCurrentUser();
   const { permission } = useNotificationPermission();
   const { data: progress } = useProgressQuery(patientId);
+  const schedules = progress?.schedules;
+  const finishedDate = findLastFinishedDate(progress?.sessions ?? []);
 
   useEffect(() => {
-    if (!progress || permission !== "granted") return;
+    if (!schedules || permission !== "granted") return;
     const rebuildReminders = (): void => {
       replaceReminders(notifications, () =>
-        listReminders(progress, { reminderTime, timeZone }, new Date()),
+        listReminders({ schedules, finishedDate, reminderTime, timeZone }, new Date()),
       ).catch((error: unknown) => crashReporter.recordError(error, "rebuildReminders"));
     };
     rebuildReminders();
@@ -27,7 +29,7 @@ export function ReminderSync(): null {
       if (state === "active") rebuildReminders();
     });
     return () => subscription.remove();
-  }, [notifications, crashReporter, progress, permission, reminderTime, timeZone]);
+  }, [notifications, crashReporter, schedules, finishedDate, permission, reminderTime, timeZone]);
 
   return null;
 }

@@ -44,8 +44,8 @@ export function TimeZonePrompt(): ReactElement | null {
       icon="globe"
       title={t("timeZone.title", cities)}
       message={t("timeZone.message", cities)}
-      acceptLabel={t("timeZone.accept", cities)}
-      declineLabel={t("timeZone.decline", cities)}
+      acceptLabel={t("timeZone.accept")}
+      declineLabel={t("timeZone.decline")}
       busy={updateProfile.isPending}
       onAccept={followDeviceZone}
       onDecline={() => setAcknowledgedZone(deviceZone)}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { ExerciseLog } from "../../api/generated";
+import type { Exercise, ExerciseLog } from "../../api/generated";
 import { Badge } from "../../components/Badge";
 import { ExerciseThumbnail } from "../../components/figure/ExerciseThumbnail";
 import { Icon } from "../../components/Icon";
@@ -14,7 +14,13 @@ import { Spacing } from "../../constants/theme";
 import { describeDose, formatDoseDetails } from "../../lib/dose";
 import { formatScores } from "../../lib/session/outcomeFormat";
 
-export function LogRow({ log }: { log: ExerciseLog }): ReactElement {
+interface LogRowProps {
+  log: ExerciseLog;
+  /** The logged exercise, when it is already cached. */
+  exercise: Exercise | undefined;
+}
+
+export function LogRow({ log, exercise }: LogRowProps): ReactElement {
   const { t } = useTranslation(["progress", "session"]);
   const skipLabel = log.skipReason
     ? t("session.skippedWithReason", { reason: t(`session:skip.reasons.${log.skipReason}`) })
@@ -30,7 +36,12 @@ export function LogRow({ log }: { log: ExerciseLog }): ReactElement {
     <View>
       <ListRow
         title={log.exerciseName}
-        leading={<ExerciseThumbnail exerciseId={log.exerciseId} side={log.bodySide} />}
+        leading={
+          <ExerciseThumbnail
+            {...(exercise ? { exercise } : { exerciseId: log.exerciseId })}
+            side={log.bodySide}
+          />
+        }
         accessibilityLabel={labelParts.filter(Boolean).join(", ")}
         trailing={log.completed && <Icon name="check" color="accent" />}
         subtitle={

@@ -65,7 +65,7 @@ test("follows the phone into a new zone when the patient accepts", async () => {
 
   jest.mocked(getDeviceTimeZone).mockReturnValue("America/New_York");
   await resumeAppAt("2027-03-02T09:00:00Z");
-  await fireEvent.press(await screen.findByRole("button", { name: "Use New York time" }));
+  await fireEvent.press(await screen.findByRole("button", { name: "Switch" }));
 
   await waitFor(() => expect(screen.queryByText("Your phone is on New York time")).toBeNull());
   expect(JSON.parse(mockApi.history.patch[0].data)).toEqual({ timeZone: "America/New_York" });
@@ -73,7 +73,7 @@ test("follows the phone into a new zone when the patient accepts", async () => {
 
 test("does not repeat a declined zone after a restart", async () => {
   const { unmount } = await renderPrompts({ deviceZone: "Asia/Tokyo" });
-  await fireEvent.press(await screen.findByRole("button", { name: "Keep London time" }));
+  await fireEvent.press(await screen.findByRole("button", { name: "Keep as is" }));
   await unmount();
 
   await renderPrompts({ deviceZone: "Asia/Tokyo" });

@@ -102,7 +102,7 @@ test("opens a session from the history", async () => {
   const { getCurrentRoute } = await renderScreen(ProgressScreen);
 
   await fireEvent.press(
-    await screen.findByRole("button", { name: "Wed 3 Mar, 1 of 1 exercise, 21 min, Pain 2" }),
+    await screen.findByRole("button", { name: /^Wed 3 Mar, 1 of 1 exercise, 21\smin, Pain 2$/ }),
   );
 
   expect(getCurrentRoute()).toEqual({

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { useJournal } from "../../../api/journal";
 import { Button } from "../../../components/Button";
+import { ScoreTrendSkeleton } from "../../../components/progress/ScoreTrendSkeleton";
 import { QueryState } from "../../../components/QueryState";
 import { Screen } from "../../../components/Screen";
 import { SettingsButton } from "../../../components/SettingsButton";
-import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
-import { Radius } from "../../../constants/theme";
+import { SkeletonRows } from "../../../components/Skeleton";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { JournalList } from "./JournalList";
 
@@ -18,7 +18,7 @@ export function JournalScreen(): ReactElement {
   const { query, entries } = useJournal(useCurrentUser().id);
   const skeleton = (
     <>
-      <Skeleton height={260} radius={Radius.card} />
+      <ScoreTrendSkeleton />
       <SkeletonRows count={4} leading="none" />
     </>
   );

@@ -6,7 +6,7 @@ import { ProgressRing } from "../../../components/ProgressRing";
 import { Text } from "../../../components/Text";
 import { formatPercent } from "../../../lib/progressFormat";
 
-const RING_SIZE = 72;
+export const RING_SIZE = 72;
 
 interface AdherenceRingProps {
   days: number;
