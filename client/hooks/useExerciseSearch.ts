@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState, type RefObject } from "react";
+import type { FlatList } from "react-native";
 
 import { useExercisesQuery } from "../api/exercises";
 import type { Exercise } from "../api/generated";
@@ -20,8 +21,8 @@ export interface ExerciseSearch {
   refresh: () => Promise<unknown>;
 }
 
-/** The clinician's library, filtered and sorted on the phone. */
-export function useExerciseSearch(): ExerciseSearch {
+/** The clinician's library, filtered and sorted on the phone. A new search scrolls `listRef` to its start. */
+export function useExerciseSearch(listRef: RefObject<FlatList | null>): ExerciseSearch {
   const query = useExercisesQuery();
   const starsQuery = useStarsQuery();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
@@ -36,6 +37,10 @@ export function useExerciseSearch(): ExerciseSearch {
     () => filterExercises(sortedExercises, deferredFilters),
     [sortedExercises, deferredFilters],
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listRef, deferredFilters]);
 
   return {
     query,

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { programBaseSchema, programDraftSchema } from "../lib/programForm";
 import { parseStoredValue } from "../lib/storedValue";
-import { getAccountStorageKey, removeAccountStorage } from "./storageKeys";
+import { getAccountStorageKey } from "./storageKeys";
 
 const KEY_PREFIX = "programDraft:";
 const STORAGE_VERSION = 1;
@@ -38,6 +38,12 @@ export function writeDraft(draftKey: string, draft: ProgramDraft | null): Promis
   return AsyncStorage.setItem(draftKey, JSON.stringify(storedDraft));
 }
 
-export function removeAllDrafts(userId: string): Promise<void> {
-  return removeAccountStorage(userId, KEY_PREFIX);
+/** Removes the clinician's drafts, except those for the patients in `keptPatientIds`. */
+export async function removeDrafts(userId: string, keptPatientIds: string[] = []): Promise<void> {
+  const prefix = getAccountStorageKey(userId, KEY_PREFIX);
+  const keys = (await AsyncStorage.getAllKeys()).filter(
+    (key) =>
+      key.startsWith(prefix) && !keptPatientIds.some((id) => key.startsWith(`${prefix}${id}:`)),
+  );
+  await AsyncStorage.multiRemove(keys);
 }

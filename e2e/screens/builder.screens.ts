@@ -44,11 +44,13 @@ test("a new program", async ({ api, openApp, capture }) => {
   await click(page, "Program actions");
   await capture(page, "builder-menu");
   await click(page, "Preview as Helen");
+  await expect(page.getByText("What Helen sees")).toBeVisible();
   await capture(page, "builder-preview");
   await page.keyboard.press("Escape");
 
   await click(page, "Program actions");
   await click(page, "Save as a template");
+  await expect(page.getByLabel("Template name")).toBeVisible();
   await capture(page, "builder-save-template");
   await click(page, "Save template");
 

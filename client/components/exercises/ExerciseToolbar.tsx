@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { REGIONS } from "../../constants/regions";
 import { Spacing } from "../../constants/theme";
@@ -12,6 +12,8 @@ import { RegionDot } from "../RegionDot";
 import { SearchField } from "../SearchField";
 import { ExerciseFilterSheet } from "./ExerciseFilterSheet";
 
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 380;
+
 interface ExerciseToolbarProps {
   search: ExerciseSearch;
   /** Shown beside the search field. */
@@ -22,6 +24,8 @@ export function ExerciseToolbar({ search, trailing }: ExerciseToolbarProps): Rea
   const { t } = useTranslation(["library", "common"]);
   const { filters, setFilters } = search;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER;
   const sheetFilterCount = countSheetFilters(filters);
 
   return (
@@ -30,7 +34,7 @@ export function ExerciseToolbar({ search, trailing }: ExerciseToolbarProps): Rea
         <SearchField
           value={filters.query}
           onChangeText={(query) => setFilters({ ...filters, query })}
-          placeholder={t("searchPlaceholder")}
+          placeholder={t(isNarrow ? "searchLabel" : "searchPlaceholder")}
           accessibilityLabel={t("searchLabel")}
           style={styles.searchField}
         />

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Region } from "../../constants/regions";
+import { Typography } from "../../constants/theme";
 import { RegionDot } from "../RegionDot";
 import { Text } from "../Text";
 
@@ -14,9 +15,12 @@ interface RegionLabelProps {
 
 export function RegionLabel({ region, detail }: RegionLabelProps): ReactElement {
   const { t } = useTranslation("common");
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <RegionDot region={region} />
+      <View style={[styles.dot, { height: Typography.secondary.lineHeight * fontScale }]}>
+        <RegionDot region={region} />
+      </View>
       <Text variant="secondary" style={styles.text}>
         {[t(`regions.${region}`), detail].filter(Boolean).join(" · ")}
       </Text>
@@ -25,6 +29,7 @@ export function RegionLabel({ region, detail }: RegionLabelProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 6 },
+  row: { flexDirection: "row", gap: 6 },
+  dot: { justifyContent: "center" },
   text: { flexShrink: 1 },
 });

@@ -21,11 +21,15 @@ export function StarButton({ exercise, isStarred, style }: StarButtonProps): Rea
   const showToast = useToast();
   const { mutateAsync } = useSetStarMutation();
 
-  // Starring moves the card and may unmount it, which would drop the callbacks of `mutate`.
-  const toggleStar = (): Promise<void> =>
+  function toggleStar(): void {
+    if (!isStarred) {
+      showToast({ message: t("movedToTop", { name: exercise.name }) });
+    }
+    // Starring moves the card and may unmount it, which would drop the callbacks of `mutate`.
     mutateAsync({ exerciseId: exercise.id, isStarred: !isStarred }).catch((error: unknown) =>
       showToast({ message: getErrorMessage(error), tone: "error" }),
     );
+  }
 
   return (
     <PressableScale

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
@@ -32,7 +32,8 @@ export function ExercisePicker({
   onClose,
 }: ExercisePickerProps): ReactElement {
   const { t } = useTranslation("builder");
-  const search = useExerciseSearch();
+  const listRef = useRef<FlatList>(null);
+  const search = useExerciseSearch(listRef);
   const listProps = useListProps(search.refresh);
   const exerciseSheet = useExerciseSheet();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -71,6 +72,7 @@ export function ExercisePicker({
         {() => (
           <FlatList
             {...listProps}
+            ref={listRef}
             data={search.results}
             keyExtractor={(exercise) => exercise.id}
             renderItem={({ item, index }) => (

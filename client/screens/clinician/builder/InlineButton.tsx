@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "../../../components/Icon";
 import { PressableScale } from "../../../components/PressableScale";
@@ -9,15 +9,14 @@ import { Size, Spacing } from "../../../constants/theme";
 interface InlineButtonProps {
   icon: IconName;
   label: string;
-  accessibilityHint?: string;
-  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 /** A button without fill or padding, which aligns with the text around it. */
-export function InlineButton({ icon, label, ...pressableProps }: InlineButtonProps): ReactElement {
+export function InlineButton({ icon, label, style, onPress }: InlineButtonProps): ReactElement {
   return (
-    <PressableScale accessibilityLabel={label} style={styles.button} {...pressableProps}>
+    <PressableScale accessibilityLabel={label} style={[styles.button, style]} onPress={onPress}>
       <Icon name={icon} size={18} />
       <Text variant="bodyStrong" style={styles.label}>
         {label}

@@ -41,6 +41,7 @@ export function PrescriptionList({ header }: { header: ReactNode }): ReactElemen
           trailing={
             <InlineButton
               icon="plus"
+              style={styles.addButton}
               label={t("exercises.add")}
               onPress={() => setOverlay("exercisePicker")}
             />
@@ -102,5 +103,7 @@ export function PrescriptionList({ header }: { header: ReactNode }): ReactElemen
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { gap: Spacing.md },
-  summary: { marginTop: -Spacing.sm, marginBottom: Spacing.xs, rowGap: 0 },
+  summary: { marginBottom: Spacing.md, rowGap: Spacing.md },
+  // Keeps the touch target from making the row taller than its text.
+  addButton: { marginVertical: -Spacing.md },
 });

@@ -10,7 +10,7 @@ import { IconButton } from "../../../components/IconButton";
 import { PressableScale } from "../../../components/PressableScale";
 import { Text } from "../../../components/Text";
 import { Size, Spacing } from "../../../constants/theme";
-import { describeDose, formatDoseDetails } from "../../../lib/dose";
+import { formatDoseDetails } from "../../../lib/dose";
 import type { PrescriptionValues } from "../../../lib/programForm";
 import { playHaptic } from "../../../services/haptics";
 import { DoseControls } from "./DoseControls";
@@ -43,7 +43,6 @@ export function PrescriptionRow({
   const { name } = exercise;
 
   const extras = [
-    isOpen && prescription.resistance,
     restSeconds !== null && t("row.restSummary", { count: restSeconds }),
     !progressionEnabled && t("row.suggestionsOff"),
     note,
@@ -65,7 +64,7 @@ export function PrescriptionRow({
     <Card padded={false} style={styles.card}>
       <View style={styles.header}>
         <PressableScale
-          accessibilityLabel={`${name}, ${describeDose(prescription)}`}
+          accessibilityLabel={[name, formatDoseDetails(prescription), ...extras].join(", ")}
           aria-expanded={isOpen}
           accessibilityActions={accessibilityActions}
           onAccessibilityAction={runAccessibilityAction}
@@ -76,7 +75,7 @@ export function PrescriptionRow({
           <ExerciseThumbnail exercise={exercise} side={bodySide} />
           <View style={styles.text}>
             <Text variant="bodyStrong">{name}</Text>
-            {!isOpen && <Text variant="secondary">{formatDoseDetails(prescription)}</Text>}
+            <Text variant="secondary">{formatDoseDetails(prescription)}</Text>
             {extras.length > 0 && (
               <Text variant="secondary" numberOfLines={2}>
                 {extras.join(" · ")}

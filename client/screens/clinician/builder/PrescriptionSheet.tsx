@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
+import { Card } from "../../../components/Card";
 import { RowGroup } from "../../../components/RowGroup";
 import { Stepper } from "../../../components/Stepper";
 import { SwitchRow } from "../../../components/SwitchRow";
@@ -62,13 +63,15 @@ export function PrescriptionSheet({
         multiline
         onChangeText={(note) => actions.update(index, { note })}
       />
-      <Stepper
-        {...PROGRAM_LIMITS.restSeconds}
-        label={t("row.rest")}
-        step={REST_STEP_SECONDS}
-        value={prescription.restSeconds ?? DEFAULT_REST_SECONDS}
-        onChange={(restSeconds) => actions.update(index, { restSeconds })}
-      />
+      <Card>
+        <Stepper
+          {...PROGRAM_LIMITS.restSeconds}
+          label={t("row.rest")}
+          step={REST_STEP_SECONDS}
+          value={prescription.restSeconds ?? DEFAULT_REST_SECONDS}
+          onChange={(restSeconds) => actions.update(index, { restSeconds })}
+        />
+      </Card>
       <RowGroup>
         <SwitchRow
           title={t("row.suggestions")}

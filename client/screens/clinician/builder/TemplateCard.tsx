@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import type { Exercise, Template } from "../../../api/generated";
 import { Card } from "../../../components/Card";
-import { RegionLabel } from "../../../components/exercises/RegionLabel";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
 import { IconButton } from "../../../components/IconButton";
 import { PressableScale } from "../../../components/PressableScale";
+import { RegionDot } from "../../../components/RegionDot";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
 import { formatWeekdays } from "../../../lib/dateFormat";
@@ -42,19 +42,19 @@ export function TemplateCard({
   return (
     <View>
       <PressableScale
-        accessibilityLabel={`${name}, ${summary}`}
-        accessibilityHint={exerciseNames}
+        accessibilityLabel={[name, summary, exerciseNames].join(", ")}
         pressedScale={0.985}
         onPress={onSelect}
       >
         <Card>
           <View style={[styles.heading, !isBuiltIn && styles.headingBesideButton]}>
             <Text variant="bodyStrong">{name}</Text>
-            {region ? (
-              <RegionLabel region={region} detail={summary} />
-            ) : (
-              <Text variant="secondary">{summary}</Text>
-            )}
+            <View style={styles.summary}>
+              {region && <RegionDot region={region} />}
+              <Text variant="secondary" style={styles.summaryText}>
+                {summary}
+              </Text>
+            </View>
           </View>
           <View style={styles.thumbnails}>
             {included.slice(0, THUMBNAIL_COUNT).map((exercise, index) => (
@@ -83,6 +83,8 @@ export function TemplateCard({
 const styles = StyleSheet.create({
   heading: { gap: 2 },
   headingBesideButton: { paddingRight: Spacing.xxl },
+  summary: { flexDirection: "row", alignItems: "center", gap: 6 },
+  summaryText: { flexShrink: 1 },
   thumbnails: { flexDirection: "row", gap: 6 },
   thumbnail: { width: `${100 / THUMBNAIL_COUNT}%`, flexShrink: 1 },
   deleteButton: { position: "absolute", top: Spacing.xs, right: Spacing.xs },

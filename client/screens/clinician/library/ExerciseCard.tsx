@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { Exercise } from "../../../api/generated";
 import { Card } from "../../../components/Card";
@@ -26,15 +26,15 @@ export const ExerciseCard = memo(function ExerciseCard({
   onOpen,
 }: ExerciseCardProps): ReactElement {
   const { t } = useTranslation(["library", "common"]);
-  const themedStyles = useStyles();
+  const styles = useStyles();
+  const ownership = exercise.isBuiltIn ? undefined : t("custom");
 
   return (
     <View style={{ width }}>
       <PressableScale
-        accessibilityLabel={t("cardLabel", {
-          name: exercise.name,
-          region: t(`common:regions.${exercise.region}`),
-        })}
+        accessibilityLabel={[exercise.name, t(`common:regions.${exercise.region}`), ownership]
+          .filter(Boolean)
+          .join(", ")}
         onPress={() => onOpen(exercise.id)}
         style={styles.fill}
       >
@@ -44,31 +44,25 @@ export const ExerciseCard = memo(function ExerciseCard({
             <Text variant="secondaryStrong" numberOfLines={3}>
               {exercise.name}
             </Text>
-            <RegionLabel
-              region={exercise.region}
-              detail={exercise.isBuiltIn ? undefined : t("custom")}
-            />
+            <RegionLabel region={exercise.region} detail={ownership} />
           </View>
         </Card>
       </PressableScale>
       <StarButton
         exercise={exercise}
         isStarred={isStarred}
-        style={[styles.star, exercise.mediaUrl !== null && themedStyles.starOverMedia]}
+        style={[styles.star, exercise.mediaUrl !== null && styles.starOverMedia]}
       />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flexGrow: 1 },
   card: { flexGrow: 1, padding: 6 },
   thumbnail: { width: "100%", backgroundColor: "transparent" },
   caption: { padding: 6, gap: 2 },
   star: { position: "absolute", top: 0, right: 0 },
-});
-
-const useStyles = createThemedStyles(({ colors }) => ({
   starOverMedia: {
     top: 1,
     right: 1,

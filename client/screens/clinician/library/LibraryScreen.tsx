@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useCallback, type ReactElement } from "react";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useCallback, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -30,9 +30,11 @@ function useGridLayout(): { columnCount: number; cardWidth: number } {
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation("library");
   const navigation = useNavigation();
-  const search = useExerciseSearch();
+  const listRef = useRef<FlatList>(null);
+  const search = useExerciseSearch(listRef);
   const listProps = useListProps(search.refresh);
   const { columnCount, cardWidth } = useGridLayout();
+  useScrollToTop(listRef);
 
   const openExercise = useCallback(
     (exerciseId: string) => navigation.navigate("ExerciseDetail", { exerciseId }),
@@ -65,6 +67,7 @@ export function LibraryScreen(): ReactElement {
         {() => (
           <FlatList
             {...listProps}
+            ref={listRef}
             // FlatList cannot change numColumns without remounting.
             key={columnCount}
             numColumns={columnCount}

@@ -86,7 +86,7 @@ describe("an existing program", () => {
   beforeEach(() => renderBuilder("edit", ACTIVE_PROGRAM));
 
   it("saves every field of a prescription as the next version, under the same key", async () => {
-    await press(/^Heel Slide, 3 sets/);
+    await press(/^Heel Slide, 3 × 10/);
     await press("Increase Reps");
     await press("Increase Hold seconds");
     await press("Left", "checkbox");
@@ -137,16 +137,16 @@ describe("an existing program", () => {
   });
 
   it("offers a chosen side for the exercises that have none", async () => {
-    await press(/^Heel Slide, 3 sets/);
+    await press(/^Heel Slide, 3 × 10/);
     await press("Left", "checkbox");
 
     await press("Set left");
 
-    expect(screen.getAllByRole("button", { name: /left side/ })).toHaveLength(3);
+    expect(screen.getAllByRole("button", { name: /· left/ })).toHaveLength(3);
   });
 
   it("restores a removed exercise to its index on Undo", async () => {
-    await press(/^Glute Bridge, 3 sets/);
+    await press(/^Glute Bridge, 3 × 10/);
     await press("Remove Glute Bridge");
     expect(listRowNames()).toEqual(["Heel Slide", "Bird Dog"]);
 
