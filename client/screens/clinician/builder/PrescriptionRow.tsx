@@ -16,7 +16,8 @@ import { playHaptic } from "../../../services/haptics";
 import { DoseControls } from "./DoseControls";
 import type { PrescriptionActions } from "./usePrescriptionActions";
 
-const DRAG_DELAY_MS = 120;
+/** Longer than an ordinary tap, which opens the options instead. */
+const DRAG_DELAY_MS = 200;
 
 interface PrescriptionRowProps {
   prescription: PrescriptionValues;
