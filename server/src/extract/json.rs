@@ -44,13 +44,25 @@ fn build_syntax_error(error: impl std::error::Error) -> ApiError {
 
 fn build_data_error<T: DeserializeOwned>(text: &str, error: &serde_json::Error) -> ApiError {
     let mut deserializer = serde_json::Deserializer::from_str(text);
-    match serde_path_to_error::deserialize::<_, T>(&mut deserializer) {
-        Err(failure) if failure.path().iter().next().is_some() => {
-            ApiError::invalid_field(&failure.path().to_string(), format!("is invalid: {error}"))
+    let path = serde_path_to_error::deserialize::<_, T>(&mut deserializer)
+        .err()
+        .filter(|failure| failure.path().iter().next().is_some())
+        .map(|failure| failure.path().to_string());
+
+    // For a missing field the path ends at its parent, and only serde's message has its name.
+    let message = error.to_string();
+    let missing_name = message
+        .strip_prefix("missing field `")
+        .and_then(|rest| rest.split('`').next());
+    match (path, missing_name) {
+        (Some(path), Some(name)) => {
+            ApiError::invalid_field(&format!("{path}.{name}"), "is required")
         }
-        _ => ApiError::new(
+        (None, Some(name)) => ApiError::invalid_field(name, "is required"),
+        (Some(path), None) => ApiError::invalid_field(&path, format!("is invalid: {message}")),
+        (None, None) => ApiError::new(
             ErrorCode::ValidationFailed,
-            format!("body is invalid: {error}"),
+            format!("body is invalid: {message}"),
         ),
     }
 }

@@ -39,6 +39,19 @@ async fn a_value_of_the_wrong_type_names_its_field() {
 }
 
 #[tokio::test]
+async fn a_missing_field_is_named() {
+    let app = TestApp::start().await;
+
+    let response = app
+        .anonymous()
+        .post("/auth/login", json!({ "email": "a" }))
+        .await;
+
+    let error = response.expect_error(422, "validation_failed");
+    assert_eq!(error["fields"], json!(["password"]));
+}
+
+#[tokio::test]
 async fn a_nul_character_names_its_field() {
     let app = TestApp::start().await;
 
