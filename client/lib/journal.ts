@@ -1,4 +1,4 @@
-import { addHours } from "date-fns";
+import { addHours, startOfMinute } from "date-fns";
 
 import type { JournalEntry } from "../api/generated";
 import type { Instant } from "./timeZones";
@@ -8,8 +8,9 @@ export const JOURNAL_SCORE_KINDS = ["pain", "fatigue", "mood"] as const;
 
 const EDIT_WINDOW_HOURS = 24;
 
+/** Rounds down to the minute, so that a clock read once a minute never allows a late edit. */
 export function getEditDeadline(entry: Pick<JournalEntry, "createdAt">): Date {
-  return addHours(entry.createdAt, EDIT_WINDOW_HOURS);
+  return startOfMinute(addHours(entry.createdAt, EDIT_WINDOW_HOURS));
 }
 
 export function isEntryEditable(entry: Pick<JournalEntry, "createdAt">, now: Instant): boolean {

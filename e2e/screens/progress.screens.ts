@@ -1,6 +1,6 @@
 import type { Locator } from "@playwright/test";
 
-import { addCalendarDays, listDates } from "../../client/lib/dates";
+import { addCalendarDays, getWeekStart, listDates } from "../../client/lib/dates";
 import { getDateInZone } from "../../client/lib/timeZones";
 import { failRequests, openTab, setOffline, stallRequests } from "../support/app";
 import { recordJournalEntry, recordSession } from "../support/history";
@@ -100,6 +100,24 @@ test("Progress and Journal: empty", async ({ api, openApp, capture }) => {
   await capture(travelPage, "progress-first-day");
 });
 
+test("Journal: refused entry", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.createPatient());
+  await page.route(/\/journal\/[^/]+$/, (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { code: "validation_failed", message: "injected refusal", fields: [] },
+    }),
+  );
+  await openTab(page, "Journal");
+  await pressButton(page, "New entry");
+  for (const noun of ["pain", "fatigue", "mood"]) await setScore(page, noun, 2);
+  await page.getByRole("textbox", { name: "Notes" }).fill(LONG_NOTE);
+  await pressButton(page, "Save entry");
+  await expect(page.getByRole("button", { name: "Review" })).toBeVisible();
+  await capture(page, "journal-refused");
+});
+
 test("Two years of history", async ({ api, clock, openApp, capture }) => {
   const { clinician, patient } = await api.createLinkedPair();
   const today = getDateInZone(clock.now(), patient.user.timeZone);
@@ -148,6 +166,7 @@ test("Two years of history", async ({ api, clock, openApp, capture }) => {
   await pressButton(page, "Back");
   await openTab(page, "Journal");
   await page.getByRole("radio", { name: "All" }).click();
-  await page.waitForLoadState("networkidle");
+  const firstYear = getWeekStart(startDate).slice(0, 4);
+  await expect(page.getByRole("img", { name: new RegExp(`Mood: .*${firstYear}`) })).toBeVisible();
   await capture(page, "journal-two-years");
 });

@@ -13,6 +13,11 @@ test.each([
   expect(isEntryEditable(buildJournalEntry(), now)).toBe(expected);
 });
 
+test("closes the edit window at the start of its last minute", () => {
+  const entry = buildJournalEntry({ createdAt: "2027-03-05T08:00:30Z" });
+  expect(isEntryEditable(entry, "2027-03-06T08:00:00Z")).toBe(false);
+});
+
 test("sorts a queued entry among the server's entries, newest first", () => {
   const entries = [
     buildJournalEntry(),
