@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { openTab, setOffline } from "./support/app";
+import { openTab, setOffline, waitForStoredCache } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { completeExercise, completeSession, pressButton } from "./support/session";
 
@@ -28,8 +28,8 @@ test("acceptance check 3: hold time", async ({ api, openApp }) => {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await pressButton(page, "Start exercise");
   const timer = page.getByRole("timer");
-  await expect(timer).toHaveAccessibleName("Get ready, 5 seconds left");
-  await page.clock.runFor(7_000);
+  await expect(timer).toHaveAccessibleName("Get ready, 8 seconds left");
+  await page.clock.runFor(10_000);
 
   await expect(page.getByText("3 × 10, hold 30 s").filter({ visible: true })).toBeVisible();
   await expect(timer).toHaveText("Hold30");
@@ -84,9 +84,9 @@ test("opens cold after a week offline, and keeps a session until it reconnects",
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, buildProgram(1));
   const page = await openApp(patient);
-  await page.waitForResponse(/\/animation/);
   await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
-  await page.clock.runFor(5_000);
+  await waitForStoredCache(page, "Heel Slide");
+  await waitForStoredCache(page, "drawOrder");
 
   await setOffline(page, true);
   await clock.set("2027-03-08T09:00:00Z");

@@ -2,7 +2,7 @@ import type { Dose } from "./dose";
 
 export const DEFAULT_REST_SECONDS = 30;
 
-const GET_READY_MS = 5_000;
+const GET_READY_MS = 8_000;
 const MOVE_MS = 2_000;
 const CHANGE_SIDE_MS = 15_000;
 /** Allowance for reading the cues before an exercise and rating it afterwards. */

@@ -112,7 +112,7 @@ test("today and session with hard data", async ({ api, openApp, capture }) => {
   await pressButton(page, "Start session");
   await capture(page, "session-intro-hard-data");
   await pressButton(page, "Start exercise");
-  await freezeTimeAfter(page, 9_000);
+  await freezeTimeAfter(page, 12_000);
   await capture(page, "session-run-hard-data");
 });
 
@@ -121,7 +121,7 @@ test("session run", async ({ api, openApp, capture }) => {
   await pressButton(page, "Start session");
   await capture(page, "session-intro");
   await pressButton(page, "Start exercise");
-  await freezeTimeAfter(page, 36_000);
+  await freezeTimeAfter(page, 39_000);
   await capture(page, "session-hold");
   await pressButton(page, "Set done");
   await capture(page, "session-rest");

@@ -27,6 +27,6 @@ it("changes side once, after all sets of the left side", () => {
 
 it("estimates a program from its timelines and a transition for each exercise", () => {
   const dose = { sets: 3, reps: 10, holdSeconds: 5 };
-  // Each exercise: 5 s to get ready, 30 repetitions of 9 s, 2 rests of 30 s, 40 s of transition.
+  // Each exercise: 8 s to get ready, 30 repetitions of 9 s, 2 rests of 30 s, 40 s of transition.
   expect(estimateProgramMinutes([dose, dose, dose, dose])).toBe(25);
 });

@@ -4,13 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { Exercise } from "../../api/generated";
 import { Spacing } from "../../constants/theme";
-import { describeDose, formatDoseDetails } from "../../lib/dose";
-import {
-  describeChange,
-  formatChange,
-  type DoseChange,
-  type KeyedDose,
-} from "../../lib/programDiff";
+import { formatDoseDetails } from "../../lib/dose";
+import { formatChange, type DoseChange, type KeyedDose } from "../../lib/programDiff";
 import { Badge } from "../Badge";
 import { ExerciseThumbnail } from "../figure/ExerciseThumbnail";
 import { ListRow } from "../ListRow";
@@ -37,14 +32,12 @@ export function PrescriptionRow({
   const { t } = useTranslation("today");
   const { exercise, bodySide, note } = prescription;
   const badges = isNew ? [t("program.new")] : changes.map(formatChange);
-  const spokenChanges = isNew ? badges : changes.map(describeChange);
+  const details = formatDoseDetails(prescription);
 
   return (
     <ListRow
       title={exercise.name}
-      accessibilityLabel={[exercise.name, describeDose(prescription), ...spokenChanges, note]
-        .filter(Boolean)
-        .join(", ")}
+      accessibilityLabel={[exercise.name, details, ...badges, note].filter(Boolean).join(", ")}
       leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
       subtitle={
         <>
@@ -52,7 +45,7 @@ export function PrescriptionRow({
             <View style={styles.dose}>
               <RegionDot region={exercise.region} />
               <Text variant="secondary" style={styles.doseText}>
-                {formatDoseDetails(prescription)}
+                {details}
               </Text>
             </View>
             {badges.map((label) => (

@@ -7,6 +7,7 @@ import { useMyLinkQuery } from "../../api/links";
 import { useClinicianNotified } from "../../api/sync";
 import { Spacing } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useQueue, useSyncState } from "../../hooks/useQueue";
 import { Button } from "../Button";
@@ -44,6 +45,7 @@ export function HighPainNotice({ recordId }: { recordId: string }): ReactElement
   const queue = useQueue();
   const retry = useMutation({ mutationFn: () => queue.retryRefused() });
   const state = useDeliveryState(recordId);
+  const textVariant = useIsCompact() ? "body" : "bodyLarge";
   const { icon, color } = APPEARANCES[state];
   const title = t(`highPain.${state}.title`);
   useAnnouncement(`${title}. ${t("highPain.emergency")}`);
@@ -51,12 +53,12 @@ export function HighPainNotice({ recordId }: { recordId: string }): ReactElement
   return (
     <Card variant="danger">
       <View style={styles.row}>
-        <Icon name={icon} size={28} color={color} />
+        <Icon name={icon} size={24} color={color} />
         <View style={styles.body}>
           <Text variant="heading" role="heading">
             {title}
           </Text>
-          <Text variant="bodyLarge">{t(`highPain.${state}.message`)}</Text>
+          <Text variant={textVariant}>{t(`highPain.${state}.message`)}</Text>
         </View>
       </View>
       {state === "refused" && (
@@ -64,8 +66,8 @@ export function HighPainNotice({ recordId }: { recordId: string }): ReactElement
       )}
       <Divider />
       <View style={styles.row}>
-        <Icon name="phone" size={28} color="danger" />
-        <Text variant="bodyLarge" style={styles.body}>
+        <Icon name="phone" size={24} color="danger" />
+        <Text variant={textVariant} style={styles.body}>
           {t("highPain.emergency")}
         </Text>
       </View>

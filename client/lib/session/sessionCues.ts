@@ -5,6 +5,7 @@ import { getCurrentStep, getPrescription, type ActiveSession } from "./activeSes
 
 const HOLD_WARNING_SECONDS = 10;
 const BREAK_WARNING_SECONDS = 4;
+const MIN_WARNED_BREAK_SECONDS = 15;
 
 export interface Cue {
   text: string;
@@ -39,8 +40,9 @@ export function getCue(session: ActiveSession): Cue | null {
   const announce = (text: string): Cue => ({ text, isAnnounced: true });
 
   if (stage.name === "intro") {
-    const { name } = prescription.exercise;
-    return announce(i18n.t("session:speech.intro", { name, dose: describeDose(prescription) }));
+    const { name, setupCues } = prescription.exercise;
+    const text = i18n.t("session:speech.intro", { name, dose: describeDose(prescription) });
+    return announce([text, ...setupCues].join(" "));
   }
   if (stage.name === "summary") return announce(i18n.t("session:speech.sessionDone"));
   if (stage.name === "rating" && stage.draft.completed) {
@@ -51,7 +53,11 @@ export function getCue(session: ActiveSession): Cue | null {
   }
   const step = getCurrentStep(session);
   const text = step && getStepText(step, prescription.holdSeconds > 0);
-  return text ? { text, isAnnounced: isBreak(step) } : null;
+  if (!text) return null;
+  if (!isBreak(step)) return { text, isAnnounced: false };
+  // A break has time for one performance cue, and each set takes the next.
+  const cues = prescription.exercise.performanceCues;
+  return announce([text, cues[(step.set - 1) % cues.length]].filter(Boolean).join(" "));
 }
 
 /** What to say shortly before a long hold or break ends. */
@@ -60,7 +66,7 @@ export function getWarningCue(step: Step): { text: string; remainingMs: number }
     const text = i18n.t("session:speech.secondsLeft", { seconds: HOLD_WARNING_SECONDS });
     return { text, remainingMs: HOLD_WARNING_SECONDS * 1000 };
   }
-  if (isBreak(step) && step.durationMs >= 2 * BREAK_WARNING_SECONDS * 1000) {
+  if (isBreak(step) && step.durationMs >= MIN_WARNED_BREAK_SECONDS * 1000) {
     const text = i18n.t("session:speech.nextSet", { set: step.set });
     return { text, remainingMs: BREAK_WARNING_SECONDS * 1000 };
   }

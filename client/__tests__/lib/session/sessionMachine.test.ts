@@ -12,8 +12,8 @@ import {
 const START = Date.parse("2027-03-01T09:00:00Z");
 const HOLD_30 = { sets: 3, reps: 10, holdSeconds: 30 };
 const RATED = { completed: true, rpe: 4, pain: 2, note: null, skipReason: null };
-/** Get ready (5 s) and the first movement (2 s). */
-const SECONDS_TO_FIRST_HOLD = 7;
+/** Get ready (8 s) and the first movement (2 s). */
+const SECONDS_TO_FIRST_HOLD = 10;
 
 function createMachine(dose = HOLD_30, exerciseCount = 2) {
   const timeline = buildTimeline(dose);

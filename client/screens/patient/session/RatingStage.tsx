@@ -10,6 +10,7 @@ import { ScoreSlider } from "../../../components/ScoreSlider";
 import { Text } from "../../../components/Text";
 import { TextField } from "../../../components/TextField";
 import { Spacing } from "../../../constants/theme";
+import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { getPrescription } from "../../../lib/session/activeSession";
 import { MAX_NOTE_LENGTH, type Outcome } from "../../../lib/writes";
@@ -25,6 +26,7 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
   const draft = useSession(({ state: { stage } }) =>
     stage.name === "rating" ? stage.draft : null,
   );
+  const isCompact = useIsCompact();
   if (!draft) return null;
 
   const { name } = exercise;
@@ -35,7 +37,7 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
       <View style={styles.heading}>
         <ExerciseThumbnail exercise={exercise} side={bodySide} />
         <View style={styles.titles}>
-          <Text variant="title" role="heading">
+          <Text variant={isCompact ? "heading" : "title"} role="heading">
             {t(draft.completed ? "rating.title" : "skip.title")}
           </Text>
           <Text color="textSubtle">
@@ -93,6 +95,7 @@ function RatingControls({ isCompleted }: { isCompleted: boolean }): ReactElement
         <Button
           label={t(isCompleted ? "rating.save" : "skip.confirm")}
           size="large"
+          style={styles.confirm}
           onPress={save.mutate}
         />
       </ButtonRow>
@@ -103,4 +106,5 @@ function RatingControls({ isCompleted }: { isCompleted: boolean }): ReactElement
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: Spacing.md },
   titles: { flex: 1 },
+  confirm: { paddingHorizontal: Spacing.xs },
 });

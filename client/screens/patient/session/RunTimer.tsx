@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Text } from "../../../components/Text";
+import { Fonts } from "../../../constants/theme";
 import { useSession } from "../../../hooks/useSessionStore";
 import { isBreak, type Step } from "../../../lib/exerciseTimeline";
 import { getPrescription } from "../../../lib/session/activeSession";
@@ -96,7 +97,7 @@ function TimerReadout({ run, step, holdSeconds, ringSize }: TimerReadoutProps): 
         variant="numberLarge"
         color={isHoldIdle || isPaused ? "textSubtle" : "text"}
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.15 }}
+        style={[styles.value, { fontSize, lineHeight: fontSize * 1.1 }]}
       >
         {value}
       </Text>
@@ -126,6 +127,8 @@ function Counter(props: { name: string; value: number; total: number }): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
   readout: { alignItems: "center", paddingTop: 6 },
+  // From a metre away, the monospaced font's dotted zero reads as an eight.
+  value: { fontFamily: Fonts.bodyStrong, fontVariant: ["tabular-nums"] },
   counter: { flex: 1, alignItems: "center" },
   counterValue: { fontSize: 28, lineHeight: 36 },
 });

@@ -35,6 +35,8 @@ export function SummaryCard({ session }: { session: ActiveSession }): ReactEleme
     : 0;
   const { completedCount, exerciseCount, rpe, pain } = summary;
   const isCounting = isCountingSession(summary);
+  // Exercising through high pain is not something to cheer.
+  const hasHighPain = isHighPain(pain);
   const fraction = completedCount / exerciseCount;
   const minutes = Math.max(
     1,
@@ -45,9 +47,9 @@ export function SummaryCard({ session }: { session: ActiveSession }): ReactEleme
   return (
     <Card variant="accent">
       <View style={styles.hero}>
-        <RewardRing fraction={fraction} isCelebrating={isCounting} />
+        <RewardRing fraction={fraction} isCelebrating={isCounting && !hasHighPain} />
         <Text variant="title" role="heading" align="center">
-          {t(`summary.title.${getTitleKey(fraction, isCounting)}`)}
+          {t(`summary.title.${hasHighPain ? "highPain" : getTitleKey(fraction, isCounting)}`)}
         </Text>
         <Text variant="bodyLarge" color="textSubtle" align="center">
           {t("summary.exercises", { completedCount, count: exerciseCount })}
@@ -68,7 +70,7 @@ export function SummaryCard({ session }: { session: ActiveSession }): ReactEleme
         <Stat
           value={formatScore(pain)}
           label={t("summary.pain")}
-          color={isHighPain(pain) ? "danger" : "warning"}
+          color={hasHighPain ? "danger" : "warning"}
         />
       </View>
     </Card>

@@ -26,7 +26,7 @@ export function ResumeCard(): ReactElement {
       }),
       set && t("resume.set", { set, sets }),
     ];
-    return parts.filter(Boolean).join(", ");
+    return parts.filter(Boolean).join("\n");
   });
   const done = entries.filter(({ outcome }) => outcome).length;
 

@@ -49,6 +49,7 @@ export function TodayProgram({
         />
       )}
       {progress && <WeekCard facts={progress} today={today} />}
+      <ReminderPrompts />
       <ProgramOverview
         program={program}
         diff={diff}
@@ -60,7 +61,6 @@ export function TodayProgram({
           })
         }
       />
-      <ReminderPrompts />
     </>
   );
 }

@@ -54,8 +54,9 @@ export function TodayScreen(): ReactElement {
   );
   if (link === null) return <LinkClinician {...frameProps}>{notices}</LinkClinician>;
 
-  // Without its progress a program is still usable, so only a first load is waited for.
-  const isReady = isSessionLoaded && (program ? !progressQuery.isLoading : link !== undefined);
+  // A program is usable without its progress, so only the first attempt to load it is awaited.
+  const isProgressSettled = !progressQuery.isLoading || progressQuery.isFetched;
+  const isReady = isSessionLoaded && (program ? isProgressSettled : link !== undefined);
   const source = {
     data: isReady ? program : undefined,
     isError: programQuery.isError || linkQuery.isError,

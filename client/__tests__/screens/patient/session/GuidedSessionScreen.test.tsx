@@ -30,6 +30,7 @@ jest.mock("../../../../services/speech", () => ({
 
 const user = buildUser({ timeZone: "UTC" });
 const HOLD_30 = [{ holdSeconds: 30 }, {}];
+const GET_READY_CUE = "Get ready. Slide your heel towards you.";
 const FINISH_SETS = ["start", "completeSet", "completeSet", "completeSet"].map((type) => ({
   type,
 }));
@@ -51,18 +52,18 @@ async function pressButton(name, count = 1) {
   await advanceSeconds(0);
 }
 
-/** Each second has its own act, so that every step renders. */
-async function advanceSeconds(seconds) {
+/** Each interval has its own act, so that every step at least that long renders. */
+async function advanceSeconds(seconds, intervalSeconds = 1) {
   await act(() => jest.advanceTimersByTimeAsync(0));
-  for (let index = 0; index < seconds; index += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+  for (let elapsed = 0; elapsed < seconds; elapsed += intervalSeconds) {
+    await act(() => jest.advanceTimersByTimeAsync(intervalSeconds * 1000));
   }
 }
 
 async function startHold() {
   await renderSession(HOLD_30);
   await pressButton("Start exercise");
-  await advanceSeconds(7);
+  await advanceSeconds(10);
 }
 
 const getTimer = () => screen.getByRole("timer");
@@ -81,10 +82,10 @@ describe("run", () => {
     await renderSession([{ holdSeconds: 5, bodySide: "each" }]);
     await pressButton("Start exercise");
     // Get ready, 60 repetitions of 9 s, 4 rests of 30 s and the side change.
-    await advanceSeconds(5 + 60 * 9 + 4 * 30 + 15);
+    await advanceSeconds(8 + 60 * 9 + 4 * 30 + 15, 4);
     expect(screen.getByRole("heading", { name: "How was that?" })).toBeOnTheScreen();
     expect(countHeavyHaptics()).toBe(60);
-    expect(listSpoken()).toContain("Change sides. Right side next.");
+    expect(listSpoken()).toContainEqual(expect.stringContaining("Change sides. Right side next."));
   });
 
   it("counts a hold down from 30, keeps the screen awake and vibrates at zero", async () => {
@@ -130,7 +131,7 @@ describe("run", () => {
     await startHold();
     await advanceSeconds(32);
     expect(listSpoken().slice(1)).toEqual([
-      "Get ready.",
+      GET_READY_CUE,
       "1",
       "Hold",
       "10 more seconds",
@@ -146,7 +147,7 @@ describe("run", () => {
     await pressButton("Start exercise");
     await advanceSeconds(45);
     expect(speakCue).not.toHaveBeenCalled();
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["Get ready."]]);
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[GET_READY_CUE]]);
   });
 });
 
@@ -209,6 +210,11 @@ describe("ending", () => {
     await waitFor(() =>
       expect(listSavedBodies(/sessions/)).toMatchObject([{ status: "completed" }]),
     );
+  });
+
+  it("does not praise a session with high pain", async () => {
+    await renderSession([{}], [buildLogEvent({ pain: 8 }), { type: "continue" }]);
+    expect(screen.getByRole("heading", { name: "Session over" })).toBeOnTheScreen();
   });
 
   it("says that a session with everything skipped does not count", async () => {

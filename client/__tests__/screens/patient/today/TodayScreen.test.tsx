@@ -108,7 +108,7 @@ describe("with an unfinished session", () => {
     await storeActiveSession(user.id, program, events);
     await renderToday({ program });
     await findHeading("Your exercises");
-    expect(screen.getByText("Exercise 2 of 2 · Glute Bridge, set 2 of 3")).toBeOnTheScreen();
+    expect(screen.getByText("Exercise 2 of 2 · Glute Bridge Set 2 of 3")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Start session" })).toBeNull();
   });
 
