@@ -4,6 +4,7 @@ import { AccessibilityInfo } from "react-native";
 
 import * as exerciseHeading from "../../../../screens/patient/session/ExerciseHeading";
 import { GuidedSessionScreen } from "../../../../screens/patient/session/GuidedSessionScreen";
+import { useRunProgress } from "../../../../screens/patient/session/useRunProgress";
 import { playHaptic } from "../../../../services/haptics";
 import { speakCue } from "../../../../services/speech";
 import { emitAppState } from "../../../support/appState";
@@ -26,6 +27,10 @@ jest.mock("../../../../services/haptics");
 jest.mock("../../../../services/speech", () => ({
   speakCue: jest.fn(async () => undefined),
   stopSpeaking: jest.fn(async () => undefined),
+}));
+// Jest runs every animation frame in JavaScript, which is too slow for a whole exercise.
+jest.mock("../../../../screens/patient/session/useRunProgress", () => ({
+  useRunProgress: jest.fn(() => require("react-native-reanimated").useSharedValue(0)),
 }));
 
 const user = buildUser({ timeZone: "UTC" });
@@ -96,6 +101,15 @@ describe("run", () => {
     expect(countHeavyHaptics()).toBe(0);
     await advanceSeconds(1);
     expect(countHeavyHaptics()).toBe(1);
+  });
+
+  it("keeps the figure in its end pose during a hold", async () => {
+    await startHold();
+    expect(useRunProgress).toHaveBeenCalledWith(
+      expect.objectContaining({ durationMs: 30_000 }),
+      1,
+      1,
+    );
   });
 
   it("pauses in the background, so time away completes nothing", async () => {
