@@ -94,3 +94,14 @@ test("ending a link removes the patient from the list", async ({ api, openApp })
 
   await expect(page.getByRole("heading", { name: "Invite your first patient" })).toBeVisible();
 });
+
+test("an open patient closes when the patient ends the link", async ({ api, openApp }) => {
+  const { clinician, patient, link } = await api.createLinkedPair();
+  const page = await openApp(clinician);
+  await page.getByRole("button", { name: "Helen Brandt" }).click();
+  await expect(page.getByRole("button", { name: "Copy summary" })).toBeVisible();
+
+  await patient.delete(`/links/${link.id}`);
+
+  await expect(page.getByRole("heading", { name: "No longer linked" })).toBeVisible();
+});

@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
+  type QueryFilters,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -29,6 +30,10 @@ export const patientKeys = {
     ["patient", patientId, "logs", prescriptionKey] as const,
 };
 
+function matchPatientQueries(patientId: string): QueryFilters {
+  return { predicate: ({ queryKey }) => queryKey.includes(patientId) };
+}
+
 /** Refetches the patient list and every query whose key contains `patientId`. */
 export async function invalidatePatientData(
   queryClient: QueryClient,
@@ -36,7 +41,7 @@ export async function invalidatePatientData(
 ): Promise<void> {
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: patientKeys.list }),
-    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(patientId) }),
+    queryClient.invalidateQueries(matchPatientQueries(patientId)),
   ]);
 }
 
@@ -45,7 +50,9 @@ export function removePatientData(queryClient: QueryClient, patientId: string): 
   queryClient.setQueryData<PatientOverview[]>(patientKeys.list, (patients) =>
     patients?.filter(({ id }) => id !== patientId),
   );
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(patientId) });
+  // Resetting makes an open screen refetch and learn that the link has ended.
+  void queryClient.resetQueries(matchPatientQueries(patientId));
+  queryClient.removeQueries({ ...matchPatientQueries(patientId), type: "inactive" });
 }
 
 export function usePatientsQuery(): UseQueryResult<PatientOverview[]> {

@@ -34,25 +34,36 @@ export function Banner({ message, title, tone = "info", icon, action }: BannerPr
       role={tone === "danger" ? "alert" : undefined}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <Icon name={icon ?? defaultIcon} color={content} />
-      <View style={styles.body}>
-        {title ? <Text variant="bodyStrong">{title}</Text> : null}
-        <Text style={styles.message}>{message}</Text>
-        {action && <Button {...action} variant="outline" size="compact" style={styles.action} />}
+      <View style={styles.content}>
+        <Icon name={icon ?? defaultIcon} color={content} />
+        <View style={styles.body}>
+          {title ? <Text variant="bodyStrong">{title}</Text> : null}
+          <Text style={styles.message}>{message}</Text>
+        </View>
       </View>
+      {action && <Button {...action} variant="outline" size="compact" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A short action sits beside the message; a long one wraps under it.
   banner: {
     flexDirection: "row",
-    alignItems: "flex-start",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
     gap: Spacing.md,
     padding: 14,
     borderRadius: Radius.md,
   },
+  content: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: Spacing.md,
+  },
   body: { flex: 1, gap: 2 },
   message: { fontSize: 15, lineHeight: 21 },
-  action: { alignSelf: "flex-start", marginTop: Spacing.sm },
 });

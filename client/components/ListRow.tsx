@@ -62,6 +62,7 @@ export function ListRow({
     return (
       <View
         accessible={accessibilityLabel !== undefined}
+        role={accessibilityLabel === undefined ? undefined : "group"}
         accessibilityLabel={accessibilityLabel}
         style={styles.row}
       >

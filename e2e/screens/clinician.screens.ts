@@ -33,7 +33,7 @@ test("patients, 500 with long names", async ({ api, openApp, capture }) => {
   const json = Array.from({ length: 500 }, (_, index) => ({
     ...demoPatients[index % demoPatients.length],
     id: `patient-${index}`,
-    ...(index % 3 === 0 && { displayName: LONG_NAME }),
+    displayName: index < demoPatients.length ? LONG_NAME : `Patient ${index}`,
   }));
   const page = await openApp(clinician, {
     before: (newPage) =>
@@ -106,6 +106,9 @@ test("patient detail", async ({ api, openApp, capture }) => {
   await page.getByRole("button", { name: /×/ }).first().click();
   await expect(page.getByRole("heading", { name: "Every log" })).toBeVisible();
   await capture(page, "exercise-history-full");
+  await page.getByRole("img", { name: /^Pain:/ }).click();
+  await expect(page.getByRole("heading", { name: "Pain and effort" })).toBeHidden();
+  await capture(page, "exercise-history-selected-date");
 });
 
 test("patient detail with an open alert", async ({ api, openApp, capture }) => {

@@ -40,7 +40,7 @@ export function AdherenceChart({ title, weeks }: AdherenceChartProps): ReactElem
               <View style={[styles.bar, { height: `${percent ?? 0}%` }]} />
             </View>
             <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
-              {formatShortDate(startDate)}
+              {formatShortDate(startDate).replace(" ", "\n")}
             </Text>
           </View>
         ))}

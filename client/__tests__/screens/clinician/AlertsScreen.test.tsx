@@ -104,3 +104,11 @@ test("alert:new raises a notification with no name, score or note", async () => 
     target: "Alerts",
   });
 });
+
+test("a failed refresh warns that the list may be out of date", async () => {
+  const { socket } = await renderAlerts([]);
+  await screen.findByRole("heading", { name: "No open alerts" });
+  mockApi.onGet("/alerts").reply(503);
+  await socket.emit({ type: "alert:new", alertId: "alert-1" });
+  expect(await screen.findByText(/may be out of date/)).toBeOnTheScreen();
+});

@@ -39,9 +39,9 @@ function renderPatient({
   mockApi.onGet(`${PATIENT_PATH}/recommendations`).reply(() => [200, recommendations]);
   mockApi
     .onGet(`${PATIENT_PATH}/sessions`)
-    .reply(({ url }) => [
+    .reply(({ params, url }) => [
       200,
-      url?.includes("cursor")
+      params?.cursor || url?.includes("cursor")
         ? buildPage([
             buildSession("2027-03-01", { logs: [buildLog({ note: "From the second page" })] }),
           ])

@@ -10,6 +10,7 @@ import { ChipRow } from "../../../components/ChipRow";
 import { EmptyState } from "../../../components/EmptyState";
 import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
 import { QueryState } from "../../../components/QueryState";
+import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
 import { Screen } from "../../../components/Screen";
 import { SettingsButton } from "../../../components/SettingsButton";
 import { SkeletonRows } from "../../../components/Skeleton";
@@ -30,20 +31,26 @@ export function AlertsScreen(): ReactElement {
   const openCount = openQuery.data?.length ?? 0;
 
   const toolbar = (
-    <ChipRow role="tablist" accessibilityLabel={t("filters.label")}>
-      <Chip
-        role="tab"
-        label={openCount > 0 ? t("filters.openWithCount", { total: openCount }) : t("filters.open")}
-        selected={isOpen}
-        onPress={() => setStatus("open")}
-      />
-      <Chip
-        role="tab"
-        label={t("filters.acknowledged")}
-        selected={!isOpen}
-        onPress={() => setStatus("acknowledged")}
-      />
-    </ChipRow>
+    <>
+      
+      <ChipRow role="tablist" accessibilityLabel={t("filters.label")}>
+        <Chip
+          role="tab"
+          label={
+            openCount > 0 ? t("filters.openWithCount", { total: openCount }) : t("filters.open")
+          }
+          selected={isOpen}
+          onPress={() => setStatus("open")}
+        />
+        <Chip
+          role="tab"
+          label={t("filters.acknowledged")}
+          selected={!isOpen}
+          onPress={() => setStatus("acknowledged")}
+        />
+      </ChipRow>
+      <RefreshFailedBanner query={query} />
+    </>
   );
   const permissionPrompt =
     permission === "undetermined" ? (

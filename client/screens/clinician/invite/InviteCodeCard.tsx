@@ -33,7 +33,12 @@ export function InviteCodeCard({ invite: { code, expiresAt } }: { invite: Invite
       >
         {characters.map((character, index) => (
           <View key={index} style={styles.cell}>
-            <Text variant="numberLarge" align="center" allowFontScaling={false}>
+            <Text
+              variant="numberLarge"
+              align="center"
+              allowFontScaling={false}
+              style={styles.character}
+            >
               {character}
             </Text>
           </View>
@@ -66,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: Radius.md,
     backgroundColor: colors.surfaceRecessed,
   },
+  character: { fontSize: 38 },
   copyButton: { alignSelf: "center", paddingHorizontal: Spacing.xl },
 }));

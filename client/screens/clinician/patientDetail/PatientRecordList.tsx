@@ -13,10 +13,12 @@ import { ChipRow } from "../../../components/ChipRow";
 import { EmptyState } from "../../../components/EmptyState";
 import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
 import { QueryState } from "../../../components/QueryState";
+import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
 import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
 import { Radius, Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
 import { useToday } from "../../../hooks/useToday";
+import { getDateInZone } from "../../../lib/timeZones";
 import { AlertCard } from "../alerts/AlertCard";
 import { PatientActions } from "./PatientActions";
 import { RecommendationList } from "./RecommendationList";
@@ -48,8 +50,14 @@ export function PatientRecordList({ patient }: { patient: PatientOverview }): Re
   const header = (
     <View style={styles.header}>
       <PatientActions patient={patient} />
+      <RefreshFailedBanner query={progressQuery} />
       {progressQuery.data && (
-        <SummaryCard patient={patient} progress={progressQuery.data} today={today} />
+        <SummaryCard
+          patient={patient}
+          progress={progressQuery.data}
+          // Days after the last fetch are unknown, not missed.
+          today={getDateInZone(progressQuery.dataUpdatedAt, patient.timeZone)}
+        />
       )}
       {progressQuery.isLoading && <Skeleton height={112} radius={Radius.card} />}
       {openAlerts?.map((alert) => (

@@ -9,7 +9,11 @@ import { RecommendationCard } from "./RecommendationCard";
 /** Reductions and reviews are always visible; progressions beyond the first card are collapsed. */
 export function RecommendationList({ patientId }: { patientId: string }): ReactElement {
   const { t } = useTranslation(["patients", "common"]);
-  const { data: recommendations = [], isError, refetch } = useRecommendationsQuery(patientId);
+  const {
+    data: recommendations = [],
+    isLoadingError,
+    refetch,
+  } = useRecommendationsQuery(patientId);
   const [isExpanded, setIsExpanded] = useState(false);
   const painRelated = recommendations.filter(({ kind }) => kind !== "progress");
   const ordered = [...painRelated, ...recommendations.filter(({ kind }) => kind === "progress")];
@@ -17,7 +21,7 @@ export function RecommendationList({ patientId }: { patientId: string }): ReactE
 
   return (
     <>
-      {isError && (
+      {isLoadingError && (
         <Banner
           message={t("recommendation.loadFailed")}
           action={{ label: t("common:actions.retry"), onPress: () => void refetch() }}

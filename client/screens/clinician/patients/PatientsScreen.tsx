@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useInvitesQuery } from "../../../api/invites";
 import { usePatientsQuery } from "../../../api/patients";
 import { QueryState } from "../../../components/QueryState";
+import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
 import { Screen } from "../../../components/Screen";
 import { SettingsButton } from "../../../components/SettingsButton";
 import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
@@ -38,13 +39,16 @@ export function PatientsScreen(): ReactElement {
       scroll={false}
       toolbar={
         !hasNoPatients && (
-          <PatientsToolbar
-            searchText={searchText}
-            onSearchTextChange={setSearchText}
-            filter={filter}
-            filterCounts={filterCounts}
-            onFilterChange={setChosenFilter}
-          />
+          <>
+            <PatientsToolbar
+              searchText={searchText}
+              onSearchTextChange={setSearchText}
+              filter={filter}
+              filterCounts={filterCounts}
+              onFilterChange={setChosenFilter}
+            />
+            <RefreshFailedBanner query={patientsQuery} />
+          </>
         )
       }
     >
