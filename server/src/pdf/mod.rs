@@ -4,6 +4,7 @@ mod canvas;
 mod exercise;
 mod fonts;
 mod layout;
+mod output;
 mod picture;
 mod style;
 mod summary;
@@ -11,7 +12,7 @@ mod tick_grid;
 mod wording;
 
 use chrono::{NaiveDate, Weekday};
-use printpdf::{PdfDocument, PdfFont, PdfPage, PdfSaveOptions, Pt};
+use printpdf::{PdfDocument, PdfFont, PdfPage, Pt};
 
 use self::canvas::Canvas;
 use self::fonts::Font;
@@ -50,10 +51,11 @@ pub struct HandoutExercise {
     pub setup_cues: Vec<String>,
     pub performance_cues: Vec<String>,
     pub picture: Option<HandoutPicture>,
+    pub has_video: bool,
 }
 
 /// Returns the PDF file. CPU-bound. Fails only if a photo is not a JPEG.
-pub fn render_handout(handout: &Handout) -> Result<Vec<u8>, image::ImageError> {
+pub fn render_handout(handout: &Handout) -> anyhow::Result<Vec<u8>> {
     let (page_width, page_height) = match handout.paper_size {
         PaperSize::A4 => (595.28, 841.89),
         PaperSize::Letter => (612.0, 792.0),
@@ -86,7 +88,7 @@ pub fn render_handout(handout: &Handout) -> Result<Vec<u8>, image::ImageError> {
             canvas.into_page_ops(page_height),
         ));
     }
-    Ok(document.save(&PdfSaveOptions::default(), &mut Vec::new()))
+    Ok(output::serialize_document(&document)?)
 }
 
 fn create_document(title: &str) -> PdfDocument {

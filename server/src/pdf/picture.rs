@@ -11,10 +11,10 @@ use super::canvas::{Canvas, Path, Rect};
 use super::style::{BORDER_COLOR, LABEL};
 
 pub const PICTURE_WIDTH: f32 = 256.0;
-pub const PICTURE_HEIGHT: f32 = 134.0;
+pub const PICTURE_HEIGHT: f32 = 150.0;
 const PANEL_GAP: f32 = 6.0;
-const PANEL_WIDTH: f32 = (PICTURE_WIDTH - PANEL_GAP) / 2.0;
 const PANEL_PADDING: f32 = 4.0;
+const CAPTION_WIDTH: f32 = 42.0;
 const CAPTION_HEIGHT: f32 = 16.0;
 const CORNER_RADIUS: f32 = 7.0;
 
@@ -39,24 +39,61 @@ pub fn draw_picture(
     }
 }
 
+/// The areas of one drawing.
+struct Panel {
+    frame: Rect,
+    caption: Rect,
+    figure: Rect,
+}
+
+/// Lays the panels out side by side, with captions below. Suits an upright figure.
+fn layout_panel_in_row(index: f32, bounds: Rect) -> Panel {
+    let width = (PICTURE_WIDTH - PANEL_GAP) / 2.0;
+    let left = index * (width + PANEL_GAP);
+    let caption_top = PICTURE_HEIGHT - CAPTION_HEIGHT;
+    Panel {
+        frame: Rect::new(left, 0.0, width, PICTURE_HEIGHT),
+        caption: Rect::new(left, caption_top, width, CAPTION_HEIGHT),
+        figure: fit_figure(Rect::new(left, 0.0, width, caption_top), bounds),
+    }
+}
+
+/// Lays the panels out one above the other, with captions on the left. Suits a lying figure.
+fn layout_panel_in_column(index: f32, bounds: Rect) -> Panel {
+    let height = (PICTURE_HEIGHT - PANEL_GAP) / 2.0;
+    let top = index * (height + PANEL_GAP);
+    let figure_area = Rect::new(CAPTION_WIDTH, top, PICTURE_WIDTH - CAPTION_WIDTH, height);
+    Panel {
+        frame: Rect::new(0.0, top, PICTURE_WIDTH, height),
+        caption: Rect::new(0.0, top, CAPTION_WIDTH, height),
+        figure: fit_figure(figure_area, bounds),
+    }
+}
+
+fn fit_figure(area: Rect, bounds: Rect) -> Rect {
+    Rect::new(
+        area.x + PANEL_PADDING,
+        area.y + PANEL_PADDING,
+        area.width - 2.0 * PANEL_PADDING,
+        area.height - 2.0 * PANEL_PADDING,
+    )
+    .fit_size(bounds.width, bounds.height)
+}
+
+/// Uses whichever layout prints the figure larger.
 fn draw_figure_panels(start: &Drawing, end: &Drawing) -> Canvas {
     let bounds = compute_bounds([start, end]);
     let mut canvas = Canvas::default();
-    for (drawing, caption, left) in [(start, "START", 0.0), (end, "END", PANEL_WIDTH + PANEL_GAP)] {
-        let panel = Rect::new(left, 0.0, PANEL_WIDTH, PICTURE_HEIGHT);
-        canvas.stroke_rect(panel, CORNER_RADIUS, BORDER_COLOR);
-        let caption_top = PICTURE_HEIGHT - CAPTION_HEIGHT;
-        let caption_area = Rect::new(left, caption_top, PANEL_WIDTH, CAPTION_HEIGHT);
-        canvas.draw_centered_text(caption, LABEL, caption_area);
-        let area = Rect::new(
-            left + PANEL_PADDING,
-            PANEL_PADDING,
-            PANEL_WIDTH - 2.0 * PANEL_PADDING,
-            caption_top - PANEL_PADDING,
-        )
-        .fit_size(bounds.width, bounds.height);
-        let figure = draw_figure(drawing, bounds, area);
-        canvas.draw_clipped(figure, Path::from_rounded_rect(area, 0.0));
+    for (index, drawing, caption) in [(0.0, start, "START"), (1.0, end, "END")] {
+        let panel = std::cmp::max_by(
+            layout_panel_in_row(index, bounds),
+            layout_panel_in_column(index, bounds),
+            |first, second| first.figure.width.total_cmp(&second.figure.width),
+        );
+        canvas.stroke_rect(panel.frame, CORNER_RADIUS, BORDER_COLOR);
+        canvas.draw_centered_text(caption, LABEL, panel.caption);
+        let figure = draw_figure(drawing, bounds, panel.figure);
+        canvas.draw_clipped(figure, Path::from_rounded_rect(panel.figure, 0.0));
     }
     canvas
 }

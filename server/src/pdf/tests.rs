@@ -92,6 +92,7 @@ fn states_the_whole_prescription() {
     let exercise = HandoutExercise {
         hold_seconds: 30,
         rest_seconds: Some(45),
+        has_video: true,
         side: Some(BodySide::Left),
         resistance: Some("red band".to_owned()),
         note: Some(r"Go slowly (both ways) \ breathe".to_owned()),
@@ -104,7 +105,7 @@ fn states_the_whole_prescription() {
         &build_handout(vec![exercise]),
         &[
             "3 × 10, hold 30 s",
-            "Left side · Resistance: red band · Rest 45 s between sets",
+            "Left side · Resistance: red band · Rest 45 s between sets · Video in the app",
             r"Go slowly (both ways) \ breathe",
             "1 Lie on your back.",
             "2 Bend your knee.",

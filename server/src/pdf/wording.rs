@@ -50,7 +50,7 @@ pub fn format_dose(exercise: &HandoutExercise) -> String {
     }
 }
 
-/// Joins the side, resistance and rest. Returns an empty string if none is prescribed.
+/// Joins the side, resistance, rest and mention of a video. The result can be empty.
 pub fn format_details(exercise: &HandoutExercise) -> String {
     let side = exercise.side.map(|side| match side {
         BodySide::Left => "Left side".to_owned(),
@@ -63,6 +63,7 @@ pub fn format_details(exercise: &HandoutExercise) -> String {
         side,
         resistance.map(|text| format!("Resistance: {text}")),
         rest_seconds.map(|seconds| format!("Rest {seconds} s between sets")),
+        exercise.has_video.then(|| "Video in the app".to_owned()),
     ];
     details
         .into_iter()

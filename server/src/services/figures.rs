@@ -1,9 +1,9 @@
-//! Renders each picture of the catalog on first use, and keeps its compressed JSON.
+//! Renders each picture of the catalog on first use, and keeps the result.
 
 use std::collections::HashMap;
-use std::sync::LazyLock;
+use std::sync::{LazyLock, OnceLock};
 
-use limbwise_figure::{Motion, Side};
+use limbwise_figure::{Drawing, Motion, Side};
 use serde::Serialize;
 use tokio::sync::OnceCell;
 use uuid::Uuid;
@@ -17,6 +17,7 @@ struct FigureCache {
     motion: &'static Motion,
     thumbnail: OnceCell<CacheableJson>,
     animation: OnceCell<CacheableJson>,
+    print_drawings: OnceLock<[Drawing; 2]>,
 }
 
 static THUMBNAIL_BUNDLE: OnceCell<CacheableJson> = OnceCell::const_new();
@@ -28,6 +29,7 @@ static FIGURE_CACHES: LazyLock<HashMap<(Uuid, Side), FigureCache>> = LazyLock::n
                 motion: &exercise.motion,
                 thumbnail: OnceCell::new(),
                 animation: OnceCell::new(),
+                print_drawings: OnceLock::new(),
             };
             caches.insert((exercise.id, side), cache);
         }
@@ -61,6 +63,18 @@ pub async fn get_animation(figure_id: Uuid, side: Side) -> ApiResult<&'static Ca
         cache.motion.render_animation(side)
     })
     .await
+}
+
+/// Returns the start and end drawings for a handout. CPU-bound on first use.
+pub fn get_print_drawings(figure_id: Uuid, side: Side) -> Option<&'static [Drawing; 2]> {
+    let cache = FIGURE_CACHES.get(&(figure_id, side))?;
+    let render = || {
+        [
+            cache.motion.render_start(side),
+            cache.motion.render_end(side),
+        ]
+    };
+    Some(cache.print_drawings.get_or_init(render))
 }
 
 fn get_figure_cache(figure_id: Uuid, side: Side) -> ApiResult<&'static FigureCache> {

@@ -13,7 +13,6 @@ use sea_orm::{
 use uuid::Uuid;
 
 use crate::blocking::BlockingPool;
-use crate::catalog::find_catalog_exercise;
 use crate::contract::pdfs::PaperSize;
 use crate::entities::exercises::{self, MediaType};
 use crate::entities::prescriptions::{self, BodySide};
@@ -22,6 +21,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::pdf::{Handout, HandoutExercise, HandoutPicture, render_handout};
 use crate::rules::schedule::get_local_date;
 use crate::services::accounts::get_user;
+use crate::services::figures::get_print_drawings;
 use crate::services::files::build_thumbnail_key;
 use crate::state::AppState;
 
@@ -102,11 +102,8 @@ fn build_exercise(
     let picture = photo
         .map(|jpeg| HandoutPicture::Photo(jpeg.into()))
         .or_else(|| {
-            let motion = &find_catalog_exercise(exercise.figure_id?)?.motion;
-            Some(HandoutPicture::Figure {
-                start: motion.render_start(side),
-                end: motion.render_end(side),
-            })
+            let [start, end] = get_print_drawings(exercise.figure_id?, side)?.clone();
+            Some(HandoutPicture::Figure { start, end })
         });
     HandoutExercise {
         name: exercise.name,
@@ -120,5 +117,6 @@ fn build_exercise(
         setup_cues: exercise.setup_cues,
         performance_cues: exercise.performance_cues,
         picture,
+        has_video: exercise.media_type == Some(MediaType::Video),
     }
 }
