@@ -16,32 +16,36 @@ const DEFINED_KEYS = Object.entries(ENGLISH_RESOURCES).flatMap(([namespace, reso
   listKeys(resource, `${namespace}:`),
 );
 
-/** Literal keys passed to `t`, each with the namespaces that its file can resolve it in. */
+function listMatches(source: string, pattern: RegExp) {
+  return Array.from(source.matchAll(pattern), (match) => match[1]!);
+}
+
+/** The literal keys passed to `t`, each resolved against the namespaces and prefixes of its file. */
 function listKeyUsages() {
   return readdirSync(CLIENT_DIRECTORY, { recursive: true, encoding: "utf8" })
     .filter((file) => /\.tsx?$/.test(file) && !file.startsWith("__tests__"))
     .flatMap((file) => {
       const source = readFileSync(path.join(CLIENT_DIRECTORY, file), "utf8");
-      const declarations = source.matchAll(
+      const namespaces = listMatches(
+        source,
         /(?:useTranslation\(|TFunction<|getFixedT\(null, )\[?"(\w+)"/g,
       );
-      const namespaces = ["common", ...Array.from(declarations, (match) => match[1]!)];
-      return Array.from(source.matchAll(/\bt\(\s*"([^"]+)"/g), (match) => ({
-        file,
-        key: match[1]!,
-        namespaces,
-      }));
+      const prefixes = listMatches(source, /(?:keyPrefix: |getFixedT\(null, "\w+", )"([\w.]+)"/g);
+      return listMatches(source, /\bt\(\s*"([^"]+)"/g).map((key) => {
+        const candidateKeys = [key, ...prefixes.map((prefix) => `${prefix}.${key}`)];
+        return {
+          file,
+          key,
+          exists: i18n.exists(candidateKeys, { ns: ["common", ...namespaces], count: 2 }),
+        };
+      });
     });
 }
 
 test("every literal key in the source exists", () => {
   const usages = listKeyUsages();
-  const missingUsages = usages.filter(
-    ({ key, namespaces }) => !i18n.exists(key, { ns: namespaces, count: 2 }),
-  );
-
   expect(usages.length).toBeGreaterThan(0);
-  expect(missingUsages).toEqual([]);
+  expect(usages.filter(({ exists }) => !exists)).toEqual([]);
 });
 
 test("every resource file is registered as a namespace", () => {

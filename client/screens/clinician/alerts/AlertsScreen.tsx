@@ -17,10 +17,12 @@ import { SkeletonRows } from "../../../components/Skeleton";
 import { Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
 import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { AlertCard } from "./AlertCard";
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation("alerts");
+  useRefetchOnFocus();
   const [status, setStatus] = useState<"open" | "acknowledged">("open");
   const openQuery = useOpenAlertsQuery();
   const acknowledgedQuery = useAcknowledgedAlertsQuery();
@@ -32,7 +34,6 @@ export function AlertsScreen(): ReactElement {
 
   const toolbar = (
     <>
-      
       <ChipRow role="tablist" accessibilityLabel={t("filters.label")}>
         <Chip
           role="tab"

@@ -8,6 +8,7 @@ import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
 import { Screen } from "../../../components/Screen";
 import { SettingsButton } from "../../../components/SettingsButton";
 import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { triagePatients } from "../../../lib/triage";
 import { countFilterMatches, listPatientSections, type PatientFilter } from "./patientSections";
 import { PatientList } from "./PatientList";
@@ -15,6 +16,7 @@ import { PatientsToolbar } from "./PatientsToolbar";
 
 export function PatientsScreen(): ReactElement {
   const { t } = useTranslation("patients");
+  useRefetchOnFocus();
   const patientsQuery = usePatientsQuery();
   const invitesQuery = useInvitesQuery();
   const [searchText, setSearchText] = useState("");
