@@ -11,15 +11,15 @@ if (API_URL && !API_URL.startsWith("https://")) {
 }
 
 // Firebase's plugins fail without their configuration files.
-const firebasePlugins =
-  GOOGLE_SERVICES_JSON && GOOGLE_SERVICE_INFO_PLIST
-    ? [
-        ["@react-native-firebase/app", { ios: { disableSPM: true } }],
-        "@react-native-firebase/crashlytics",
-        withFirebaseConfigure,
-        ["expo-build-properties", { ios: { useFrameworks: "static" } }],
-      ]
-    : [];
+const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICE_INFO_PLIST);
+const firebasePlugins = hasFirebase
+  ? [
+      ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+      "@react-native-firebase/crashlytics",
+      withFirebaseConfigure,
+      ["expo-build-properties", { ios: { useFrameworks: "static" } }],
+    ]
+  : [];
 
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {
@@ -76,5 +76,5 @@ module.exports = {
     "expo-localization",
     ...firebasePlugins,
   ],
-  extra: { apiUrl: API_URL },
+  extra: { apiUrl: API_URL, hasFirebase },
 };

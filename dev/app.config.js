@@ -1,4 +1,12 @@
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = require("../app.config");
+const {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  extra,
+} = require("../app.config");
 
 // Icons, permissions and plugins are compiled into the phone app from the root configuration.
 module.exports = {
@@ -8,6 +16,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  extra,
   platforms: ["ios", "android", "web"],
   web: { bundler: "metro", output: "single", favicon: "../assets/images/favicon.png" },
 };

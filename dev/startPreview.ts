@@ -8,6 +8,9 @@ import { browserMediaPicker } from "./standIns/mediaPicker";
 import { browserNotifications } from "./standIns/notifications";
 import { browserTokenStorage } from "./standIns/tokenStorage";
 
+// A multiline input grows with its text on a phone.
+document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content }</style>");
+
 registerApp({
   apiUrl: localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),
   tokenStorage: browserTokenStorage,

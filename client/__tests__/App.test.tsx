@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { App } from "../App";
@@ -93,7 +93,8 @@ test("deleting the account removes its records from the phone", async () => {
   await pressButton("Settings");
   await pressButton("Delete account");
   await pressButton("Delete for good");
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  await screen.findByText("Your account has been deleted");
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test("a tap on a notification opens its tab from another screen", async () => {

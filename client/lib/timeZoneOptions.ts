@@ -19,7 +19,7 @@ export function listTimeZoneOptions(): TimeZoneOption[] {
     .map(({ name, countryName, alternativeName, mainCities, group }) => ({
       name,
       city: formatZoneCity(name),
-      description: `${countryName} · ${alternativeName}`,
+      description: countryName,
       searchFields: [
         countryName,
         alternativeName,

@@ -1,5 +1,4 @@
-import { getApps } from "@react-native-firebase/app";
-import { getCrashlytics, recordError } from "@react-native-firebase/crashlytics";
+import Constants from "expo-constants";
 
 import { ApiError } from "../api/apiError";
 import type { CrashReporter } from "./types";
@@ -27,11 +26,13 @@ function redactError(error: unknown, operation: string): Error {
 }
 
 export function createCrashReporter(): CrashReporter {
-  // A build without Firebase configuration files has no Firebase app.
-  if (getApps().length === 0) {
+  if (!Constants.expoConfig?.extra?.hasFirebase) {
     return { recordError: (error, operation) => console.error(redactError(error, operation)) };
   }
 
+  const { getCrashlytics, recordError }: typeof import("@react-native-firebase/crashlytics") =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading it throws in a build without Firebase
+    require("@react-native-firebase/crashlytics");
   const crashlytics = getCrashlytics();
   // getCrashlytics() installs a handler for uncaught errors that would upload their messages.
   const reportUncaughtError = ErrorUtils.getGlobalHandler();

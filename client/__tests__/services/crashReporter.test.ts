@@ -1,13 +1,13 @@
 import { inspect } from "node:util";
 
-import { getApps } from "@react-native-firebase/app";
 import { recordError } from "@react-native-firebase/crashlytics";
 import { AxiosError } from "axios";
+import Constants from "expo-constants";
 
 import { parseErrorResponse } from "../../api/apiError";
 import { createCrashReporter } from "../../services/crashReporter";
 
-jest.mock("@react-native-firebase/app", () => ({ getApps: jest.fn() }));
+jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));
 jest.mock("@react-native-firebase/crashlytics", () => ({
   getCrashlytics: jest.fn(),
   recordError: jest.fn(),
@@ -24,7 +24,7 @@ const dump = (value) => inspect(value, { depth: null, showHidden: true });
 
 beforeEach(() => {
   jest.clearAllMocks();
-  getApps.mockReturnValue([{}]);
+  Constants.expoConfig.extra.hasFirebase = true;
   globalThis.ErrorUtils = {
     getGlobalHandler: () => firebaseHandler,
     setGlobalHandler: (handler) => (globalHandler = handler),
@@ -56,7 +56,7 @@ test("a report keeps the operation, the error's type and its stack frames", () =
 });
 
 test("a build without Firebase logs the redacted error instead", () => {
-  getApps.mockReturnValue([]);
+  Constants.expoConfig.extra.hasFirebase = false;
   const logError = jest.spyOn(console, "error").mockImplementation();
   createCrashReporter().recordError(new Error(PRIVATE_TEXT), "render");
   expect(logError).toHaveBeenCalledWith(new Error("render: Error"));

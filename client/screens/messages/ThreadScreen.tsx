@@ -42,7 +42,7 @@ export function ThreadScreen({ navigation, route }: StackScreenProps<"Thread">):
     >
       {hasErrorCode(messagesQuery.error, "not_found") ? (
         <EmptyState
-          illustration="link"
+          illustration="messages"
           title={t("thread.goneTitle")}
           message={t("thread.goneMessage")}
           action={{ label: t("common:actions.close"), onPress: navigation.goBack }}

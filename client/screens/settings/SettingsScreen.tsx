@@ -25,9 +25,17 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
       <RowGroup>
         <ListRow
           title={displayName}
-          subtitle={`${t(`roles.${role}`)}\n${email}`}
-          leading={<Avatar name={displayName} size={56} />}
-          accessibilityLabel={t("name.edit", { name: displayName })}
+          titleLines={2}
+          subtitle={
+            <>
+              <Text variant="secondary">{t(`roles.${role}`)}</Text>
+              <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+                {email}
+              </Text>
+            </>
+          }
+          leading={<Avatar name={displayName} />}
+          accessibilityLabel={t("name.edit", { name: displayName, email })}
           onPress={() => navigation.navigate("EditName")}
         />
       </RowGroup>

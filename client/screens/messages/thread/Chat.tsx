@@ -49,6 +49,20 @@ function toChatMessage(message: Message, timeZone: string): ChatMessage {
   };
 }
 
+function EmptyThread({
+  participantName,
+  isReadOnly,
+}: Pick<ChatProps, "participantName" | "isReadOnly">): ReactElement {
+  const { t } = useTranslation("messages");
+  return (
+    <EmptyState
+      illustration="messages"
+      title={t(isReadOnly ? "list.noMessages" : "thread.emptyTitle")}
+      message={isReadOnly ? undefined : t("thread.emptyMessage", { name: participantName })}
+    />
+  );
+}
+
 export function Chat({
   conversationId,
   participantName,
@@ -89,6 +103,9 @@ export function Chat({
           accessibilityLabel: t("title"),
           contentContainerStyle: styles.list,
           keyboardShouldPersistTaps: "handled",
+          ListEmptyComponent: (
+            <EmptyThread participantName={participantName} isReadOnly={isReadOnly} />
+          ),
           tabIndex: 0,
         }}
         loadEarlierMessagesProps={{
@@ -117,17 +134,6 @@ export function Chat({
         renderMessage={({ currentMessage }) => (
           <MessageBubble message={currentMessage.source} participantName={participantName} />
         )}
-        renderChatEmpty={() =>
-          isReadOnly ? (
-            <EmptyState illustration="messages" title={t("list.noMessages")} />
-          ) : (
-            <EmptyState
-              illustration="messages"
-              title={t("thread.emptyTitle")}
-              message={t("thread.emptyMessage", { name: participantName })}
-            />
-          )
-        }
         renderInputToolbar={() => (
           <View style={[styles.toolbar, { paddingBottom: insets.bottom + Spacing.md }]}>
             {isReadOnly ? (
