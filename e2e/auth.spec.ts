@@ -10,7 +10,7 @@ const getField = (page: Page, label: string) => page.getByLabel(label, { exact: 
 
 async function submitSignUp(page: Page, role: string, email: string) {
   await getButton(page, "Create account").click();
-  await page.getByRole("radio", { name: `I'm a ${role}` }).click();
+  await page.getByRole("radio", { name: `I’m a ${role}` }).click();
   await getField(page, "Full name").fill(" Zoë O'Neill ");
   await getField(page, "Email").fill(email);
   await getField(page, "Password").fill("a long password");
@@ -55,7 +55,7 @@ test("sign-in refuses a wrong password, then accepts an untidy email", async ({ 
   await getButton(page, "Sign in").click();
 
   await submitSignIn(page, email, "not the password");
-  await expect(page.getByText("That email and password don't match.")).toBeVisible();
+  await expect(page.getByText("That email and password don’t match.")).toBeVisible();
   await submitSignIn(page, ` ${email.toUpperCase()} `, password);
   await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
 });
@@ -93,7 +93,7 @@ test("a mailed code resets the password and signs other phones out", async ({
   await getButton(page, "Set new password").click();
 
   await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
-  await expect(otherPhone.getByText("You've been signed out")).toBeVisible();
+  await expect(otherPhone.getByText("You’ve been signed out")).toBeVisible();
   await expect(getField(otherPhone, "Email")).toHaveValue(patient.email);
 });
 

@@ -21,12 +21,12 @@ test("invites, prescribes, exercises and reviews through the screens alone", asy
   openApp,
 }) => {
   const clinician = await openApp();
-  await signUp(clinician, "I'm a clinician", "Dana Okafor");
+  await signUp(clinician, "I’m a clinician", "Dana Okafor");
   await clinician.getByRole("button", { name: "Invite patient" }).first().click();
   const code = await clinician.getByLabel(/^Invite code /).innerText();
 
   const patient = await openApp();
-  await signUp(patient, "I'm a patient", "Helen Brandt");
+  await signUp(patient, "I’m a patient", "Helen Brandt");
   await patient.getByLabel("Invite code").fill(code.toLowerCase());
   await pressButton(patient, "Link clinician");
   await expect(patient.getByText("No program assigned yet")).toBeVisible();

@@ -68,7 +68,7 @@ test("a refused token leads to sign-in and keeps unsent records", async () => {
   mockApi.onAny().reply(...buildErrorReply(401, "unauthenticated"));
   const services = await launchApp(user);
 
-  expect(await screen.findByText(/You've been signed out/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Email")).toHaveDisplayValue(user.email);
   expect(await services.tokenStorage.read()).toBeNull();
   expect(await AsyncStorage.getItem(UNSENT_KEY)).toBe("record");

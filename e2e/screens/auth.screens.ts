@@ -30,7 +30,7 @@ test("Sign-up and disclaimer", async ({ openApp, capture }) => {
   await submit.click();
   await capture(page, "sign-up-invalid");
 
-  await page.getByRole("radio", { name: "I'm a patient" }).click();
+  await page.getByRole("radio", { name: "I’m a patient" }).click();
   await page.getByLabel("Full name").fill("Helen Brandt");
   await page.getByLabel("Email").fill(createEmailAddress());
   await page.getByLabel("Password", { exact: true }).fill("a long password");

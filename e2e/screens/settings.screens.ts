@@ -41,7 +41,7 @@ test("Settings while the clinician loads", async ({ api, openApp, capture }) => 
     const page = await openApp(patient, { before: (page) => intercept(page, /\/me\/link/) });
     await openSettings(page);
     if (name === "error")
-      await expect(page.getByText("Couldn't load your clinician")).toBeVisible();
+      await expect(page.getByText("Couldn’t load your clinician")).toBeVisible();
     await capture(page, `settings-${name}`);
   }
 });

@@ -30,7 +30,7 @@ describe("Welcome", () => {
 
 describe("Sign-up", () => {
   async function submitForm() {
-    await fireEvent.press(screen.getByRole("radio", { name: "I'm a clinician" }));
+    await fireEvent.press(screen.getByRole("radio", { name: "I’m a clinician" }));
     await fillFields({
       "Full name": " Dana ",
       Email: " Dana@Example.com ",
@@ -85,7 +85,7 @@ describe("Sign-up", () => {
 
 describe("Sign-in", () => {
   test.each([
-    [buildErrorReply(401, "invalid_credentials"), "That email and password don't match."],
+    [buildErrorReply(401, "invalid_credentials"), "That email and password don’t match."],
     [buildErrorReply(503, "service_unavailable"), "Couldn't save, retry"],
   ])("shows the failure %j and keeps the password", async (reply, message) => {
     mockApi.onPost("/auth/login").reply(...reply);

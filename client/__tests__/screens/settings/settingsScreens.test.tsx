@@ -102,7 +102,7 @@ describe("Settings", () => {
     useUnsentRecordCount.mockReturnValue(2);
     const { auth } = await renderScreen(SettingsScreen);
     await pressButton("Sign out");
-    expect(screen.getByText("2 records haven't been sent")).toBeOnTheScreen();
+    expect(screen.getByText("2 records haven’t been sent")).toBeOnTheScreen();
     expect(auth.signOut).not.toHaveBeenCalled();
   });
 
@@ -111,7 +111,7 @@ describe("Settings", () => {
     const { auth } = await renderScreen(SettingsScreen);
     await pressButton("Delete account");
     await pressButton("Delete for good");
-    expect(await screen.findByText(/Couldn't delete your account/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Couldn’t delete your account/)).toBeOnTheScreen();
     expect(auth.signOut).not.toHaveBeenCalled();
   });
 });
@@ -129,7 +129,7 @@ test("a wrong current password is named and the new one is kept", async () => {
   await renderScreen(ChangePasswordScreen);
   await fillFields({ "Current password": "wrong", "New password": "a new password" });
   await pressButton("Save");
-  expect(await screen.findByText("That isn't your current password")).toBeOnTheScreen();
+  expect(await screen.findByText("That isn’t your current password")).toBeOnTheScreen();
   expect(screen.getByLabelText("New password")).toHaveDisplayValue("a new password");
 });
 
@@ -137,7 +137,7 @@ describe("Time zone", () => {
   test("offers the phone's zone and marks the current one", async () => {
     await renderScreen(TimeZoneScreen);
     expect(
-      screen.getByRole("button", { name: /^Berlin, This phone's time zone/ }),
+      screen.getByRole("button", { name: /^Berlin, This phone’s time zone/ }),
     ).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "UTC, selected" })).toBeOnTheScreen();
   });
