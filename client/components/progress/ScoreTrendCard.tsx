@@ -64,4 +64,4 @@ export function ScoreTrendCard({
   );
 }
 
-const styles = StyleSheet.create({ option: { flexGrow: 1, minWidth: "30%" } });
+const styles = StyleSheet.create({ option: { flexGrow: 1, minWidth: "25%" } });
