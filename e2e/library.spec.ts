@@ -94,7 +94,7 @@ test("a custom exercise with a photo reaches the patient", async ({ api, openApp
 
   await expect(patientPage.getByText("Lean onto your front leg.")).toBeVisible();
   const photo = patientPage.getByAltText("Demonstration of Garden Step Lunge");
-  await expect(photo).toHaveJSProperty("naturalWidth", 390);
+  await expect(photo).toHaveJSProperty("naturalWidth", 1024);
 });
 
 test("a patient sees the figure after a cold start a week offline", async ({
@@ -117,4 +117,19 @@ test("a patient sees the figure after a cold start a week offline", async ({
   await exerciseRow.click();
 
   await expect(page.getByRole("img", { name: "Demonstration of Heel Slide" })).toBeVisible();
+});
+
+test("an opened exercise animates", async ({ api, openApp }) => {
+  const page = await openApp(await api.createClinician());
+  await openTab(page, "Library");
+  await page.getByLabel("Search exercises").fill("heel slide");
+  await page.getByRole("button", { name: "Heel Slide, Knee", exact: true }).click();
+  const figure = page.getByRole("img", { name: "Demonstration of Heel Slide" });
+
+  const pictures = new Set<string>();
+  await expect
+    .poll(async () => pictures.add((await figure.screenshot()).toString("base64")).size, {
+      intervals: [100],
+    })
+    .toBeGreaterThan(3);
 });

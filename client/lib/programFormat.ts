@@ -14,3 +14,10 @@ export function formatProgramDetails(
   ];
   return parts.filter(Boolean).join(" · ");
 }
+
+/** "Once a day", "Twice a day", "3 times a day". */
+export function formatFrequency(sessionsPerDay: number): string {
+  return sessionsPerDay === 2
+    ? i18n.t("builder:schedule.twiceADay")
+    : i18n.t("builder:schedule.frequency", { count: sessionsPerDay });
+}

@@ -64,8 +64,8 @@ test("a long program, its draft and a conflict", async ({ api, openApp, capture 
   const patient = await api.createPatient({ displayName: LONG_NAME });
   await api.link(clinician, patient);
   const exercises: { name: string }[] = await clinician.get("/exercises");
-  const prescriptions = exercises.slice(0, 30).map(({ name }) => ({
-    exercise: name,
+  const prescriptions = Array.from({ length: 30 }, (_, index) => ({
+    exercise: exercises[index % exercises.length]!.name,
     resistance: "Green band, doubled",
     note: "Stop if the ache lasts longer than a minute after the set.",
   }));
@@ -77,9 +77,10 @@ test("a long program, its draft and a conflict", async ({ api, openApp, capture 
 
   await click(page, "Once a day");
   await capture(page, "builder-frequency");
-  await click(page, "2 times a day");
+  await page.getByRole("radio", { name: "Twice a day" }).click();
   await click(page, "Close");
   await click(page, "Edit program");
+  await expect(page.getByText(/^Your unfinished draft/)).toBeVisible();
   await capture(page, "builder-draft");
 
   await api.assignProgram(clinician, patient, { prescriptions: prescriptions.slice(0, 2) });
@@ -90,7 +91,7 @@ test("a long program, its draft and a conflict", async ({ api, openApp, capture 
 
 test("copying from another patient", async ({ api, openApp, capture }) => {
   const page = await openApp(await api.signInDemo("Dana Okafor"));
-  await page.getByRole("textbox").fill("Helen");
+  await page.getByRole("searchbox").fill("Helen");
   await openBuilder(page, "Helen Brandt");
   await capture(page, "builder-edit");
 
@@ -112,5 +113,18 @@ test("templates while loading and after a failure", async ({ api, openApp, captu
     await click(page, /^A template/);
     if (state === "error") await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
     await capture(page, `builder-templates-${state}`);
+  }
+});
+
+test("the builder while loading and after a failure", async ({ api, openApp, capture }) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  for (const [state, intercept] of [
+    ["loading", stallRequests],
+    ["error", failRequests],
+  ] as const) {
+    const page = await openApp(clinician, { before: (page) => intercept(page, /\/program$/) });
+    await openBuilder(page, patient.user.displayName);
+    if (state === "error") await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+    await capture(page, `builder-${state}`);
   }
 });

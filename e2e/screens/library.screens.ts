@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { failRequests, openTab, setOffline, stallRequests } from "../support/app";
-import { attachPhoto } from "../support/library";
+import { attachPhoto, choosePhoto } from "../support/library";
 import { expect, test } from "../support/screens";
 
 const click = (page: Page, name: string | RegExp) =>
@@ -109,4 +109,19 @@ test("custom exercise", async ({ api, openApp, capture }) => {
   await click(page, "Back");
   await page.getByLabel("Search exercises").fill("assisted");
   await capture(page, "library-custom");
+});
+
+test("an upload in progress and after a failure", async ({ api, openApp, capture }) => {
+  const clinician = await api.createClinician();
+  for (const [state, intercept, buttonName] of [
+    ["uploading", stallRequests, "Cancel upload"],
+    ["upload-failed", failRequests, "Retry"],
+  ] as const) {
+    const page = await openApp(clinician, { before: (page) => intercept(page, /\/media$/) });
+    await openTab(page, "Library");
+    await click(page, "New exercise");
+    await choosePhoto(page);
+    await page.getByRole("button", { name: buttonName }).scrollIntoViewIfNeeded();
+    await capture(page, `exercise-editor-${state}`);
+  }
 });

@@ -1,11 +1,18 @@
+import path from "node:path";
+
 import { expect, type Page } from "@playwright/test";
 
-/** Chooses a screenshot of the page as the exercise's photo, and waits for its upload. */
-export async function attachPhoto(page: Page) {
-  const buffer = await page.screenshot({ scale: "css" });
+import { REPOSITORY_ROOT } from "./paths";
+
+export async function choosePhoto(page: Page) {
   const fileChooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose from camera roll" }).click();
-  await (await fileChooser).setFiles({ name: "photo.png", mimeType: "image/png", buffer });
+  await (await fileChooser).setFiles(path.join(REPOSITORY_ROOT, "assets/images/icon.png"));
+}
+
+/** Chooses a photo and waits for its upload. */
+export async function attachPhoto(page: Page) {
+  await choosePhoto(page);
   await expect(page.getByRole("img", { name: "Your photo" })).toBeVisible();
 }
 

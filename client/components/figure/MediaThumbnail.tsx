@@ -22,7 +22,12 @@ export function MediaThumbnail({ media }: { media: ExerciseMedia }): ReactElemen
 function PhotoThumbnail({ file }: { file: MediaFile }): ReactElement {
   const { data: uri } = useMediaFileQuery(file);
   return uri ? (
-    <Image source={uri} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+    <Image
+      source={uri}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
   ) : (
     <Icon name="image" size={24} color="textSubtle" />
   );
@@ -33,7 +38,7 @@ function VideoPoster({ media }: { media: ExerciseMedia }): ReactElement {
   const { data: poster } = useVideoPosterQuery(media);
   return (
     <>
-      {poster && <Image source={poster} alt="" style={StyleSheet.absoluteFill} />}
+      {poster && <Image source={poster} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
       <View style={styles.playBadge}>
         <Icon name="play" size={16} />
       </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionSheet } from "../../../components/ActionSheet";
 import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
 import { DateTimeSheet } from "../../../components/DateTimeSheet";
@@ -11,15 +10,11 @@ import { useToast } from "../../../hooks/useToast";
 import { countDaysBetween, type CalendarDate } from "../../../lib/dates";
 import { useBuilder } from "./BuilderContext";
 import { BuilderMenu } from "./BuilderMenu";
+import { FrequencySheet } from "./FrequencySheet";
 import { PatientPicker } from "./PatientPicker";
 import { ProgramPreview } from "./ProgramPreview";
 import { SaveTemplateSheet } from "./SaveTemplateSheet";
 import { TemplatePicker } from "./TemplatePicker";
-
-const SESSION_COUNTS = Array.from(
-  { length: PROGRAM_LIMITS.sessionsPerDay.max },
-  (_, index) => index + 1,
-);
 
 /** The sheets and modals that concern the program as a whole. */
 export function BuilderOverlays(): ReactElement {
@@ -49,16 +44,7 @@ export function BuilderOverlays(): ReactElement {
         onConfirm={setStartDate}
         onCancel={close}
       />
-      <ActionSheet
-        visible={overlay === "frequency"}
-        title={t("schedule.frequencyTitle")}
-        onClose={close}
-        actions={SESSION_COUNTS.map((count) => ({
-          label: t("schedule.frequency", { count }),
-          icon: count === values.sessionsPerDay ? "check-circle" : "circle",
-          onPress: () => form.setValue("sessionsPerDay", count),
-        }))}
-      />
+      <FrequencySheet />
       <BottomSheet
         visible={overlay === "precautions"}
         title={t("precautions.title")}

@@ -24,10 +24,14 @@ export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder
     queryFn: () => readDraft(draftKey),
     networkMode: "always",
     gcTime: 0,
+    refetchOnMount: "always",
     meta: { persist: false },
   });
 
-  if (patientQuery.data && programQuery.data !== undefined && draftQuery.data !== undefined) {
+  // A cached result would predate the edits made during the last visit.
+  const storedDraft = draftQuery.isFetchedAfterMount ? draftQuery.data : undefined;
+
+  if (patientQuery.data && programQuery.data !== undefined && storedDraft !== undefined) {
     return (
       <ProgramBuilder
         key={draftKey}
@@ -35,7 +39,7 @@ export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder
         activeProgram={programQuery.data}
         editedProgram={mode === "edit" ? programQuery.data : null}
         draftKey={draftKey}
-        storedDraft={draftQuery.data}
+        storedDraft={storedDraft}
       />
     );
   }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ProgramHero } from "../../../components/program/ProgramHero";
 import { ProgramOverview } from "../../../components/program/ProgramOverview";
 import { formatWeekdays } from "../../../lib/dateFormat";
-import { formatProgramDetails } from "../../../lib/programFormat";
+import { formatFrequency, formatProgramDetails } from "../../../lib/programFormat";
 import { useBuilder } from "./BuilderContext";
 import { ExerciseSheet, useExerciseSheet } from "./ExerciseSheet";
 import { FullScreenModal } from "./FullScreenModal";
@@ -19,7 +19,7 @@ export function ProgramPreview({ onClose }: { onClose: () => void }): ReactEleme
   const details = [
     formatProgramDetails(prescriptions),
     weekdays.length > 0 && formatWeekdays(weekdays),
-    sessionsPerDay > 1 && t("schedule.frequency", { count: sessionsPerDay }),
+    sessionsPerDay > 1 && formatFrequency(sessionsPerDay),
   ];
 
   return (

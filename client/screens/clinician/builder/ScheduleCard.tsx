@@ -11,6 +11,7 @@ import { PROGRAM_LIMITS } from "../../../constants/programs";
 import { Spacing } from "../../../constants/theme";
 import { formatRelativeDate, formatShortDate } from "../../../lib/dateFormat";
 import { isStartDateFixed, resolveStartDate } from "../../../lib/programForm";
+import { formatFrequency } from "../../../lib/programFormat";
 import { useBuilder } from "./BuilderContext";
 import { InlineButton } from "./InlineButton";
 import { WeekdayPicker } from "./WeekdayPicker";
@@ -73,7 +74,7 @@ export function ScheduleCard(): ReactElement {
         )}
         <InlineButton
           icon="repeat"
-          label={t("schedule.frequency", { count: values.sessionsPerDay })}
+          label={formatFrequency(values.sessionsPerDay)}
           onPress={() => setOverlay("frequency")}
         />
       </View>

@@ -60,9 +60,9 @@ export function ExerciseForm({ title, source, isCopy = false }: ExerciseFormProp
   function saveExercise(values: ExerciseFormValues): void {
     const request = toSaveExerciseRequest(values, { mediaId, figureId: source?.figureId ?? null });
     saveMutation.mutate(request, {
-      onSuccess: ({ name }) => {
+      onSuccess: () => {
         guard.allowLeave();
-        showToast({ message: t("editor.saved", { name }), tone: "success" });
+        showToast({ message: t("editor.saved"), tone: "success" });
         // Shows the saved exercise, since a new one may be far down the library.
         navigation.dispatch(StackActions.popTo("ExerciseDetail", { exerciseId }));
       },

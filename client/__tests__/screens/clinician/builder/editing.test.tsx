@@ -120,7 +120,7 @@ describe("an existing program", () => {
 
   it("saves sessions per day and precautions", async () => {
     await press("Once a day");
-    await press("3 times a day");
+    await press("3 times a day", "radio");
     await press(/^Precautions/);
     await userEvent.paste(screen.getByLabelText(/should avoid/), "No stairs");
     await press("Done");

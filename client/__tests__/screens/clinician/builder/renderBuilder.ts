@@ -23,7 +23,10 @@ export const ACTIVE_PROGRAM = buildProgram({
   prescriptions: EXERCISES.map((exercise) => buildPrescription({ exercise, note: "Go gently" })),
 });
 
-export async function press(name: string | RegExp, role: "button" | "checkbox" = "button") {
+export async function press(
+  name: string | RegExp,
+  role: "button" | "checkbox" | "radio" = "button",
+) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
