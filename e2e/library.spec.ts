@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { REGION_COLORS, REGIONS } from "../client/constants/regions";
 import { openTab, setOffline, waitForStoredCache } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { attachPhoto } from "./support/library";
+import { attachPhoto, chooseMedia, openExercise } from "./support/library";
 
 const getStars = (page: Page) => page.getByRole("checkbox", { name: /^Star / });
 
@@ -121,9 +121,7 @@ test("a patient sees the figure after a cold start a week offline", async ({
 
 test("an opened exercise animates", async ({ api, openApp }) => {
   const page = await openApp(await api.createClinician());
-  await openTab(page, "Library");
-  await page.getByLabel("Search exercises").fill("heel slide");
-  await page.getByRole("button", { name: "Heel Slide, Knee", exact: true }).click();
+  await openExercise(page, "Heel Slide");
   const figure = page.getByRole("img", { name: "Demonstration of Heel Slide" });
 
   const pictures = new Set<string>();
@@ -132,4 +130,19 @@ test("an opened exercise animates", async ({ api, openApp }) => {
       intervals: [100],
     })
     .toBeGreaterThan(3);
+});
+
+test("a copy of a built-in exercise plays the clinician's own video", async ({ api, openApp }) => {
+  const page = await openApp(await api.createClinician());
+  await openExercise(page, "Heel Slide");
+  await page.getByRole("button", { name: "Exercise actions" }).click();
+  await page.getByRole("button", { name: /^Make a copy/ }).click();
+
+  await chooseMedia(page, "server/tests/fixtures/media/geotagged.mp4");
+  await expect(page.getByRole("img", { name: "Your video" })).toBeVisible();
+  await page.getByRole("button", { name: "Save exercise" }).click();
+
+  await expect(page.getByRole("heading", { name: "Heel Slide (copy)" })).toBeVisible();
+  await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
+  await expect(page.locator("video")).toHaveJSProperty("paused", false);
 });

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { failRequests, openTab, setOffline, stallRequests } from "../support/app";
-import { attachPhoto, choosePhoto } from "../support/library";
+import { attachPhoto, chooseMedia, openExercise } from "../support/library";
 import { expect, test } from "../support/screens";
 
 const click = (page: Page, name: string | RegExp) =>
@@ -45,9 +45,7 @@ test("library while loading and after a failure", async ({ api, openApp, capture
 
 test("exercise detail for a clinician", async ({ api, openApp, capture }) => {
   const page = await openApp(await api.createClinician());
-  await openTab(page, "Library");
-  await page.getByLabel("Search exercises").fill("straight leg raise");
-  await click(page, /^Straight Leg Raise,/);
+  await openExercise(page, "Straight Leg Raise");
   await click(page, "Pause demonstration");
   await capture(page, "exercise-clinician");
 
@@ -120,7 +118,7 @@ test("an upload in progress and after a failure", async ({ api, openApp, capture
     const page = await openApp(clinician, { before: (page) => intercept(page, /\/media$/) });
     await openTab(page, "Library");
     await click(page, "New exercise");
-    await choosePhoto(page);
+    await chooseMedia(page);
     await page.getByRole("button", { name: buttonName }).scrollIntoViewIfNeeded();
     await capture(page, `exercise-editor-${state}`);
   }

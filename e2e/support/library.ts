@@ -2,17 +2,19 @@ import path from "node:path";
 
 import { expect, type Page } from "@playwright/test";
 
+import { openTab } from "./app";
 import { REPOSITORY_ROOT } from "./paths";
 
-export async function choosePhoto(page: Page) {
+/** `filePath` is relative to the repository root. */
+export async function chooseMedia(page: Page, filePath = "assets/images/icon.png") {
   const fileChooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose from camera roll" }).click();
-  await (await fileChooser).setFiles(path.join(REPOSITORY_ROOT, "assets/images/icon.png"));
+  await (await fileChooser).setFiles(path.join(REPOSITORY_ROOT, filePath));
 }
 
 /** Chooses a photo and waits for its upload. */
 export async function attachPhoto(page: Page) {
-  await choosePhoto(page);
+  await chooseMedia(page);
   await expect(page.getByRole("img", { name: "Your photo" })).toBeVisible();
 }
 
@@ -26,4 +28,10 @@ export async function openBuilder(page: Page, displayName: string) {
     .getByRole("button", { name: /^(Assign|Edit) program$/ })
     .first()
     .click();
+}
+
+export async function openExercise(page: Page, name: string) {
+  await openTab(page, "Library");
+  await page.getByLabel("Search exercises").fill(name);
+  await page.getByRole("button", { name: new RegExp(`^${name},`) }).click();
 }

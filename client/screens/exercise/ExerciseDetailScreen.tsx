@@ -30,10 +30,11 @@ export function ExerciseDetailScreen({ route }: StackScreenProps<"ExerciseDetail
   const { exerciseId, programId, prescriptionId } = route.params;
   const isClinician = useCurrentUser().role === "clinician";
   const exerciseQuery = useExerciseQuery(exerciseId);
-  const { data: program } = useProgramQuery(programId);
+  const programQuery = useProgramQuery(programId);
+  const program = programQuery.data;
   const prescription = program?.prescriptions.find(({ id }) => id === prescriptionId);
-  // The cached program embeds the exercise, so a patient can open it offline for the first time.
-  const exercise = exerciseQuery.data ?? prescription?.exercise;
+  // The program's copy is the one whose media was downloaded ahead, so it also works offline.
+  const exercise = prescription?.exercise ?? exerciseQuery.data;
 
   const skeleton = (
     <>
@@ -48,7 +49,7 @@ export function ExerciseDetailScreen({ route }: StackScreenProps<"ExerciseDetail
       title={t("detail.title")}
       leading="back"
       trailing={isClinician && exercise && <ClinicianActions exercise={exercise} />}
-      onRefresh={exerciseQuery.refetch}
+      onRefresh={prescription ? programQuery.refetch : exerciseQuery.refetch}
     >
       <QueryState query={{ ...exerciseQuery, data: exercise }} skeleton={skeleton}>
         {(data) => (
