@@ -6,6 +6,7 @@ use glam::Vec3;
 
 use crate::equipment::{Equipment, Prop};
 use crate::motion::Motion;
+use crate::name::{BodyItem, Limb};
 use crate::pose::joint::Joint;
 use crate::pose::landmark::Landmark;
 use crate::pose::timeline::{Frame, Timeline};
@@ -15,6 +16,7 @@ const FLOOR_TOLERANCE: f32 = 0.6;
 const EQUIPMENT_TOLERANCE: f32 = 1.5;
 const CONTACT_TOLERANCE: f32 = 0.5;
 const AUTHORED_VALUE_TOLERANCE: f32 = 6.0;
+const MAXIMUM_SOLVED_SIDE_LEAN: f32 = 20.0;
 const MAXIMUM_CHANGE_PER_FRAME: f32 = 32.0;
 const MINIMUM_VISIBLE_DISTANCE: f32 = 1.5;
 
@@ -133,7 +135,15 @@ impl Inspection<'_> {
     }
 
     fn check_authored_values(&self, findings: &mut Findings) {
+        let side_lean = Joint::SideLean.on_limb(Limb::Working);
         for (index, keyframe) in self.timeline.keyframes.iter().enumerate() {
+            if !keyframe.authored.contains_key(&side_lean) {
+                let angle = keyframe.frame.pose.values[side_lean];
+                findings.record_excess(angle.abs(), MAXIMUM_SOLVED_SIDE_LEAN, || [
+     "the body tips sideways to meet a contact or clear the floor".to_owned(),
+     format!("at keyframe {index}: check the signs of its angles, or set sideLean = {angle:.0}"),
+   ]);
+            }
             for (&joint, &expected) in &keyframe.authored {
                 let actual = keyframe.frame.pose.values[joint];
                 findings.record_excess((actual - expected).abs(), AUTHORED_VALUE_TOLERANCE, || {

@@ -40,9 +40,9 @@ fn build_illustrated_exercises(count: usize) -> Vec<HandoutExercise> {
             setup_cues: exercise.setup_cues.clone(),
             performance_cues: exercise.performance_cues.clone(),
             note: Some(format!("Note <{number}>")),
-            picture: Some(HandoutPicture::Figure {
-                start: exercise.motion.render_start(Side::Right),
-                end: exercise.motion.render_end(Side::Right),
+            picture: Some({
+                let [start, end] = exercise.motion.render_start_and_end(Side::Right);
+                HandoutPicture::Figure { start, end }
             }),
             ..build_exercise(&format!("Exercise <{number}>"))
         })

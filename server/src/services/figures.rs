@@ -68,12 +68,7 @@ pub async fn get_animation(figure_id: Uuid, side: Side) -> ApiResult<&'static Ca
 /// Returns the start and end drawings for a handout. CPU-bound on first use.
 pub fn get_print_drawings(figure_id: Uuid, side: Side) -> Option<&'static [Drawing; 2]> {
     let cache = FIGURE_CACHES.get(&(figure_id, side))?;
-    let render = || {
-        [
-            cache.motion.render_start(side),
-            cache.motion.render_end(side),
-        ]
-    };
+    let render = || cache.motion.render_start_and_end(side);
     Some(cache.print_drawings.get_or_init(render))
 }
 

@@ -9,7 +9,7 @@ use crate::pose::landmark::Anchor;
 use crate::pose::skeleton::Pose;
 
 /// Sizes are in arrow units, each a hundredth of the view's height, so zoom does not change them.
-const SHAFT_HALF_WIDTH: f32 = 0.85;
+const SHAFT_HALF_WIDTH: f32 = 0.95;
 const HEAD_HALF_WIDTH: f32 = 3.0;
 const HEAD_LENGTH: f32 = 5.0;
 const MINIMUM_LENGTH: f32 = 14.0;

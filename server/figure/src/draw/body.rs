@@ -6,7 +6,7 @@ use strum::{Display, EnumString, VariantNames};
 use super::camera::Projection;
 use super::depth::{Part, Shape, Volume};
 use super::output::ColorRole;
-use super::spline::{Ellipse, trace_capsule};
+use super::spline::{Detail, Ellipse, trace_capsule};
 use crate::motion::Motion;
 use crate::name::{BodyItem, Limb};
 use crate::pose::joint::Joint;
@@ -131,9 +131,9 @@ impl BodyPainter<'_> {
 
     fn draw_trunk(&self) -> Part {
         let belly = self.pose.values[Joint::BellyExpansion.on_limb(Limb::Working)] / 2.0;
-        let hips = self.project_ellipsoid(Bone::Pelvis, [-0.2, 0.2, 0.0], [5.5, 5.2, 8.6]);
-        let waistband = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.6, 0.0], [4.9, 1.5, 7.5]);
-        let hem = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.2, 0.0], [5.3, 0.9, 8.0]);
+        let hips = self.project_ellipsoid(Bone::Pelvis, [-0.2, 0.0, 0.0], [5.5, 5.0, 9.2]);
+        let waistband = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.6, 0.0], [5.0, 1.5, 7.9]);
+        let hem = self.project_ellipsoid(Bone::Pelvis, [0.0, 5.2, 0.0], [5.3, 0.9, 8.3]);
         let waist = self.project_ellipsoid(
             Bone::Waist,
             [belly, 4.5, 0.0],
@@ -184,7 +184,7 @@ impl BodyPainter<'_> {
 
     /// The slope from the neck to one shoulder. The far one is behind the chest.
     fn draw_shoulder_girdle(&self) -> Shape {
-        let inner = self.project_ellipsoid(Bone::Chest, [-0.7, 7.4, 1.6], [3.3, 3.1, 2.0]);
+        let inner = self.project_ellipsoid(Bone::Chest, [-0.7, 7.0, 0.6], [3.6, 3.2, 3.2]);
         let outer = self.project_section(Bone::UpperArm, 0.0, 3.1);
         let role = self.choose_role(
             BodyPart::Shoulder,
@@ -235,12 +235,12 @@ impl BodyPainter<'_> {
             Part {
                 shapes: vec![draw_sleeve(BodyPart::UpperArm, shoulder, elbow)],
                 volume: self.create_volume(&[Shoulder, UpperArm, Elbow]),
-                depth_bias: 1.5,
+                depth_bias: 3.5,
             },
             Part {
                 shapes: forearm,
                 volume: self.create_volume(&[Elbow, Forearm, Wrist, Hand, Fingertips]),
-                depth_bias: 1.5,
+                depth_bias: 2.5,
             },
         ]
     }
@@ -279,7 +279,7 @@ impl BodyPainter<'_> {
         let cuff =
             self.project_ellipsoid(Bone::Shank, [0.0, 2.2 - SHANK_LENGTH, 0.0], [2.1, 0.7, 2.1]);
         let ankle = self.project_section(Bone::Shank, SHANK_LENGTH - 0.9, 1.85);
-        let heel = self.project_ellipsoid(Bone::Foot, [-1.2, -1.7, 0.0], [2.1, 1.7, 1.9]);
+        let heel = self.project_ellipsoid(Bone::Foot, [-1.2, -1.8, 0.0], [2.1, 1.8, 1.9]);
         let instep = self.project_ellipsoid(Bone::Foot, [0.4, -1.1, 0.0], [2.5, 2.1, 2.0]);
         let ball = self.project_ellipsoid(Bone::Toes, [0.0, 0.3, 0.0], [1.7, 1.3, 2.4]);
         let toes = self.project_ellipsoid(Bone::Toes, [2.5, 0.0, -0.2], [1.7, 1.0, 1.9]);
@@ -295,16 +295,23 @@ impl BodyPainter<'_> {
             self.locate_point(Bone::Foot, [0.0; 3]) - self.locate_point(Bone::Shank, [0.0; 3]);
         let is_foot_nearer = self.projection.transform_point(toward_foot).z > SHANK_LENGTH / 2.0;
         let trouser_layer = if is_foot_nearer { -1 } else { 1 };
-        let shank = vec![
+        let mut shank = vec![
             Shape::new(self.motion.appearance.skin, shade, ankle.trace()),
-            draw_sole(heel_sole, ball_sole),
-            draw_sole(ball_sole, toe_sole),
             draw(BodyPart::Foot, ColorRole::Shoes, heel, ball),
             draw(BodyPart::Foot, ColorRole::Shoes, instep, ball),
             draw(BodyPart::Foot, ColorRole::Shoes, ball, toes),
             draw(BodyPart::Shank, ColorRole::Trousers, knee, calf).on_layer(trouser_layer),
             draw(BodyPart::Shank, ColorRole::Trousers, calf, cuff).on_layer(trouser_layer),
         ];
+        if self.projection.detail == Detail::Full {
+            shank.splice(
+                1..1,
+                [
+                    draw_sole(heel_sole, ball_sole),
+                    draw_sole(ball_sole, toe_sole),
+                ],
+            );
+        }
         [
             Part {
                 shapes: vec![draw(BodyPart::Thigh, ColorRole::Trousers, hip, knee)],

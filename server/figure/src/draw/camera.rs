@@ -3,7 +3,7 @@
 use glam::{EulerRot, Mat3, Quat, Vec2, Vec3};
 use serde::Deserialize;
 
-use super::spline::Ellipse;
+use super::spline::{Detail, Ellipse};
 use crate::name::{BodyItem, Limb, Sided};
 use crate::pose::landmark::Landmark;
 
@@ -81,15 +81,21 @@ impl Camera {
 
 /// Maps world coordinates to view coordinates: x right, y up and z towards the viewer.
 #[derive(Debug, Clone, Copy)]
-pub struct Projection(Mat3);
+pub struct Projection {
+    rotation: Mat3,
+    pub detail: Detail,
+}
 
 impl Projection {
     pub fn new(camera: &Camera) -> Self {
-        Self(camera.get_basis().transpose())
+        Self {
+            rotation: camera.get_basis().transpose(),
+            detail: Detail::Full,
+        }
     }
 
     pub fn transform_point(&self, point: Vec3) -> Vec3 {
-        self.0 * point
+        self.rotation * point
     }
 
     pub fn project_point(&self, point: Vec3) -> Vec2 {
@@ -98,11 +104,11 @@ impl Projection {
 
     pub fn project_ellipsoid(&self, center: Vec3, rotation: Quat, radii: Vec3) -> Ellipse {
         let semi_axes = Vec3::AXES.map(|axis| self.project_point(rotation * (axis * radii)));
-        Ellipse::from_semi_axes(self.project_point(center), semi_axes)
+        Ellipse::from_semi_axes(self.project_point(center), semi_axes, self.detail)
     }
 
     pub fn project_sphere(&self, center: Vec3, radius: f32) -> Ellipse {
-        Ellipse::from_radius(self.project_point(center), radius)
+        self.project_ellipsoid(center, Quat::IDENTITY, Vec3::splat(radius))
     }
 }
 

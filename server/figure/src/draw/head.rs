@@ -72,7 +72,7 @@ impl BodyPainter<'_> {
 
         let center = self.locate_point(Bone::Head, SKULL_CENTER);
         let skull = project(SKULL_CENTER, [5.4, 5.3, 5.0]);
-        let jaw = project([2.7, 0.6, 0.0], [2.6, 2.3, 2.7]);
+        let jaw = project([2.5, 0.8, 0.0], [2.8, 2.5, 3.1]);
         let mut shapes = vec![Shape::new(skin, 0, trace_capsule(skull, jaw))];
         for (axis, height) in HAIR_CAPS {
             let points = trace_spherical_cap(to_view(axis), height).into_iter();
@@ -83,6 +83,8 @@ impl BodyPainter<'_> {
                 points.map(|point| origin + point * HAIR_RADIUS).collect(),
             ));
         }
+        let nape = project([-0.7, 5.6, 0.0], [5.2, 4.7, 5.6]);
+        shapes.push(Shape::new(hair, 0, nape.trace()).on_layer(-2));
         if has_bun {
             let bun = project([-3.2, 10.2, 0.0], [2.3; 3]);
             shapes.push(Shape::new(hair, 0, bun.trace()).on_layer(-1));
@@ -93,6 +95,10 @@ impl BodyPainter<'_> {
             project([6.0, 2.7, 0.0], [0.8, 0.65, 0.8]),
         );
         shapes.push(Shape::new(skin, 9, nose).on_layer(choose_layer(Vec3::X, 0.35)));
+        let mouth_scale = ((to_view(Vec3::X).z + 0.1) * 3.0).clamp(0.0, 1.0);
+        let [left_corner, right_corner] =
+            [-0.8, 0.8].map(|z| project([4.9, 0.8, z * mouth_scale], [0.25 * mouth_scale; 3]));
+        shapes.push(Shape::new(skin, 28, trace_capsule(left_corner, right_corner)).on_layer(1));
         for side in [1.0, -1.0] {
             let ear = project([0.0, 3.6, 5.0 * side], [0.95, 1.35, 0.6]);
             shapes
@@ -110,7 +116,7 @@ impl BodyPainter<'_> {
                 (center, 6.5),
                 (self.locate_point(Bone::Neck, [0.0, 3.0, 0.0]), 3.0),
             ]),
-            depth_bias: 2.5,
+            depth_bias: 3.0,
         }
     }
 }

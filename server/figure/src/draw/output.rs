@@ -5,9 +5,9 @@ use utoipa::ToSchema;
 
 use super::outline::Outline;
 
-/// Width of every view box. The origin is the top left corner and y points down.
+/// Width of the view box, except in thumbnails, where it is half as large. The origin is the top left corner and y points down.
 pub const VIEW_WIDTH: u16 = 960;
-/// Height of every view box.
+/// Height of the view box. The aspect ratio is always 4:3.
 pub const VIEW_HEIGHT: u16 = 720;
 
 /// The side of the body that works. The left figure is the mirror image of the right one.

@@ -102,7 +102,7 @@ impl PropPainter<'_> {
                 trace_capsule(first, second),
             )],
             volume: Volume::from_segment(start, end, radius),
-            depth_bias: 1.0,
+            depth_bias: 2.0,
         }
     }
 
@@ -150,7 +150,7 @@ impl PropPainter<'_> {
                 trace_rounded_polygon(&corners, 0.6),
             )],
             volume: Volume::Spheres(vec![(center, radius)]),
-            depth_bias: 4.5,
+            depth_bias: 5.5,
         })
     }
 
@@ -273,7 +273,7 @@ impl PropPainter<'_> {
                     trace_capsule(inner, outer),
                 )],
                 volume: Volume::Spheres(vec![(locate(4.0 * side), 2.1)]),
-                depth_bias: 1.5,
+                depth_bias: 2.5,
             }
         };
         vec![

@@ -6,46 +6,58 @@ use super::camera::Bounds;
 use super::depth::Shape;
 use super::outline::Outline;
 use super::output::{
-    AnimatedShape, Animation, AnimationFrame, Drawing, DrawingShape, Side, VIEW_HEIGHT, VIEW_WIDTH,
+    AnimatedShape, Animation, AnimationFrame, ColorRole, Drawing, DrawingShape, Side, VIEW_HEIGHT,
+    VIEW_WIDTH,
 };
 use super::scene::{Scene, VIEW_SIZE};
 use crate::motion::{Motion, Playback};
 use crate::pose::skeleton::Pose;
 
-/// Even coordinates have whole midpoints, which keeps SVG path data short.
-const THUMBNAIL_GRID: f32 = 2.0;
+/// How finely shapes are written to a view box.
+#[derive(Clone, Copy)]
+struct Resolution {
+    size: Vec2,
+    /// Coordinates are multiples of this.
+    grid: f32,
+    /// A drawing leaves out smaller shapes.
+    minimum_shape_size: f32,
+}
+
+const FULL: Resolution = Resolution {
+    size: VIEW_SIZE,
+    grid: 1.0,
+    minimum_shape_size: 1.0,
+};
+/// Small even coordinates have short, whole midpoints, which keeps SVG path data compact.
+const THUMBNAIL: Resolution = Resolution {
+    size: Vec2::new(480.0, 360.0),
+    grid: 2.0,
+    minimum_shape_size: 5.0,
+};
 
 impl Motion {
-    /// The end pose, with the start pose as a silhouette and an arrow for the movement.
+    /// The end pose, with the start pose as a silhouette and an arrow for the movement. It is
+    /// simplified for display at up to about 120 points wide.
     pub fn render_thumbnail(&self, side: Side) -> Drawing {
-        let scene = Scene::new(self);
+        let scene = Scene::new(self).with_coarse_detail();
         let layers = [
             scene.draw_ghost(),
             draw_sorted(&scene, scene.get_end_pose()),
             scene.draw_arrows(),
         ];
-        create_drawing(&scene, &layers.concat(), side, THUMBNAIL_GRID)
+        create_drawing(&scene, &layers.concat(), side, THUMBNAIL)
     }
 
-    /// The start pose.
-    pub fn render_start(&self, side: Side) -> Drawing {
+    /// The start pose, and the end pose with an arrow for the movement, in the same framing.
+    pub fn render_start_and_end(&self, side: Side) -> [Drawing; 2] {
         let scene = Scene::new(self);
-        create_drawing(
-            &scene,
-            &draw_sorted(&scene, scene.get_start_pose()),
-            side,
-            1.0,
-        )
-    }
-
-    /// The end pose, with an arrow for the movement.
-    pub fn render_end(&self, side: Side) -> Drawing {
-        let scene = Scene::new(self);
-        let layers = [
+        let start = draw_sorted(&scene, scene.get_start_pose());
+        let end = [
             draw_sorted(&scene, scene.get_end_pose()),
             scene.draw_arrows(),
-        ];
-        create_drawing(&scene, &layers.concat(), side, 1.0)
+        ]
+        .concat();
+        [start, end].map(|shapes| create_drawing(&scene, &shapes, side, FULL))
     }
 
     /// Every frame of the movement. An effort arrow grows from nothing to its full size.
@@ -74,7 +86,7 @@ impl Motion {
             .concat();
             let mut splines: Vec<_> = layers
                 .iter()
-                .map(|shape| map_to_view_box(&scene, shape, side, 1.0))
+                .map(|shape| map_to_view_box(&scene, shape, side, FULL))
                 .collect();
             for (spline, previous) in splines.iter_mut().zip(&previous_splines) {
                 align_spline(spline, previous);
@@ -155,14 +167,22 @@ fn draw_sorted(scene: &Scene<'_>, pose: &Pose) -> Vec<Shape> {
 }
 
 /// Puts `shapes` over the backdrop, drops those out of view and merges neighbours of one colour.
-fn create_drawing(scene: &Scene<'_>, shapes: &[Shape], side: Side, grid: f32) -> Drawing {
+fn create_drawing(
+    scene: &Scene<'_>,
+    shapes: &[Shape],
+    side: Side,
+    resolution: Resolution,
+) -> Drawing {
+    let scale = resolution.size.y / scene.view.get_size().y;
     let mut merged: Vec<DrawingShape> = Vec::new();
     for shape in scene.backdrop.iter().chain(shapes) {
         let bounds = Bounds::enclose_points(shape.points.iter().copied());
-        if !bounds.intersects(&scene.view) || bounds.get_size().max_element() < 0.1 {
+        if !bounds.intersects(&scene.view)
+            || bounds.get_size().max_element() * scale < resolution.minimum_shape_size
+        {
             continue;
         }
-        let spline = map_to_view_box(scene, shape, side, grid);
+        let spline = map_to_view_box(scene, shape, side, resolution);
         match merged.last_mut() {
             Some(last) if (last.role, last.shade) == (shape.role, shape.shade) => {
                 last.path.splines.push(spline)
@@ -177,21 +197,33 @@ fn create_drawing(scene: &Scene<'_>, shapes: &[Shape], side: Side, grid: f32) ->
         }
     }
     Drawing {
-        width: VIEW_WIDTH,
-        height: VIEW_HEIGHT,
+        width: resolution.size.x as u16,
+        height: resolution.size.y as u16,
         shapes: merged,
     }
 }
 
 /// Scales, mirrors and rounds a shape's control points, and gives them the common winding.
-fn map_to_view_box(scene: &Scene<'_>, shape: &Shape, side: Side, grid: f32) -> Vec<I16Vec2> {
+fn map_to_view_box(
+    scene: &Scene<'_>,
+    shape: &Shape,
+    side: Side,
+    resolution: Resolution,
+) -> Vec<I16Vec2> {
     let top_left = Vec2::new(scene.view.minimum.x, scene.view.maximum.y);
-    let scale = VIEW_SIZE / scene.view.get_size() * Vec2::new(1.0, -1.0);
+    let size = resolution.size;
+    // An arrow's shaft is too thin for a coarse grid.
+    let grid = if shape.role == ColorRole::Arrow {
+        1.0
+    } else {
+        resolution.grid
+    };
+    let scale = size / scene.view.get_size() * Vec2::new(1.0, -1.0);
     let map_point = |&point: &Vec2| {
         let rounded = ((point - top_left) * scale / grid).round() * grid;
         match side {
             Side::Right => rounded.as_i16vec2(),
-            Side::Left => rounded.with_x(VIEW_SIZE.x - rounded.x).as_i16vec2(),
+            Side::Left => rounded.with_x(size.x - rounded.x).as_i16vec2(),
         }
     };
     let mut spline: Vec<_> = shape.points.iter().map(map_point).collect();

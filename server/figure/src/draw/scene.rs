@@ -7,7 +7,7 @@ use super::camera::{Bounds, Projection};
 use super::depth::{Part, Shape, sort_shapes};
 use super::output::{ColorRole, VIEW_HEIGHT, VIEW_WIDTH};
 use super::props::PropPainter;
-use super::spline::trace_rounded_polygon;
+use super::spline::{Detail, trace_rounded_polygon};
 use crate::equipment::Prop;
 use crate::motion::{Motion, Playback};
 use crate::name::{Limb, Sided};
@@ -18,8 +18,12 @@ use crate::pose::timeline::Timeline;
 pub const VIEW_SIZE: Vec2 = vec2(VIEW_WIDTH as f32, VIEW_HEIGHT as f32);
 /// The share of the view box that the subject fills.
 const FILL_RATIO: f32 = 0.92;
+/// The share of the view's height up to which a radius counts as small in a thumbnail.
+const SMALL_RADIUS_RATIO: f32 = 0.036;
 /// A part that moves less than this has no silhouette in the thumbnail.
 const GHOST_DISTANCE: f32 = 0.8;
+/// Nor has one smaller than this share of the view's height.
+const GHOST_SIZE_RATIO: f32 = 0.05;
 
 /// A solved motion and everything about it that is the same in every frame.
 pub struct Scene<'a> {
@@ -63,7 +67,12 @@ impl<'a> Scene<'a> {
             motion,
             timeline,
             projection: Projection::new(&motion.camera),
-            wall_height: highest_point + 8.0,
+            wall_height: highest_point
+                + if motion.camera.zoom.is_some() {
+                    30.0
+                } else {
+                    8.0
+                },
             backdrop: Vec::new(),
             view: Bounds::enclose_points([]),
             arrow_unit: 1.0,
@@ -76,6 +85,14 @@ impl<'a> Scene<'a> {
         subject.extend(list_points(&scene.draw_arrows()));
         scene.view = fit_view(Bounds::enclose_points(subject));
         scene
+    }
+
+    /// Draws the body and the props with fewer control points from here on.
+    pub fn with_coarse_detail(mut self) -> Self {
+        self.projection.detail = Detail::Coarse {
+            small_radius: self.view.get_size().y * SMALL_RADIUS_RATIO,
+        };
+        self
     }
 
     pub fn get_start_pose(&self) -> &Pose {
@@ -219,10 +236,12 @@ impl<'a> Scene<'a> {
                 .max(start.maximum.distance(end.maximum))
                 > GHOST_DISTANCE
         };
-        let moved = start
-            .zip(end)
-            .filter(has_moved)
-            .filter(|(shape, _)| shape.role != ColorRole::Eye);
+        let moved = start.zip(end).filter(has_moved).filter(|(shape, _)| {
+            Bounds::enclose_points(shape.points.iter().copied())
+                .get_size()
+                .max_element()
+                > self.view.get_size().y * GHOST_SIZE_RATIO
+        });
         moved
             .map(|(shape, _)| Shape::new(ColorRole::Ghost, 0, shape.points))
             .collect()

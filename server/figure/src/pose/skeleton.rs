@@ -91,7 +91,7 @@ impl Skeleton {
         add(Ribs, Some(Waist), 7.5, &[(PelvicHike, X * 0.2), (PelvicTilt, Z * 0.3), (LumbarFlexion, -Z * 0.45), (ThoracicFlexion, -Z * 0.35), (TrunkSideBend, X * 0.35), (TrunkRotation, -Y * 0.4)]);
         add(Chest, Some(Ribs), 7.5, &[(PelvicTilt, -Z * 0.4), (ThoracicFlexion, -Z * 0.65), (TrunkSideBend, X * 0.3), (TrunkRotation, -Y * 0.4)]);
         add(Neck, Some(Chest), 8.5, &[(ChinRetraction, Z), (NeckFlexion, -Z * 0.55), (NeckSideBend, X * 0.5), (NeckRotation, -Y * 0.4)]);
-        add(Head, Some(Neck), 6.5, &[(ChinRetraction, -Z * 1.15), (NeckSideBend, X * 0.5), (NeckRotation, -Y * 0.6), (NeckFlexion, -Z * 0.45), (HeadNod, -Z)]);
+        add(Head, Some(Neck), 5.6, &[(ChinRetraction, -Z * 1.15), (NeckSideBend, X * 0.5), (NeckRotation, -Y * 0.6), (NeckFlexion, -Z * 0.45), (HeadNod, -Z)]);
     }
 
     #[rustfmt::skip]
