@@ -103,7 +103,8 @@ export function ScoreSlider({
       {/* The native slider reports a percentage and has no unset state, so this view is the adjustable element. */}
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         accessibilityLabel={title}
         aria-valuemin={0}
         aria-valuemax={MAX_SCORE}

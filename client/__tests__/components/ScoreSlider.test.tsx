@@ -11,14 +11,14 @@ async function renderSlider(value: number | null) {
 
 test("an unset score is announced as unset, not as 0", async () => {
   await renderSlider(null);
-  expect(screen.getByRole("slider", { name: "Pain" })).toHaveAccessibilityValue({
+  expect(screen.getByRole("adjustable", { name: "Pain" })).toHaveAccessibilityValue({
     text: "Not set yet",
   });
 });
 
 test("a score is announced with its description", async () => {
   await renderSlider(2);
-  expect(screen.getByRole("slider", { name: "Pain" })).toHaveAccessibilityValue({
+  expect(screen.getByRole("adjustable", { name: "Pain" })).toHaveAccessibilityValue({
     text: "2 out of 10, Mild",
   });
 });
@@ -37,7 +37,7 @@ test.each([
   ["decrement", 3],
 ])("the screen reader's %s action changes 4 to %i", async (actionName, expected) => {
   const onChange = await renderSlider(4);
-  await fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+  await fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName },
   });
   expect(onChange).toHaveBeenCalledWith(expected);

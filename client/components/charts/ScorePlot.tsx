@@ -111,65 +111,70 @@ export function ScorePlot({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <View style={styles.canvas}>
-          <CartesianChart
-            data={data}
-            xKey="day"
-            yKeys={[...kinds]}
-            padding={PLOT_PADDING}
-            domain={{ x: [0, daySpan], y: [0, MAX_SCORE] }}
-            xAxis={{ lineWidth: 0, labelOffset: 0 }}
-            yAxis={[
-              {
-                tickValues: [0, MAX_SCORE / 2, MAX_SCORE],
-                lineColor: colors.divider,
-                lineWidth: 1,
-                labelOffset: 0,
-              },
-            ]}
-            // Series are drawn outside the clipped area so that dots at 0 and 10 stay whole.
-            renderOutside={({ points: seriesPoints }) =>
-              kinds.map((kind) => {
-                const color = colors[SCORE_COLOR_TOKENS[kind]];
-                const dashIntervals = SERIES_DASH_INTERVALS[kind];
-                const hasDots = points.length <= MAX_POINTS_WITH_DOTS;
-                return (
-                  <Group key={kind}>
-                    <Line
-                      points={seriesPoints[kind]}
-                      color={color}
-                      strokeWidth={hasDots ? SERIES_STROKE_WIDTH : 1.5}
-                      strokeCap="round"
-                      strokeJoin="round"
-                      connectMissingData
-                    >
-                      {dashIntervals && <DashPathEffect intervals={dashIntervals} />}
-                    </Line>
-                    {hasDots && (
-                      <Scatter
+          {/* Keyed by width: a resized canvas can keep its previous drawing. */}
+          {width > 0 && (
+            <CartesianChart
+              key={width}
+              explicitSize={{ width, height: PLOT_HEIGHT }}
+              data={data}
+              xKey="day"
+              yKeys={[...kinds]}
+              padding={PLOT_PADDING}
+              domain={{ x: [0, daySpan], y: [0, MAX_SCORE] }}
+              xAxis={{ lineWidth: 0, labelOffset: 0 }}
+              yAxis={[
+                {
+                  tickValues: [0, MAX_SCORE / 2, MAX_SCORE],
+                  lineColor: colors.divider,
+                  lineWidth: 1,
+                  labelOffset: 0,
+                },
+              ]}
+              // Series are drawn outside the clipped area so that dots at 0 and 10 stay whole.
+              renderOutside={({ points: seriesPoints }) =>
+                kinds.map((kind) => {
+                  const color = colors[SCORE_COLOR_TOKENS[kind]];
+                  const dashIntervals = SERIES_DASH_INTERVALS[kind];
+                  const hasDots = points.length <= MAX_POINTS_WITH_DOTS;
+                  return (
+                    <Group key={kind}>
+                      <Line
                         points={seriesPoints[kind]}
                         color={color}
-                        radius={dashIntervals ? 2.25 : 3.25}
-                      />
-                    )}
-                    <Scatter
-                      points={seriesPoints[kind].filter(
-                        (_, index) => points[index]?.date === selectedDate,
+                        strokeWidth={hasDots ? SERIES_STROKE_WIDTH : 1.5}
+                        strokeCap="round"
+                        strokeJoin="round"
+                        connectMissingData
+                      >
+                        {dashIntervals && <DashPathEffect intervals={dashIntervals} />}
+                      </Line>
+                      {hasDots && (
+                        <Scatter
+                          points={seriesPoints[kind]}
+                          color={color}
+                          radius={dashIntervals ? 2.25 : 3.25}
+                        />
                       )}
-                      color={color}
-                      radius={5.5}
-                    />
-                  </Group>
-                );
-              })
-            }
-          >
-            {() => (
-              <>
-                {markers.map(({ date }) => renderVerticalLine(date, false))}
-                {selectedDate && renderVerticalLine(selectedDate, true)}
-              </>
-            )}
-          </CartesianChart>
+                      <Scatter
+                        points={seriesPoints[kind].filter(
+                          (_, index) => points[index]?.date === selectedDate,
+                        )}
+                        color={color}
+                        radius={5.5}
+                      />
+                    </Group>
+                  );
+                })
+              }
+            >
+              {() => (
+                <>
+                  {markers.map(({ date }) => renderVerticalLine(date, false))}
+                  {selectedDate && renderVerticalLine(selectedDate, true)}
+                </>
+              )}
+            </CartesianChart>
+          )}
           {lastMarker && width > 0 && (
             <MarkerLabel label={lastMarker.label} x={getDateX(lastMarker.date)} plotWidth={width} />
           )}

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ScoreChart } from "../../../components/charts/ScoreChart";
 import { renderScreen } from "../../support/render";
@@ -29,4 +29,23 @@ test("screen readers get a summary that omits absent scores", async () => {
 test("a chart without scores says when they will appear", async () => {
   await renderScreen(<ScoreChart {...CHART_PROPS} points={[]} />);
   expect(screen.getByText("Scores appear here once they’re logged.")).toBeOnTheScreen();
+});
+
+test("the newest program change is labelled once the plot is measured", async () => {
+  const points = [
+    { date: "2027-03-01", pain: 6 },
+    { date: "2027-03-05", pain: 2 },
+  ];
+  await renderScreen(
+    <ScoreChart
+      {...CHART_PROPS}
+      points={points}
+      markers={[{ date: "2027-03-04", label: "Program updated" }]}
+    />,
+  );
+  const [plot] = screen
+    .getByRole("img")
+    .queryAll((element) => element.props.onLayout !== undefined);
+  await fireEvent(plot!, "layout", { nativeEvent: { layout: { width: 300, height: 140 } } });
+  expect(screen.getByText("Program updated")).toBeOnTheScreen();
 });

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { ExerciseLog } from "../../../api/generated";
 import { Badge } from "../../../components/Badge";
-import { ListRow, ROW_PADDING } from "../../../components/ListRow";
+import { ListRow } from "../../../components/ListRow";
 import { PainBadge } from "../../../components/PainBadge";
-import { Quote } from "../../../components/Quote";
+import { RowNote } from "../../../components/RowNote";
 import { formatDateHeading } from "../../../lib/dateFormat";
 import type { CalendarDate } from "../../../lib/dates";
 import { formatDose } from "../../../lib/dose";
@@ -44,11 +44,7 @@ export function ExerciseLogRow({ log, timeZone, today }: ExerciseLogRowProps): R
           </View>
         }
       />
-      {log.note ? (
-        <View style={styles.note}>
-          <Quote>{log.note}</Quote>
-        </View>
-      ) : null}
+      <RowNote text={log.note} />
     </View>
   );
 }
@@ -61,5 +57,4 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: "55%",
   },
-  note: { paddingHorizontal: ROW_PADDING, paddingBottom: ROW_PADDING },
 });
