@@ -4,7 +4,9 @@ const { version } = require("./package.json");
 
 const APPLICATION_ID = "app.limbwise";
 
-const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
+const API_URL = process.env.API_URL;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 if (API_URL && !API_URL.startsWith("https://")) {
   throw new Error(`API_URL must start with https://, got ${API_URL}`);

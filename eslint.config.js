@@ -57,8 +57,8 @@ module.exports = defineConfig([
   },
   {
     files: ["e2e/**"],
-    // The rule mistakes the `use` callback of a Playwright fixture for React's.
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    // A Playwright fixture takes a `use` callback, which is not React's, after a required `{}`.
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
   {
     files: ["**/*.js"],

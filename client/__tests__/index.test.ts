@@ -1,4 +1,5 @@
 jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("../registerApp", () => ({ registerApp: jest.fn() }));
 jest.mock("../services/notifications", () => ({
   createNotificationService: () => "notifications",

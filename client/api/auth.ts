@@ -4,6 +4,7 @@ import { useAuth } from "../hooks/useAuth";
 import { useCurrentUser } from "../hooks/useCurrentUser";
 import { getAuthorizationHeaders } from "../services/apiConnection";
 import { getDeviceTimeZone } from "../services/deviceTimeZone";
+import { ApiError } from "./apiError";
 import {
   type AuthSession,
   requestPasswordReset,
@@ -24,10 +25,18 @@ function useAuthenticatingMutation<Body>(
   return useMutation({ mutationFn: async (body) => auth.signIn((await sendRequest(body)).data) });
 }
 
+async function signUpInDeviceZone(body: SignUpRequest): Promise<{ data: AuthSession }> {
+  try {
+    return await signUp({ body: { ...body, timeZone: getDeviceTimeZone() } });
+  } catch (error) {
+    // A phone can report a zone that has no IANA name, such as GMT+01:00.
+    if (error instanceof ApiError && error.fields.includes("timeZone")) return signUp({ body });
+    throw error;
+  }
+}
+
 export function useSignUpMutation(): UseMutationResult<void, Error, SignUpRequest> {
-  return useAuthenticatingMutation((body) =>
-    signUp({ body: { ...body, timeZone: getDeviceTimeZone() } }),
-  );
+  return useAuthenticatingMutation(signUpInDeviceZone);
 }
 
 export function useSignInMutation(): UseMutationResult<void, Error, SignInRequest> {

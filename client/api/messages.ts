@@ -20,6 +20,7 @@ import {
   markConversationRead,
   type Message,
 } from "./generated";
+import { listPageItems, PAGING_OPTIONS } from "./paging";
 
 type MessagePages = InfiniteData<ListMessagesResponse>;
 
@@ -40,20 +41,14 @@ export function useConversationsQuery(options?: {
   });
 }
 
-function flattenPages({ pages }: MessagePages): Message[] {
-  return pages.flatMap((page) => page.items);
-}
-
 /** The loaded messages of a conversation, newest first. */
 export function useMessagesQuery(conversationId: string): UseInfiniteQueryResult<Message[]> {
   return useInfiniteQuery({
     queryKey: messageKeys.thread(conversationId),
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listMessages({ path: { id: conversationId }, query: { cursor }, signal })).data,
-    // A persisted undefined comes back as null, which axios leaves out of the query too.
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    ...PAGING_OPTIONS,
+    select: listPageItems,
     // Socket events mark the cache fresh even when it has missed earlier messages.
     staleTime: 0,
   });

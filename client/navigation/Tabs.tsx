@@ -17,25 +17,27 @@ interface TabDefinition {
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 
-function findTabScreen(name: TabName): ComponentType | undefined {
-  return AREAS.find((area) => area.tabScreens?.[name])?.tabScreens?.[name];
-}
+const TAB_SCREENS: Record<TabName, ComponentType> = Object.assign(
+  {},
+  ...AREAS.map((area) => area.tabScreens),
+);
 
 function Tabs({ tabs }: { tabs: TabDefinition[] }): ReactElement {
   const { t } = useTranslation("common");
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {tabs.map(({ name, icon, badgeCount }) => {
-        const component = findTabScreen(name);
-        const options = {
-          title: t(`tabs.${name}`),
-          tabBarIcon: createTabIcon(icon),
-          tabBarBadge: badgeCount || undefined,
-        };
-        return (
-          component && <Tab.Screen key={name} name={name} component={component} options={options} />
-        );
-      })}
+      {tabs.map(({ name, icon, badgeCount }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={TAB_SCREENS[name]}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarIcon: createTabIcon(icon),
+            tabBarBadge: badgeCount || undefined,
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

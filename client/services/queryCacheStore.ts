@@ -10,6 +10,7 @@ import type { Services } from "./types";
 
 /** Raise this when the shape of a cached query changes: a cache in another format is discarded. */
 const CACHE_FORMAT_VERSION = "1";
+const FILE_NAME_PREFIX = "query-cache-";
 export const MAX_CACHE_LENGTH = 4_000_000;
 const SAVE_DELAY_MS = 1000;
 
@@ -55,12 +56,17 @@ function serializeCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
 
+export async function removeStoredQueryCaches(files: Services["files"]): Promise<void> {
+  const fileNames = (await files.listNames()).filter((name) => name.startsWith(FILE_NAME_PREFIX));
+  await Promise.all(fileNames.map((name) => files.remove(name)));
+}
+
 export function createQueryCacheStore(
   queryClient: QueryClient,
   userId: string,
   { files, crashReporter }: Pick<Services, "files" | "crashReporter">,
 ): QueryCacheStore {
-  const fileName = `query-cache-${userId}.json`;
+  const fileName = `${FILE_NAME_PREFIX}${userId}.json`;
   const persister: Persister = {
     persistClient: (cache) => files.writeText(fileName, serializeCache(cache)),
     async restoreClient() {

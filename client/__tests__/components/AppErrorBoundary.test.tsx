@@ -8,6 +8,7 @@ import { createFakeServices } from "../support/fakeServices";
 test("reports a rendering fault, hides its details and offers a way back", async () => {
   const logError = jest.spyOn(console, "error").mockImplementation();
   const services = createFakeServices();
+  await services.files.writeText("query-cache-patient-1.json", "{}");
   let fault = new Error("technical detail");
   function Content() {
     if (fault) throw fault;
@@ -25,6 +26,7 @@ test("reports a rendering fault, hides its details and offers a way back", async
 
   fault = undefined;
   await fireEvent.press(screen.getByRole("button", { name: "Back to the start" }));
-  expect(screen.getByText("Recovered")).toBeOnTheScreen();
+  expect(await screen.findByText("Recovered")).toBeOnTheScreen();
+  expect(await services.files.listNames()).toEqual([]);
   logError.mockRestore();
 });

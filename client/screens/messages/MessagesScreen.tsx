@@ -34,7 +34,10 @@ function NoConversations(): ReactElement {
       message={t(`empty.${role}.message`)}
       action={{
         label: t(`empty.${role}.action`),
-        onPress: () => navigation.navigate(role === "patient" ? "LinkClinician" : "InvitePatient"),
+        onPress: () =>
+          role === "patient"
+            ? navigation.navigate("PatientTabs", { screen: "Today" })
+            : navigation.navigate("ClinicianTabs", { screen: "Patients" }),
       }}
     />
   );

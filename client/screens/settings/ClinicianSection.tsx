@@ -33,7 +33,7 @@ function ClinicianRows({ onEndLink }: { onEndLink: (link: Link) => void }): Reac
             icon="user-plus"
             title={t("clinician.link")}
             subtitle={t("clinician.linkHint")}
-            onPress={() => navigation.navigate("LinkClinician")}
+            onPress={() => navigation.navigate("PatientTabs", { screen: "Today" }, { pop: true })}
           />
         ) : (
           <ListRow

@@ -67,6 +67,19 @@ describe("Sign-up", () => {
     });
   });
 
+  test("signs up without a time zone that the server does not know", async () => {
+    mockApi
+      .onPost("/auth/signup")
+      .reply(({ data }) =>
+        JSON.parse(data).timeZone
+          ? buildErrorReply(422, "validation_failed", ["timeZone"])
+          : [201, credentials],
+      );
+    const { auth } = await renderScreen(SignUpScreen);
+    await submitForm();
+    await waitFor(() => expect(auth.signIn).toHaveBeenCalledWith(credentials));
+  });
+
   test("keeps the input when the email is taken", async () => {
     mockApi.onPost("/auth/signup").reply(...buildErrorReply(409, "email_taken"));
     await renderScreen(SignUpScreen);

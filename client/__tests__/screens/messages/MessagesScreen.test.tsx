@@ -37,12 +37,12 @@ test("a deleted clinician is a former clinician", async () => {
 });
 
 test.each([
-  ["patient", "Link a clinician", "LinkClinician"],
-  ["clinician", "Invite patient", "InvitePatient"],
-])("an empty list offers a %s the next action", async (role, label, routeName) => {
+  ["patient", "Link a clinician", "Today"],
+  ["clinician", "Go to Patients", "Patients"],
+])("an empty list offers a %s the next action", async (role, label, tabName) => {
   const { getCurrentRoute } = await renderList([], { user: buildUser({ role }) });
   await pressButton(label);
-  expect(getCurrentRoute().name).toBe(routeName);
+  expect(getCurrentRoute().params).toEqual({ screen: tabName });
 });
 
 test("search ignores accents", async () => {

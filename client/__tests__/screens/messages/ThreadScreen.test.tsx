@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { MessageListener } from "../../../screens/messages/MessageListener";
 import { ThreadScreen } from "../../../screens/messages/ThreadScreen";
@@ -157,4 +158,13 @@ test("an ended conversation has no composer", async () => {
   await renderThread({ items: [buildMessage()], conversation: { status: "ended" } });
   expect(await screen.findByText(/You can read these messages, but not reply/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("Message")).toBeNull();
+});
+
+test("the keyboard offset is the height above the chat, so the composer stays visible", async () => {
+  await renderThread();
+  const heightAboveChat = 99;
+  const layout = { width: 390, height: Dimensions.get("window").height - heightAboveChat };
+  const chat = screen.getByTestId("GC_WRAPPER");
+  await fireEvent(chat.parent, "layout", { nativeEvent: { layout } });
+  expect(chat.children[0].props.keyboardVerticalOffset).toBe(heightAboveChat);
 });

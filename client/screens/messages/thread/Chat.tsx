@@ -1,11 +1,12 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { type FlatList, StyleSheet, View } from "react-native";
 import { GiftedChat, type IMessage } from "react-native-gifted-chat";
+import { useWindowDimensions } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Message } from "../../../api/generated";
+import type { PagedQuery } from "../../../api/paging";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
@@ -30,12 +31,7 @@ interface ChatProps {
   isReadOnly: boolean;
   /** Newest first. */
   messages: Message[];
-  paging: Pick<
-    UseInfiniteQueryResult,
-    "hasNextPage" | "isFetchingNextPage" | "isFetchNextPageError"
-  > & {
-    fetchNextPage: () => unknown;
-  };
+  paging: PagedQuery;
 }
 
 function toChatMessage(message: Message, timeZone: string): ChatMessage {
@@ -76,8 +72,7 @@ export function Chat({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [chatHeight, setChatHeight] = useState(windowHeight);
-  // The library types this ref as never null.
-  const listRef = useRef<FlatList<ChatMessage>>(null!);
+  const listRef = useRef<FlatList<ChatMessage>>(null);
   const chatMessages = useMemo(
     () => messages.map((message) => toChatMessage(message, user.timeZone)),
     [messages, user.timeZone],
@@ -98,6 +93,7 @@ export function Chat({
         isDayAnimationEnabled={false}
         // An inverted list would draw its empty state upside down.
         isInverted={messages.length > 0}
+        // @ts-expect-error The library types this ref as the list component, not its instance.
         messagesContainerRef={listRef}
         listProps={{
           accessibilityLabel: t("title"),
@@ -111,7 +107,7 @@ export function Chat({
         loadEarlierMessagesProps={{
           isAvailable: paging.hasNextPage,
           isLoading: paging.isFetchingNextPage,
-          isInfiniteScrollEnabled: !paging.isFetchNextPageError,
+          isInfiniteScrollEnabled: paging.fetchStatus === "idle" && !paging.isError,
           onPress: () => paging.fetchNextPage(),
         }}
         renderLoadEarlier={({ isLoading, onPress }) => (
