@@ -231,3 +231,12 @@ async fn pages_hold_each_session_once_even_with_equal_start_times() {
     assert_eq!(pluck(&second["items"], "id"), json!(expected[2..]));
     assert_eq!(second["nextCursor"], Value::Null);
 }
+
+#[tokio::test]
+async fn a_finished_session_reaches_the_clinicians_socket() {
+    let clinic = Clinic::start_with_program().await;
+    let mut socket = clinic.app.connect_socket(&clinic.clinician).await;
+    clinic.complete_session(&[(2, 4)]).await;
+    let expected = json!({ "type": "data:changed", "patientId": clinic.patient.id });
+    assert_eq!(socket.receive().await, expected);
+}
