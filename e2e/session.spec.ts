@@ -103,6 +103,8 @@ test("opens cold after a week offline, and keeps a session until it reconnects",
   await openTab(page, "Progress");
   await expect(page.getByText("1 of 1 exercise")).toBeVisible();
   await setOffline(page, false);
+  // In Chromium, a page that was loaded through request interception cannot reach the API.
+  await page.reload();
   await expect
     .poll(async () => (await patient.get(`/patients/${patient.user.id}/sessions`)).items)
     .toMatchObject([{ status: "completed", scheduledDate: "2027-03-08" }]);

@@ -16,7 +16,14 @@ export function mergeSessionSummaries(
   for (const write of writes) {
     if (write.kind !== "session" && write.kind !== "log") continue;
     const { summary } = write;
-    if (!isOutdated(summary, summariesById.get(summary.id))) summariesById.set(summary.id, summary);
+    const current = summariesById.get(summary.id);
+    if (current && isOutdated(summary, current)) {
+      // The server lacks a refused log, but the patient did the exercise.
+      const completedCount = Math.max(current.completedCount, summary.completedCount);
+      summariesById.set(summary.id, { ...current, completedCount });
+    } else {
+      summariesById.set(summary.id, summary);
+    }
   }
   return [...summariesById.values()];
 }

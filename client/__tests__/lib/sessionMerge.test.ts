@@ -23,8 +23,9 @@ describe("mergeSessionSummaries", () => {
     expect(mergeSessionSummaries([START.summary], WRITES)).toHaveLength(1);
   });
 
-  it("does not move a completed session back for a refused earlier log", () => {
-    expect(mergeSessionSummaries([FINISH.summary], [FIRST_LOG])).toEqual([FINISH.summary]);
+  it("counts a refused log without moving its completed session back", () => {
+    const stored = { ...FINISH.summary, completedCount: 1 };
+    expect(mergeSessionSummaries([stored], [SECOND_LOG])).toEqual([FINISH.summary]);
   });
 });
 

@@ -43,7 +43,9 @@ export function PrescriptionRow({
         <>
           <View style={styles.details}>
             <View style={styles.dose}>
-              <RegionDot region={exercise.region} />
+              <View style={styles.dot}>
+                <RegionDot region={exercise.region} />
+              </View>
               <Text variant="secondary" style={styles.doseText}>
                 {details}
               </Text>
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     columnGap: Spacing.sm,
     rowGap: Spacing.xs,
   },
-  dose: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  dose: { flexDirection: "row", gap: 6, maxWidth: "100%" },
+  dot: { paddingTop: 5 },
   doseText: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/theme";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { Card } from "../Card";
 import { Text } from "../Text";
 
@@ -14,7 +15,7 @@ interface ProgramHeroProps {
   subtitle: string;
   /** "accent" when the card asks for action now. */
   variant?: "accent" | "plain";
-  /** Stands beside the title. */
+  /** Stands beside the title, except on a small screen. */
   trailing?: ReactNode;
   children?: ReactNode;
 }
@@ -28,6 +29,7 @@ export function ProgramHero({
   trailing,
   children,
 }: ProgramHeroProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Card variant={variant}>
       <View style={styles.row}>
@@ -40,7 +42,7 @@ export function ProgramHero({
           </Text>
           <Text color="textSubtle">{subtitle}</Text>
         </View>
-        {trailing}
+        {!isCompact && trailing}
       </View>
       {children}
     </Card>

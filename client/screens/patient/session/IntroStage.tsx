@@ -38,7 +38,11 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
       )}
       <PrecautionsBanner precautions={precautions} />
       {note ? <Banner icon="message-circle" title={t("intro.note")} message={note} /> : null}
-      <DemoCard exercise={exercise} side={bodySide} minHeight={isCompact ? 150 : 200} />
+      <DemoCard
+        exercise={exercise}
+        side={bodySide === "each" ? "left" : bodySide}
+        minHeight={isCompact ? 150 : 200}
+      />
       {exercise.setupCues.length > 0 && (
         <Card>
           <SectionLabel>{t("intro.setup")}</SectionLabel>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useMyLinkQuery } from "../../../api/links";
 import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
@@ -12,6 +13,7 @@ import { TextField } from "../../../components/TextField";
 import { Spacing } from "../../../constants/theme";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
+import { getFirstName } from "../../../lib/names";
 import { getPrescription } from "../../../lib/session/activeSession";
 import { MAX_NOTE_LENGTH, type Outcome } from "../../../lib/writes";
 import { SaveError } from "../../../components/SaveError";
@@ -26,11 +28,15 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
   const draft = useSession(({ state: { stage } }) =>
     stage.name === "rating" ? stage.draft : null,
   );
+  const link = useMyLinkQuery().data;
   const isCompact = useIsCompact();
   if (!draft) return null;
 
   const { name } = exercise;
   const editDraft = (changes: Partial<Outcome>): void => dispatch({ type: "editDraft", changes });
+  const effortSlider = (
+    <ScoreSlider kind="effort" value={draft.rpe} onChange={(rpe) => editDraft({ rpe })} />
+  );
 
   return (
     <SessionFrame onExit={onExit} footer={<RatingControls isCompleted={draft.completed} />}>
@@ -45,20 +51,25 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
           </Text>
         </View>
       </View>
-      {draft.completed ? (
-        <ScoreSlider kind="effort" value={draft.rpe} onChange={(rpe) => editDraft({ rpe })} />
-      ) : (
+      {!draft.completed && (
         <SkipReasons
           value={draft.skipReason}
           onChange={(skipReason) => editDraft({ skipReason })}
         />
       )}
+      {draft.completed && !isCompact && effortSlider}
       <ScoreSlider kind="pain" value={draft.pain} onChange={(pain) => editDraft({ pain })} />
+      {/* A short screen shows one slider whole, and pain is the score that must not be missed. */}
+      {draft.completed && isCompact && effortSlider}
       <TextField
         label={t("rating.note")}
         hideLabel
         multiline
-        placeholder={t("rating.notePlaceholder")}
+        placeholder={
+          link
+            ? t("rating.noteFor", { name: getFirstName(link.clinicianName) })
+            : t("rating.notePlaceholder")
+        }
         maxLength={MAX_NOTE_LENGTH}
         value={draft.note ?? ""}
         onChangeText={(note) => editDraft({ note })}

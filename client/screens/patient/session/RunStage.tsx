@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Badge } from "../../../components/Badge";
 import { Text } from "../../../components/Text";
 import { useSession } from "../../../hooks/useSessionStore";
 import { isBreak, type Phase, type Step } from "../../../lib/exerciseTimeline";
@@ -67,7 +66,7 @@ function RunDemo({ run, step }: RunProps): ReactElement {
       progress={progress}
       isPaused={run.pausedAt !== null || isBreak(step)}
       minHeight={90}
-      badge={step.side && <Badge label={t(`run.side.${step.side}`)} />}
+      label={step.side && t(`run.side.${step.side}`)}
     />
   );
 }

@@ -1,6 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMyLinkQuery } from "../../../api/links";
@@ -11,6 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { SettingsButton } from "../../../components/SettingsButton";
 import { RefusedWritesBanner } from "../../../components/sync/RefusedWritesBanner";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { useSessionSnapshot } from "../../../hooks/useSessionStore";
 import { LinkClinician } from "./LinkClinician";
 import { NoProgram } from "./NoProgram";
@@ -22,7 +21,6 @@ import { useAbandonedSessionCheck } from "./useAbandonedSessionCheck";
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation("common");
   const { id: patientId } = useCurrentUser();
-  const queryClient = useQueryClient();
   const linkQuery = useMyLinkQuery();
   const programQuery = useActiveProgramQuery(patientId);
   const progressQuery = useProgressQuery(patientId);
@@ -31,13 +29,7 @@ export function TodayScreen(): ReactElement {
     ({ session }) => session?.state.status === "in_progress",
   );
   useAbandonedSessionCheck();
-
-  // A tab stays mounted, so returning to it refetches nothing by itself.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
-    }, [queryClient]),
-  );
+  useRefetchOnFocus();
 
   function refetchAll(): Promise<unknown> {
     return Promise.all([linkQuery.refetch(), programQuery.refetch(), progressQuery.refetch()]);
