@@ -37,6 +37,42 @@ fn every_exercise_passes_the_text_and_frame_checks() {
 }
 
 #[test]
+fn every_region_has_its_minimum_number_of_exercises_and_a_template() {
+    for (region, minimum) in [
+        (Region::Neck, 16),
+        (Region::Shoulder, 36),
+        (Region::Back, 22),
+        (Region::Hip, 30),
+        (Region::Knee, 28),
+        (Region::Ankle, 20),
+        (Region::Core, 14),
+        (Region::Other, 14),
+    ] {
+        let count = CATALOG
+            .exercises
+            .iter()
+            .filter(|exercise| exercise.region == region)
+            .count();
+        assert!(
+            count >= minimum,
+            "{region:?} needs {minimum} exercises, got {count}"
+        );
+        assert!(
+            CATALOG
+                .templates
+                .iter()
+                .any(|template| template.region == region),
+            "{region:?} has no template"
+        );
+    }
+}
+
+#[test]
+fn there_are_at_least_sixteen_templates() {
+    assert!(CATALOG.templates.len() >= 16);
+}
+
+#[test]
 fn a_copied_animation_is_reported() {
     let exercises = ["knee/first.toml", "hip/second.toml"]
         .map(|path| Catalog::parse_exercise_file(Path::new(path), HEEL_SLIDE).unwrap());

@@ -191,7 +191,12 @@ impl BodyPainter<'_> {
             self.choose_role(BodyPart::Chest, ColorRole::Top),
         );
         let is_far = self.compute_shade(Bone::UpperArm) > 12;
-        Shape::new(role, 0, trace_capsule(inner, outer)).on_layer(if is_far { -1 } else { 1 })
+        let layer = if is_far {
+            -1
+        } else {
+            1 + i8::from(role == ColorRole::Highlight)
+        };
+        Shape::new(role, 0, trace_capsule(inner, outer)).on_layer(layer)
     }
 
     fn draw_arm(&self) -> [Part; 2] {
@@ -266,6 +271,12 @@ impl BodyPainter<'_> {
     fn draw_leg(&self) -> [Part; 2] {
         use Landmark::{Ankle, Calf, Forefoot, Heel, Hip, Knee, LowerThigh, Thigh, Toes};
         let shade = self.compute_shade(Bone::Thigh);
+        // The hem of the top covers both thighs, and the working leg covers the other.
+        let depth_bias = if self.limb == Limb::Working {
+            -1.4
+        } else {
+            -2.2
+        };
         let draw = |part, plain, first, second| {
             Shape::new(
                 self.choose_role(part, plain),
@@ -316,12 +327,12 @@ impl BodyPainter<'_> {
             Part {
                 shapes: vec![draw(BodyPart::Thigh, ColorRole::Trousers, hip, knee)],
                 volume: self.create_volume(&[Hip, Thigh, LowerThigh, Knee]),
-                depth_bias: -1.8,
+                depth_bias,
             },
             Part {
                 shapes: shank,
                 volume: self.create_volume(&[Knee, Calf, Ankle, Heel, Forefoot, Toes]),
-                depth_bias: -1.8,
+                depth_bias,
             },
         ]
     }

@@ -12,7 +12,7 @@ const TEXT_WIDTH: usize = 380;
 const LINE_LENGTH: usize = 54;
 const LINE_HEIGHT: usize = 15;
 
-fn get_region_color(region: Region) -> u32 {
+fn get_highlight_color(region: Region) -> u32 {
     match region {
         Region::Neck => 0xB98CF2,
         Region::Shoulder => 0x5CA4F0,
@@ -21,7 +21,8 @@ fn get_region_color(region: Region) -> u32 {
         Region::Knee => 0x45BCD6,
         Region::Ankle => 0xA9BF4C,
         Region::Core => 0x7480EE,
-        Region::Other => 0x939BA5,
+        // The region is grey, which does not stand out from the clothes.
+        Region::Other => 0x3FB8A0,
     }
 }
 
@@ -129,7 +130,7 @@ fn compose_cell(
     let paths: Vec<String> = shapes
         .iter()
         .map(|shape| {
-            let color = palette.resolve_color(shape.role, shape.shade, get_region_color(region));
+            let color = palette.resolve_color(shape.role, shape.shade, get_highlight_color(region));
             let [red, green, blue] = color.rgb;
             format!(
                 r#"<path d="{}" fill="rgb({red},{green},{blue})" fill-opacity="{}"/>"#,
