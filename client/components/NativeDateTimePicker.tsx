@@ -1,6 +1,6 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format, parse } from "date-fns";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
@@ -26,16 +26,24 @@ function getPickerProps({ mode, value, minimumDate }: DateTimePickerProps): {
   };
 }
 
-/** Android's picker is a dialog that opens when the component mounts. */
-function AndroidDialog(props: DateTimePickerProps): ReactElement | null {
-  if (!props.visible) return null;
-  return (
-    <DateTimePicker
-      {...getPickerProps(props)}
-      onValueChange={(_event, date) => props.onConfirm(format(date, VALUE_FORMATS[props.mode]))}
-      onDismiss={props.onCancel}
-    />
+/** The library's component would reset the open dialog on each render, so this uses its function. */
+function AndroidDialog(props: DateTimePickerProps): null {
+  const { visible, mode } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getPickerProps(props),
+      onValueChange: (_event, date) => props.onConfirm(format(date, VALUE_FORMATS[mode])),
+      onDismiss: props.onCancel,
+    }),
   );
+
+  useEffect(() => {
+    if (!visible) return;
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [visible, mode]);
+
+  return null;
 }
 
 /** The iOS picker is a view, so a sheet supplies its title and its Done button. */

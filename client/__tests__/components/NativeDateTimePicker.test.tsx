@@ -1,13 +1,18 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { NativeDateTimePicker } from "../../components/NativeDateTimePicker";
 import { renderScreen } from "../support/render";
 
-jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
-const getPickerProps = () => DateTimePicker.mock.lastCall[0];
+const showPicker = Platform.OS === "ios" ? DateTimePicker : DateTimePickerAndroid.open;
+const getPickerProps = () => showPicker.mock.lastCall[0];
 
 async function renderPicker(props) {
   const onConfirm = jest.fn();
@@ -23,7 +28,7 @@ async function renderPicker(props) {
   return onConfirm;
 }
 
-beforeEach(() => DateTimePicker.mockClear());
+beforeEach(() => showPicker.mockClear());
 
 test("passes dates as local midnight", async () => {
   await renderPicker({ mode: "date", value: "2027-03-05", minimumDate: "2027-03-01" });
@@ -43,7 +48,7 @@ test.each([
   expect(onConfirm.mock.calls).toEqual([[expected]]);
 });
 
-test("mounts no picker while hidden", async () => {
+test("shows no picker while hidden", async () => {
   await renderPicker({ mode: "time", value: "09:00", visible: false });
-  expect(DateTimePicker).not.toHaveBeenCalled();
+  expect(showPicker).not.toHaveBeenCalled();
 });

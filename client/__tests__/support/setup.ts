@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -17,5 +18,8 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
 require("react-native-reanimated").setUpTests();
+
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());

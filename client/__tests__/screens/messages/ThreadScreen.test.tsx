@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { MessageListener } from "../../../screens/messages/MessageListener";
@@ -31,6 +31,8 @@ async function renderThread({ items = [], nextCursor = null, conversation = {}, 
   await fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
+  // The list attaches its scroll gesture in an immediate.
+  await act(() => new Promise(setImmediate));
   return harness;
 }
 
