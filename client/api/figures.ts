@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
-import { hoursToMilliseconds, minutesToMilliseconds } from "date-fns";
+import { hoursToMilliseconds } from "date-fns";
 
 import { useServices } from "../hooks/useServices";
 import type { Services } from "../services/types";
@@ -16,7 +16,6 @@ export type FigureSide = "left" | "right";
 
 /** Figures change only with a server release. */
 const FIGURE_STALE_TIME_MS = hoursToMilliseconds(12);
-const ANIMATION_GC_TIME_MS = minutesToMilliseconds(5);
 
 export function createThumbnailsOptions(services: Services): UseQueryOptions<FigureThumbnail[]> {
   return {
@@ -42,7 +41,6 @@ export function createAnimationOptions(
         getFigureAnimation({ ...options, path: { id: figureId }, query: { side } }),
     }),
     staleTime: FIGURE_STALE_TIME_MS,
-    gcTime: ANIMATION_GC_TIME_MS,
   };
 }
 

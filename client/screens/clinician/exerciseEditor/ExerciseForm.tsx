@@ -77,9 +77,9 @@ export function ExerciseForm({ title, source, isCopy = false }: ExerciseFormProp
           {t("editor.errors.summary")}
         </Text>
       )}
-      {isUploading && (
+      {(isUploading || upload.state.status === "failed") && (
         <Text variant="secondary" align="center">
-          {t("editor.waitForUpload")}
+          {t(isUploading ? "editor.waitForUpload" : "editor.uploadMissing")}
         </Text>
       )}
       <Button

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, within } from "@testing-library/react-native";
 
 import { addCalendarDays } from "../../../../lib/dates";
 import { getDateInZone } from "../../../../lib/timeZones";
@@ -93,7 +93,7 @@ describe("an existing program", () => {
     await press("More options for Heel Slide");
     await userEvent.paste(screen.getByLabelText("Resistance"), "Red band");
     await press("Increase Rest between sets (s)");
-    await fireEvent(screen.getByRole("switch"), "valueChange", false);
+    await fireEvent(screen.getByLabelText("Progression suggestions"), "valueChange", false);
     await press("Done");
 
     const { url, body } = await saveProgram();
@@ -176,6 +176,8 @@ describe("an existing program", () => {
     await press(/^Preview as Helen/);
 
     expect(screen.getByText("What Helen sees")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: /^Heel Slide, .*Go gently$/ })).toBeOnTheScreen();
+    const preview = within(screen.getByLabelText("Preview"));
+    expect(preview.getByText("No kneeling")).toBeOnTheScreen();
+    expect(preview.getByRole("button", { name: /^Heel Slide, .*Go gently$/ })).toBeOnTheScreen();
   });
 });
