@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { REGION_COLORS, REGIONS } from "../client/constants/regions";
 import { openTab, setOffline, waitForStoredCache } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { attachPhoto, chooseMedia, openExercise } from "./support/library";
+import { attachPhoto, chooseMedia, openExercise, waitForThumbnails } from "./support/library";
 
 const getStars = (page: Page) => page.getByRole("checkbox", { name: /^Star / });
 
@@ -55,7 +55,7 @@ test("the library's first screen needs at most 3 requests", async ({ api, openAp
   });
 
   await openTab(page, "Library");
-  await expect(page.locator('svg[viewBox="0 0 960 720"]').nth(5)).toBeVisible();
+  await waitForThumbnails(page);
 
   expect(paths.sort()).toEqual(["/exercises", "/figures/thumbnails", "/stars"]);
 });

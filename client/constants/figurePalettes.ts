@@ -3,6 +3,9 @@ import type { ColorRole } from "../api/generated";
 /** Colours as #RRGGBB. The highlight role is absent: it takes the colour of the exercise's region. */
 export type FigurePalette = Record<Exclude<ColorRole, "highlight">, string>;
 
+/** The grey of the region "other" would be invisible on the clothes. */
+export const OTHER_REGION_HIGHLIGHT = "#3FB8A0";
+
 export const GHOST_OPACITY = 0.16;
 
 export const DARK_FIGURE_PALETTE: FigurePalette = {

@@ -3,6 +3,7 @@ import {
   DARK_FIGURE_PALETTE,
   GHOST_OPACITY,
   LIGHT_FIGURE_PALETTE,
+  OTHER_REGION_HIGHLIGHT,
 } from "../constants/figurePalettes";
 import { REGION_COLORS, type Region } from "../constants/regions";
 
@@ -18,7 +19,8 @@ export function resolveShapeFill(
   isDark: boolean,
 ): string {
   const palette = isDark ? DARK_FIGURE_PALETTE : LIGHT_FIGURE_PALETTE;
-  const hexColor = role === "highlight" ? REGION_COLORS[region] : palette[role];
+  const highlight = region === "other" ? OTHER_REGION_HIGHLIGHT : REGION_COLORS[region];
+  const hexColor = role === "highlight" ? highlight : palette[role];
   const channels = [1, 3, 5].map((offset) =>
     Math.round(parseInt(hexColor.slice(offset, offset + 2), 16) * (1 - shade / 100)),
   );

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { failRequests, openTab, setOffline, stallRequests } from "../support/app";
-import { attachPhoto, chooseMedia, openExercise } from "../support/library";
+import { attachPhoto, chooseMedia, openExercise, waitForThumbnails } from "../support/library";
 import { expect, test } from "../support/screens";
 
 const click = (page: Page, name: string | RegExp) =>
@@ -10,7 +10,7 @@ const click = (page: Page, name: string | RegExp) =>
 test("library", async ({ api, openApp, capture }) => {
   const page = await openApp(await api.signInDemo("Dana Okafor"));
   await openTab(page, "Library");
-  await expect(page.locator('svg[viewBox="0 0 960 720"]').nth(3)).toBeVisible();
+  await waitForThumbnails(page);
   await capture(page, "library-full");
 
   await click(page, "Colour key");

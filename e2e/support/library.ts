@@ -35,3 +35,9 @@ export async function openExercise(page: Page, name: string) {
   await page.getByLabel("Search exercises").fill(name);
   await page.getByRole("button", { name: new RegExp(`^${name},`) }).click();
 }
+
+/** Waits until the library's first cards show their figures. */
+export async function waitForThumbnails(page: Page) {
+  const figures = page.getByRole("button", { name: /, \w+$/ }).locator("svg:has(path)");
+  await expect(figures.nth(3)).toBeVisible();
+}

@@ -7,6 +7,12 @@ describe("resolveShapeFill", () => {
     );
   });
 
+  it('highlights the region "other" in a colour that differs from the grey clothes', () => {
+    expect(resolveShapeFill({ role: "highlight", shade: 0 }, "other", true)).toBe(
+      "rgba(63, 184, 160, 1)",
+    );
+  });
+
   it("darkens each channel by the shade", () => {
     expect(resolveShapeFill({ role: "highlight", shade: 50 }, "back", true)).toBe(
       "rgba(120, 70, 30, 1)",

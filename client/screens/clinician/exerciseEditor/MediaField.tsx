@@ -6,7 +6,7 @@ import type { Exercise } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
-import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
+import { DemoCard } from "../../../components/exercises/DemoCard";
 import { MediaThumbnail } from "../../../components/figure/MediaThumbnail";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Text } from "../../../components/Text";
@@ -42,7 +42,7 @@ export function MediaField({ upload, source }: MediaFieldProps): ReactElement {
       )}
       {!media && source?.figureId && (
         <>
-          <ExerciseThumbnail exercise={{ ...source, mediaId: null }} style={styles.preview} />
+          <DemoCard exercise={{ ...source, mediaId: null }} />
           <Text variant="secondary">{t("media.keepsFigure")}</Text>
         </>
       )}
