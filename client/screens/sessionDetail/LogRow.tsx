@@ -6,9 +6,9 @@ import type { Exercise, ExerciseLog } from "../../api/generated";
 import { Badge } from "../../components/Badge";
 import { ExerciseThumbnail } from "../../components/figure/ExerciseThumbnail";
 import { Icon } from "../../components/Icon";
-import { ListRow, ROW_PADDING } from "../../components/ListRow";
+import { ListRow } from "../../components/ListRow";
 import { PainBadge } from "../../components/PainBadge";
-import { Quote } from "../../components/Quote";
+import { RowNote } from "../../components/RowNote";
 import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
 import { describeDose, formatDoseDetails } from "../../lib/dose";
@@ -55,16 +55,11 @@ export function LogRow({ log, exercise }: LogRowProps): ReactElement {
           </>
         }
       />
-      {log.note ? (
-        <View style={styles.note}>
-          <Quote>{log.note}</Quote>
-        </View>
-      ) : null}
+      <RowNote text={log.note} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badges: { flexDirection: "row", flexWrap: "wrap", gap: Spacing.xs, marginTop: Spacing.xs },
-  note: { marginHorizontal: ROW_PADDING, marginBottom: ROW_PADDING },
 });
