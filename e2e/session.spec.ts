@@ -1,27 +1,32 @@
 import { randomUUID } from "node:crypto";
 
+import type { Page } from "@playwright/test";
+
 import { openTab, setOffline, waitForStoredCache } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { completeExercise, completeSession, pressButton } from "./support/session";
+import { completeExercise, completeSession, pressButton, setScore } from "./support/session";
 
 const EXERCISE_NAMES = ["Heel Slide", "Glute Bridge", "Wall Slide", "Straight Leg Raise"];
 
-function buildProgram(exerciseCount: number, holdSeconds = 0) {
-  return {
+/** Opens Today for a new patient with a Monday, Wednesday and Friday program of 3 × 10 doses. */
+async function openToday(api, openApp, exerciseCount: number, holdSeconds = 0) {
+  const { clinician, patient } = await api.createLinkedPair();
+  const names = EXERCISE_NAMES.slice(0, exerciseCount);
+  const program = await api.assignProgram(clinician, patient, {
     weekdays: [1, 3, 5],
-    prescriptions: EXERCISE_NAMES.slice(0, exerciseCount).map((exercise) => ({
-      exercise,
-      sets: 3,
-      reps: 10,
-      holdSeconds,
-    })),
-  };
+    prescriptions: names.map((exercise) => ({ exercise, holdSeconds })),
+  });
+  const page: Page = await openApp(patient);
+  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  return { clinician, patient, program, page };
+}
+
+async function listSessions(patient, reader = patient) {
+  return (await reader.get(`/patients/${patient.user.id}/sessions`)).items;
 }
 
 test("acceptance check 3: hold time", async ({ api, openApp }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  await api.assignProgram(clinician, patient, buildProgram(1, 30));
-  const page = await openApp(patient);
+  const { page } = await openToday(api, openApp, 1, 30);
 
   await pressButton(page, "Start session");
   await expect(page.getByRole("button", { name: "Start exercise" })).toBeVisible();
@@ -38,10 +43,7 @@ test("acceptance check 3: hold time", async ({ api, openApp }) => {
 });
 
 test("acceptance check 9: offline session", async ({ api, openApp }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  await api.assignProgram(clinician, patient, buildProgram(2));
-  const page = await openApp(patient);
-  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  const { clinician, patient, page } = await openToday(api, openApp, 2);
 
   await setOffline(page, true);
   await completeSession(page, [{ effort: 4, pain: 2, note: "Easier than last week" }, { pain: 1 }]);
@@ -55,10 +57,35 @@ test("acceptance check 9: offline session", async ({ api, openApp }) => {
   await expect(clinicianPage.getByText("Easier than last week").first()).toBeVisible();
 });
 
+test("saves a partial session on exit and returns to Today", async ({ api, openApp }) => {
+  const { patient, page } = await openToday(api, openApp, 3);
+  await pressButton(page, "Start session");
+  await completeExercise(page, { pain: 1 });
+  await pressButton(page, "Exit session");
+  await pressButton(page, "End session");
+
+  await expect(page.getByText(/^Today counts once/)).toBeVisible();
+  await expect.poll(() => listSessions(patient)).toMatchObject([{ status: "partial" }]);
+});
+
+test("shows the high-pain notice before leaving when pain ends the session", async ({
+  api,
+  openApp,
+}) => {
+  const { page } = await openToday(api, openApp, 2);
+  await pressButton(page, "Start session");
+  await pressButton(page, "Start exercise");
+  await pressButton(page, "Exit session");
+  await setScore(page, "pain", 7);
+  await pressButton(page, "End session");
+
+  await expect(page.getByText("Sent to your clinician")).toBeVisible();
+  await pressButton(page, "Done");
+  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+});
+
 test("resumes at exercise 3 with both logs after a reload", async ({ api, openApp }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  await api.assignProgram(clinician, patient, buildProgram(4));
-  const page = await openApp(patient);
+  const { patient, page } = await openToday(api, openApp, 4);
   await pressButton(page, "Start session");
   await completeExercise(page, { pain: 1 });
   await completeExercise(page, { pain: 2 });
@@ -72,7 +99,7 @@ test("resumes at exercise 3 with both logs after a reload", async ({ api, openAp
   await expect(page.getByLabel("Set 2 of 3")).toBeVisible();
   await expect(page.getByRole("timer")).toHaveAccessibleName(/^Paused/);
   await expect
-    .poll(async () => (await patient.get(`/patients/${patient.user.id}/sessions`)).items)
+    .poll(() => listSessions(patient))
     .toMatchObject([{ status: "in_progress", logs: [{ pain: 1 }, { pain: 2 }] }]);
 });
 
@@ -81,10 +108,7 @@ test("opens cold after a week offline, and keeps a session until it reconnects",
   openApp,
   clock,
 }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  await api.assignProgram(clinician, patient, buildProgram(1));
-  const page = await openApp(patient);
-  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  const { patient, page } = await openToday(api, openApp, 1);
   await waitForStoredCache(page, "Heel Slide");
   await waitForStoredCache(page, "drawOrder");
 
@@ -106,14 +130,12 @@ test("opens cold after a week offline, and keeps a session until it reconnects",
   // In Chromium, a page that was loaded through request interception cannot reach the API.
   await page.reload();
   await expect
-    .poll(async () => (await patient.get(`/patients/${patient.user.id}/sessions`)).items)
+    .poll(() => listSessions(patient))
     .toMatchObject([{ status: "completed", scheduledDate: "2027-03-08" }]);
 });
 
 test("creates one session and one alert when responses are lost", async ({ api, openApp }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  await api.assignProgram(clinician, patient, buildProgram(1));
-  const page = await openApp(patient);
+  const { clinician, patient, page } = await openToday(api, openApp, 1);
   const committedWrites = new Set<string>();
   await page.route(/\/(sessions|logs)\//, async (route) => {
     const write = route.request().postData();
@@ -130,8 +152,7 @@ test("creates one session and one alert when responses are lost", async ({ api, 
   await pressButton(page, "Finish");
   await expect(page.getByText("Sent", { exact: true })).toBeVisible();
 
-  const sessions = await patient.get(`/patients/${patient.user.id}/sessions`);
-  expect(sessions.items).toMatchObject([{ status: "completed", logs: [{ pain: 8 }] }]);
+  expect(await listSessions(patient)).toMatchObject([{ status: "completed", logs: [{ pain: 8 }] }]);
   expect(await clinician.get("/alerts")).toHaveLength(1);
 });
 
@@ -139,10 +160,7 @@ test("uploads an offline session after the token expires and the patient signs i
   api,
   openApp,
 }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  await api.assignProgram(clinician, patient, buildProgram(1));
-  const page = await openApp(patient);
-  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  const { clinician, patient, page } = await openToday(api, openApp, 1);
   await setOffline(page, true);
   await completeSession(page, [{ pain: 2 }]);
 
@@ -153,7 +171,7 @@ test("uploads an offline session after the token expires and the patient signs i
   await pressButton(page, "Sign in");
 
   await expect
-    .poll(async () => (await clinician.get(`/patients/${patient.user.id}/sessions`)).items)
+    .poll(() => listSessions(patient, clinician))
     .toMatchObject([{ status: "completed" }]);
 });
 
@@ -161,10 +179,7 @@ test("accepts an offline session of a version that was replaced meanwhile", asyn
   api,
   openApp,
 }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  const program = await api.assignProgram(clinician, patient, buildProgram(1));
-  const page = await openApp(patient);
-  await expect(page.getByRole("button", { name: "Start session" })).toBeVisible();
+  const { clinician, program, page } = await openToday(api, openApp, 1);
   await setOffline(page, true);
   await completeSession(page, [{ pain: 2 }]);
 

@@ -2,6 +2,15 @@ import { i18n } from "../locales/i18n";
 import type { Dose } from "./dose";
 import { estimateProgramMinutes } from "./exerciseTimeline";
 
+const MIN_MINUTES_FOR_HOURS = 90;
+
+/** "about 22 min", or from 90 minutes on to the half hour: "about 1.5 hours". */
+export function formatEstimate(minutes: number): string {
+  return minutes < MIN_MINUTES_FOR_HOURS
+    ? i18n.t("today:details.minutes", { minutes })
+    : i18n.t("today:details.hours", { hours: Math.round(minutes / 30) / 2 });
+}
+
 /** "5 exercises · about 22 min · from Dana Okafor". */
 export function formatProgramDetails(
   doses: readonly Dose[],
@@ -9,7 +18,7 @@ export function formatProgramDetails(
 ): string {
   const parts = [
     i18n.t("today:details.exercises", { count: doses.length }),
-    i18n.t("today:details.minutes", { minutes: estimateProgramMinutes(doses) }),
+    formatEstimate(estimateProgramMinutes(doses)),
     clinicianName && i18n.t("today:details.clinician", { name: clinicianName }),
   ];
   return parts.filter(Boolean).join(" · ");

@@ -18,7 +18,7 @@ import {
   type ScheduleFacts,
   type SessionFacts,
 } from "../../../lib/adherence";
-import { formatDate, formatDateHeading } from "../../../lib/dateFormat";
+import { formatDate } from "../../../lib/dateFormat";
 import { addCalendarDays, type CalendarDate } from "../../../lib/dates";
 import { formatProgramDetails } from "../../../lib/programFormat";
 import { getTodayStatus } from "../../../lib/todayStatus";
@@ -70,11 +70,13 @@ export function TodayCard({ program, facts, today }: TodayCardProps): ReactEleme
     );
   }
 
-  const nextDate = findNextScheduledDate(facts.schedules, addCalendarDays(today, 1));
+  const tomorrow = addCalendarDays(today, 1);
+  const nextDate = findNextScheduledDate(facts.schedules, tomorrow);
   const subtitle = [
     program.name,
     status === "extra" && t("rest.extra"),
-    nextDate && t("next", { date: formatDateHeading(nextDate, today) }),
+    nextDate &&
+      t(nextDate === tomorrow ? "nextTomorrow" : "next", { date: formatDate(nextDate, today) }),
   ];
   return (
     <ProgramHero
