@@ -5,8 +5,9 @@ use std::time::Duration;
 use anyhow::Context;
 use limbwise_migration::{Migrator, MigratorTrait};
 use sea_orm::{
-    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DbErr, TransactionTrait,
-    sqlx::postgres::PgConnectOptions,
+    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DatabaseTransaction, DbErr,
+    TransactionTrait,
+    sqlx::{Executor, postgres::PgConnectOptions},
 };
 
 use crate::{
@@ -19,7 +20,25 @@ use crate::{
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
 /// A connection that was used more recently than this is trusted without a round trip.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
-const MIGRATION_LOCK_KEY: i64 = i64::from_be_bytes(*b"limbwise");
+/// An instance that freezes in a transaction must not block the others for long.
+const SESSION_SETTINGS: &str =
+    "SET lock_timeout = '5s'; SET idle_in_transaction_session_timeout = '20s'";
+
+/// Work that only one transaction does at a time, across all instances.
+#[derive(Clone, Copy)]
+pub enum AdvisoryLock {
+    Migration = 1,
+    AccountDeletion = 2,
+}
+
+/// Waits for `lock` and holds it until `txn` ends.
+pub async fn acquire_advisory_lock(
+    txn: &DatabaseTransaction,
+    lock: AdvisoryLock,
+) -> Result<(), DbErr> {
+    let statement = format!("SELECT pg_advisory_xact_lock({})", lock as i64);
+    txn.execute_unprepared(&statement).await.map(drop)
+}
 
 pub fn build_connect_options(database_url: &str, pool_size: u32) -> ConnectOptions {
     let mut options = ConnectOptions::new(database_url);
@@ -27,6 +46,11 @@ pub fn build_connect_options(database_url: &str, pool_size: u32) -> ConnectOptio
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire_if_idle_for(PING_AFTER_IDLE)
+        .map_sqlx_postgres_pool_opts(|pool| {
+            pool.after_connect(|connection, _| {
+                Box::pin(async move { connection.execute(SESSION_SETTINGS).await.map(drop) })
+            })
+        })
         .sqlx_logging(false)
         .record_stmt_in_spans(false);
     options
@@ -63,10 +87,8 @@ pub async fn prepare_database(db: &DatabaseConnection) -> anyhow::Result<()> {
 /// Applies pending migrations. An advisory lock makes instances that start together take turns.
 async fn run_migrations(db: &DatabaseConnection) -> Result<(), DbErr> {
     let txn = db.begin().await?;
-    txn.execute_unprepared(&format!(
-        "SELECT pg_advisory_xact_lock({MIGRATION_LOCK_KEY})"
-    ))
-    .await?;
+    txn.execute_unprepared("SET LOCAL lock_timeout = 0").await?;
+    acquire_advisory_lock(&txn, AdvisoryLock::Migration).await?;
     Migrator::up(&txn, None).await?;
     txn.commit().await
 }

@@ -6,11 +6,13 @@ use limbwise_server::{
     clock::SystemClock,
     config::Config,
     database, file_store, logging,
-    mail::SmtpMailer,
+    mail::{SmtpMailer, derive_sender},
     push::UnconfiguredPushSender,
     routes, server,
     state::{AppState, Dependencies},
 };
+
+const FALLBACK_SENDER: &str = "Limbwise <limbwise@localhost>";
 
 #[global_allocator]
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
@@ -28,9 +30,9 @@ struct ProductionConfig {
     #[arg(long, env, hide_env_values = true)]
     smtp_url: String,
 
-    /// Sender of all mail
-    #[arg(long, env, default_value = "Limbwise <limbwise@localhost>")]
-    mail_from: Mailbox,
+    /// Sender of all mail [default: the user of SMTP_URL, if that is an address]
+    #[arg(long, env)]
+    mail_from: Option<Mailbox>,
 }
 
 #[tokio::main]
@@ -42,12 +44,18 @@ async fn main() -> anyhow::Result<()> {
 
     let config = ProductionConfig::parse();
     logging::init_logging();
-    if config.mail_from.email.domain() == "localhost" {
-        tracing::warn!("MAIL_FROM is not set to a real domain, so the relay may refuse all mail");
-    }
+    let sender = match config.mail_from.or_else(|| derive_sender(&config.smtp_url)) {
+        Some(sender) => sender,
+        None => {
+            tracing::warn!(
+                "MAIL_FROM is not set; mail stays queued if the relay refuses {FALLBACK_SENDER}"
+            );
+            FALLBACK_SENDER.parse()?
+        }
+    };
 
     let state = AppState::new(Dependencies {
-        mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from)?),
+        mailer: Arc::new(SmtpMailer::new(&config.smtp_url, sender)?),
         file_store: file_store::open_file_store(config.server.file_store_url.as_ref())?,
         db: database::connect_and_migrate(&config.server).await?,
         clock: Arc::new(SystemClock),

@@ -100,12 +100,12 @@ pub struct SaveExerciseRequest {
     /// Each cue has at most 200 characters. Blank cues are dropped.
     #[serde(deserialize_with = "deserialize_cues")]
     #[garde(length(max = 8), inner(length(chars, max = 200)))]
-    #[schema(max_items = 8)]
+    #[schema(max_items = 8, max_length = 200)]
     pub setup_cues: Vec<String>,
     /// Each cue has at most 200 characters. Blank cues are dropped.
     #[serde(deserialize_with = "deserialize_cues")]
     #[garde(length(max = 8), inner(length(chars, max = 200)))]
-    #[schema(max_items = 8)]
+    #[schema(max_items = 8, max_length = 200)]
     pub performance_cues: Vec<String>,
     /// One of the clinician's own uploads.
     pub media_id: Option<Uuid>,

@@ -121,7 +121,7 @@ pub struct ProgramInput {
     pub name: String,
     /// 0 is Sunday.
     #[garde(custom(validate_weekdays))]
-    #[schema(min_items = 1, max_items = 7)]
+    #[schema(min_items = 1, max_items = 7, minimum = 0, maximum = 6)]
     pub weekdays: Vec<i16>,
     /// In the patient's time zone. Fixed once it has passed.
     #[garde(custom(validate_date))]

@@ -33,7 +33,7 @@ pub struct SaveTemplateRequest {
     pub name: String,
     /// 0 is Sunday.
     #[garde(custom(validate_weekdays))]
-    #[schema(min_items = 1, max_items = 7)]
+    #[schema(min_items = 1, max_items = 7, minimum = 0, maximum = 6)]
     pub weekdays: Vec<i16>,
     #[garde(custom(in_range(1, 5)))]
     #[schema(minimum = 1, maximum = 5)]

@@ -20,9 +20,17 @@ use crate::casing::to_camel_case;
 const MAX_REPORTED_FIELDS: usize = 20;
 
 const FOREIGN_KEY_VIOLATION: &str = "23503";
+const UNIQUE_VIOLATION: &str = "23505";
 const DATA_EXCEPTION_CLASS: &str = "22";
-/// Connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+const TRANSIENT_STATE_PREFIXES: [&str; 7] = [
+    "08",    // connection exception
+    "25006", // read-only server, during a failover
+    "25P03", // idle_in_transaction_session_timeout
+    "40",    // transaction rollback
+    "53",    // insufficient resources
+    "55P03", // lock_timeout
+    "57",    // operator intervention
+];
 
 impl From<DbErr> for ApiError {
     fn from(error: DbErr) -> Self {
@@ -41,15 +49,18 @@ impl From<DbErr> for ApiError {
         let is_transient = matches!(
             driver_error,
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed
-        ) || TRANSIENT_CLASSES
+        ) || TRANSIENT_STATE_PREFIXES
             .iter()
-            .any(|class| sql_state.starts_with(class));
+            .any(|prefix| sql_state.starts_with(prefix));
 
         if is_transient {
             Self::unavailable("the database", error)
         } else if sql_state == FOREIGN_KEY_VIOLATION {
             // Services check references first, so the record was deleted since that check.
             Self::not_found("referenced record")
+        } else if sql_state == UNIQUE_VIOLATION && is_primary_key_error(driver_error) {
+            // Services check client-generated ids first, so another user took this one since.
+            Self::new(ErrorCode::IdConflict, "id belongs to another record").with_field("id")
         } else if sql_state.starts_with(DATA_EXCEPTION_CLASS) {
             let message = format!("a value is outside the storable range (SQLSTATE {sql_state})");
             Self::new(ErrorCode::ValidationFailed, message)
@@ -57,6 +68,13 @@ impl From<DbErr> for ApiError {
             Self::internal(error)
         }
     }
+}
+
+fn is_primary_key_error(error: &sqlx::Error) -> bool {
+    error
+        .as_database_error()
+        .and_then(|cause| cause.constraint())
+        .is_some_and(|constraint_name| constraint_name.ends_with("_pkey"))
 }
 
 impl From<object_store::Error> for ApiError {

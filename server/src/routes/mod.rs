@@ -20,6 +20,7 @@ mod recommendations;
 mod sessions;
 mod socket;
 mod templates;
+mod watchdog;
 
 use std::time::Duration;
 
@@ -28,6 +29,7 @@ use axum::{
     Router,
     extract::{DefaultBodyLimit, MatchedPath, Request},
     http::{Extensions, HeaderMap, HeaderValue, Method, StatusCode, Version, header},
+    middleware::from_fn_with_state,
     response::IntoResponse,
 };
 use tower_http::{
@@ -99,6 +101,7 @@ pub fn build_router(state: AppState) -> Router {
         CatchPanicLayer::custom(|_| {
             ApiError::internal(anyhow!("the handler panicked")).into_response()
         }),
+        from_fn_with_state(state.clone(), watchdog::abort_on_database_hang),
         RequestBodyTimeoutLayer::new(BODY_READ_TIMEOUT),
         DefaultBodyLimit::max(MAX_BODY_BYTES),
     );

@@ -197,6 +197,7 @@ pub async fn mark_read(
     };
 
     let txn = state.db.begin().await?;
+    lock_user(&txn, link.patient_id).await?;
     let update = messages::Entity::update_many()
         .col_expr(Column::ReadAt, Expr::value(receipt.read_at))
         .filter(Column::LinkId.eq(link.id))

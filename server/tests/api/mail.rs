@@ -103,8 +103,22 @@ async fn a_refusal_of_the_relay_credentials_is_retried() {
 }
 
 #[tokio::test]
-async fn a_permanent_refusal_is_not_retried() {
-    let (_, messages) = deliver_alert_mail("550 No such mailbox").await;
+async fn a_refusal_of_the_sender_is_retried() {
+    let (_, messages) = deliver_alert_mail("553 5.1.8 Sender address rejected").await;
+
+    assert_eq!(messages.len(), 1);
+}
+
+#[tokio::test]
+async fn a_refusal_that_names_no_cause_is_retried() {
+    let (_, messages) = deliver_alert_mail("550 Not permitted").await;
+
+    assert_eq!(messages.len(), 1);
+}
+
+#[tokio::test]
+async fn a_refusal_of_the_recipient_is_not_retried() {
+    let (_, messages) = deliver_alert_mail("550 5.1.1 No such mailbox").await;
 
     assert!(messages.is_empty());
 }

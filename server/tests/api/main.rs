@@ -1,29 +1,38 @@
 //! API tests: the real router on a real PostgreSQL database, one for each test.
 
+mod access;
 mod accounts;
 mod alerts;
+mod bad_input;
 mod clinic;
+mod contention;
 mod conversations;
 mod errors;
 mod exercises;
+mod fields;
 mod figures;
 mod invites;
 mod jobs;
 mod journal;
+mod limits;
 mod links;
 mod mail;
 mod media;
+mod operations;
 mod passwords;
 mod patients;
 mod pdfs;
 mod personal_data;
 mod programs;
 mod progress;
+mod query_counts;
 mod rate_limits;
 mod recommendations;
+mod records;
 mod reminders;
 mod sessions;
 mod socket;
+mod socket_access;
 mod startup;
 pub mod support;
 mod templates;

@@ -1,7 +1,7 @@
 //! Deletes an account. Foreign keys remove or anonymize the rows that are not named here.
 
 use chrono::{DateTime, Utc};
-use sea_orm::sea_query::{Expr, ExprTrait};
+use sea_orm::sea_query::{Expr, ExprTrait, LockType};
 use sea_orm::{
     ColumnTrait, Condition, DatabaseTransaction, EntityTrait, JoinType, QueryFilter, QueryOrder,
     QuerySelect, QueryTrait, RelationTrait, Set, TransactionTrait,
@@ -9,8 +9,11 @@ use sea_orm::{
 use uuid::Uuid;
 
 use crate::auth::CurrentUser;
+use crate::database::{AdvisoryLock, acquire_advisory_lock};
 use crate::entities::users::Role;
-use crate::entities::{self, exercises, invites, links, prescriptions, program_pdfs, users};
+use crate::entities::{
+    self, exercises, invites, links, prescriptions, program_pdfs, sessions, users,
+};
 use crate::error::ApiResult;
 use crate::realtime::{self, Event};
 use crate::services::accounts::lock_user;
@@ -21,6 +24,8 @@ use crate::state::AppState;
 pub async fn delete_account(state: &AppState, user: CurrentUser) -> ApiResult<()> {
     let now = state.clock.now();
     let txn = state.db.begin().await?;
+    // Two deletions would cascade to the rows that they share in different orders, and deadlock.
+    acquire_advisory_lock(&txn, AdvisoryLock::AccountDeletion).await?;
     match user.role {
         Role::Patient => prepare_patient_deletion(&txn, now, user.id).await?,
         Role::Clinician => prepare_clinician_deletion(&txn, now, user.id).await?,
@@ -41,6 +46,11 @@ async fn prepare_patient_deletion(
     if let Some(link) = access::find_active_link(txn, patient_id).await? {
         end_link(txn, now, patient_id, link.id).await?;
     }
+    // A log is written without the patient's lock, and locks its session before its prescription.
+    sessions::Entity::delete_many()
+        .filter(sessions::Column::PatientId.eq(patient_id))
+        .exec(txn)
+        .await?;
     let pdfs = program_pdfs::Entity::find()
         .join(JoinType::InnerJoin, program_pdfs::Relation::Link.def())
         .filter(links::Column::PatientId.eq(patient_id))
@@ -61,6 +71,16 @@ async fn prepare_clinician_deletion(
     clinician_id: Uuid,
 ) -> ApiResult<()> {
     lock_user(txn, clinician_id).await?;
+    // Former patients too, since the deletion updates their programs and messages.
+    let patient_ids = links::Entity::find()
+        .select_only()
+        .column(links::Column::PatientId)
+        .filter(links::Column::ClinicianId.eq(clinician_id));
+    users::Entity::find()
+        .filter(users::Column::Id.in_subquery(patient_ids.into_query()))
+        .lock(LockType::NoKeyUpdate)
+        .all(txn)
+        .await?;
     // Waits for any redemption in progress, so that the list of links below is complete.
     invites::Entity::delete_many()
         .filter(invites::Column::ClinicianId.eq(clinician_id))

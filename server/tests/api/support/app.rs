@@ -67,7 +67,7 @@ impl TestApp {
         .await
     }
 
-    pub(super) async fn start_instance(
+    pub async fn start_instance(
         database: Arc<TestDatabase>,
         clock: Arc<TestClock>,
         customize: impl FnOnce(&mut Dependencies),

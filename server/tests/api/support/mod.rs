@@ -19,6 +19,7 @@ pub use self::{
     app::{PASSWORD, TestApp},
     client::{TestClient, TestResponse},
     library::*,
+    openapi::DOCUMENT,
     socket::TestSocket,
 };
 

@@ -11,7 +11,7 @@ use serde_json::{Value, json};
 
 use super::TestResponse;
 
-static DOCUMENT: LazyLock<Value> =
+pub static DOCUMENT: LazyLock<Value> =
     LazyLock::new(|| serde_json::to_value(limbwise_server::routes::build_openapi()).unwrap());
 static VALIDATORS: LazyLock<Mutex<HashMap<String, Arc<Validator>>>> = LazyLock::new(Mutex::default);
 
