@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Exercise } from "../../../api/generated";
 import { Card } from "../../../components/Card";
@@ -9,8 +9,7 @@ import { StarButton } from "../../../components/exercises/StarButton";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
 import { PressableScale } from "../../../components/PressableScale";
 import { Text } from "../../../components/Text";
-import { Radius, Spacing } from "../../../constants/theme";
-import { createThemedStyles } from "../../../hooks/createThemedStyles";
+import { Spacing } from "../../../constants/theme";
 
 interface ExerciseCardProps {
   exercise: Exercise;
@@ -26,7 +25,6 @@ export const ExerciseCard = memo(function ExerciseCard({
   onOpen,
 }: ExerciseCardProps): ReactElement {
   const { t } = useTranslation(["library", "common"]);
-  const styles = useStyles();
   const ownership = exercise.isBuiltIn ? undefined : t("custom");
 
   return (
@@ -44,30 +42,22 @@ export const ExerciseCard = memo(function ExerciseCard({
             <Text variant="secondaryStrong" numberOfLines={3}>
               {exercise.name}
             </Text>
-            <RegionLabel region={exercise.region} detail={ownership} />
+            <View style={styles.region}>
+              <RegionLabel region={exercise.region} detail={ownership} />
+            </View>
           </View>
         </Card>
       </PressableScale>
-      <StarButton
-        exercise={exercise}
-        isStarred={isStarred}
-        style={[styles.star, exercise.mediaUrl !== null && styles.starOverMedia]}
-      />
+      <StarButton exercise={exercise} isStarred={isStarred} style={styles.star} />
     </View>
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { flexGrow: 1, padding: 6 },
-  thumbnail: { width: "100%", backgroundColor: "transparent" },
-  caption: { padding: 6, gap: 2 },
-  star: { position: "absolute", top: 0, right: 0 },
-  starOverMedia: {
-    top: 1,
-    right: 1,
-    borderTopRightRadius: Radius.card,
-    borderBottomLeftRadius: Spacing.lg,
-    backgroundColor: colors.surfaceTop,
-  },
-}));
+  thumbnail: { width: "100%" },
+  caption: { flexGrow: 1, justifyContent: "space-between", gap: Spacing.xs, padding: 6 },
+  region: { paddingRight: Spacing.xl },
+  star: { position: "absolute", right: 0, bottom: 0 },
+});
