@@ -1,31 +1,23 @@
 //! Who is calling: bearer tokens, passwords and the extractors that check them.
 
 mod password;
+mod query;
 mod token;
 
 use axum::{extract::FromRequestParts, http::request::Parts};
-use chrono::{DateTime, TimeDelta, Utc};
-use sea_orm::{
-    ActiveEnum, ColumnTrait, EntityTrait, JoinType, QueryFilter, QuerySelect, RelationTrait,
-    sea_query::Expr,
-};
+use sea_orm::ActiveEnum;
 use uuid::Uuid;
 
 pub use self::{
     password::PasswordHasher,
+    query::{AuthenticatedQuery, authenticate},
     token::{BearerToken, TOKEN_IDLE_TIMEOUT, generate_token},
 };
 use crate::{
-    entities::{
-        auth_tokens,
-        users::{self, Role},
-    },
+    entities::users::Role,
     error::{ApiError, ApiResult, ErrorCode},
     state::AppState,
 };
-
-/// `last_used_at` is written at most this often, so that reads stay reads.
-const LAST_USED_RESOLUTION: TimeDelta = TimeDelta::hours(12);
 
 /// A signed-in user of either role.
 #[derive(Clone, Copy, Debug)]
@@ -46,35 +38,6 @@ impl CurrentUser {
         );
         Err(ApiError::new(ErrorCode::Forbidden, message))
     }
-}
-
-pub async fn authenticate(state: &AppState, token: &BearerToken) -> ApiResult<CurrentUser> {
-    let now = state.clock.now();
-    let (id, role, last_used_at) = auth_tokens::Entity::find()
-        .select_only()
-        .columns([users::Column::Id, users::Column::Role])
-        .column(auth_tokens::Column::LastUsedAt)
-        .join(JoinType::InnerJoin, auth_tokens::Relation::User.def())
-        .filter(token.is_valid_at(now))
-        .into_tuple::<(Uuid, Role, DateTime<Utc>)>()
-        .all(&state.db)
-        .await?
-        .pop()
-        .ok_or_else(|| {
-            ApiError::new(
-                ErrorCode::Unauthenticated,
-                "the token is unknown, revoked or expired",
-            )
-        })?;
-
-    if now - last_used_at > LAST_USED_RESOLUTION {
-        auth_tokens::Entity::update_many()
-            .col_expr(auth_tokens::Column::LastUsedAt, Expr::value(now))
-            .filter(auth_tokens::Column::TokenHash.eq(token.hash.clone()))
-            .exec(&state.db)
-            .await?;
-    }
-    Ok(CurrentUser { id, role })
 }
 
 impl FromRequestParts<AppState> for CurrentUser {

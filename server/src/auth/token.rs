@@ -3,17 +3,10 @@ use axum::{
     http::{header, request::Parts},
 };
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
-use chrono::{DateTime, TimeDelta, Utc};
-use sea_orm::{
-    ColumnTrait, Condition,
-    sea_query::{Query, SelectStatement},
-};
+use chrono::TimeDelta;
 use sha2::{Digest, Sha256};
 
-use crate::{
-    entities::auth_tokens,
-    error::{ApiError, ApiResult, ErrorCode},
-};
+use crate::error::{ApiError, ApiResult, ErrorCode};
 
 /// A token expires when it has not been used for this long.
 pub const TOKEN_IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
@@ -25,7 +18,7 @@ pub fn generate_token() -> String {
 
 /// The hash of a presented token, not yet checked against the database.
 ///
-/// A hot handler extracts this and folds the check into its own statement.
+/// A hot handler extracts this and passes it to an [`AuthenticatedQuery`](super::AuthenticatedQuery).
 pub struct BearerToken {
     pub hash: Vec<u8>,
 }
@@ -35,22 +28,6 @@ impl BearerToken {
         Self {
             hash: Sha256::digest(token).to_vec(),
         }
-    }
-
-    /// Matches this token's `auth_tokens` row unless it has expired.
-    pub fn is_valid_at(&self, now: DateTime<Utc>) -> Condition {
-        Condition::all()
-            .add(auth_tokens::Column::TokenHash.eq(self.hash.clone()))
-            .add(auth_tokens::Column::LastUsedAt.gt(now - TOKEN_IDLE_TIMEOUT))
-    }
-
-    /// Selects the id of this token's user, or no row if the token is not valid.
-    pub fn select_user_id(&self, now: DateTime<Utc>) -> SelectStatement {
-        Query::select()
-            .column(auth_tokens::Column::UserId.as_column_ref())
-            .from(auth_tokens::Entity)
-            .cond_where(self.is_valid_at(now))
-            .take()
     }
 }
 

@@ -4,7 +4,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::auth::{Clinician, CurrentUser};
+use crate::auth::{BearerToken, Clinician, CurrentUser};
 use crate::contract::programs::{
     ActiveProgram, AssignProgramRequest, Program, ReviseProgramRequest,
 };
@@ -32,11 +32,10 @@ pub fn router() -> OpenApiRouter<AppState> {
 )]
 async fn get_active_program(
     State(state): State<AppState>,
-    user: CurrentUser,
+    token: BearerToken,
     Path(patient_id): Path<Uuid>,
 ) -> ApiResult<Json<ActiveProgram>> {
-    access::require_patient_access(&state.db, user, patient_id).await?;
-    let program = programs::find_active_program(&state.db, patient_id).await?;
+    let program = programs::find_active_program(&state, &token, patient_id).await?;
     Ok(Json(ActiveProgram { program }))
 }
 

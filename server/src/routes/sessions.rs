@@ -4,7 +4,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::auth::{CurrentUser, Patient};
+use crate::auth::{BearerToken, CurrentUser, Patient};
 use crate::contract::sessions::{
     ExerciseLog, SaveLogRequest, SaveSessionRequest, SavedLog, Session,
 };
@@ -88,13 +88,11 @@ async fn list_sessions(
 )]
 async fn save_log(
     State(state): State<AppState>,
-    patient: Patient,
+    token: BearerToken,
     Path(id): Path<Uuid>,
     ValidJson(request): ValidJson<SaveLogRequest>,
 ) -> ApiResult<Json<SavedLog>> {
-    logs::save_log(&state, patient.id, id, request)
-        .await
-        .map(Json)
+    logs::save_log(&state, &token, id, request).await.map(Json)
 }
 
 /// Lists the logs of one prescription across program versions, newest first.

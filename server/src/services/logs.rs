@@ -1,20 +1,25 @@
+use std::sync::LazyLock;
+
 use chrono::{DateTime, Utc};
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
-    ColumnTrait, ConnectionTrait, DbErr, DerivePartialModel, EntityTrait, IntoActiveModel,
-    JoinType, QueryFilter, QuerySelect, RelationTrait, Select, SqlErr, TransactionTrait,
+    ColumnTrait, ConnectionTrait, DbErr, DerivePartialModel, EntityTrait, ExprTrait,
+    FromQueryResult, IntoActiveModel, JoinType, PartialModelTrait, QueryFilter, QuerySelect,
+    QueryTrait, RelationTrait, Select, SqlErr, TransactionTrait,
 };
 use uuid::Uuid;
 
 use super::access::build_id_conflict;
 use super::alerts::{self, HighScore, ScoreSource};
 use super::{access, recommendation_updates};
+use crate::auth::{AuthenticatedQuery, BearerToken};
 use crate::contract::sessions::{ExerciseLog, SaveLogRequest, SavedLog};
 use crate::entities::exercise_logs::{self, Column};
 use crate::entities::exercises;
 use crate::entities::prescriptions::{self, BodySide};
 use crate::entities::sessions::{self, SessionStatus};
-use crate::error::{ApiError, ApiResult};
+use crate::entities::users::Role;
+use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::pagination::{Cursor, Page, PageQuery};
 use crate::rules::records::is_high_pain;
 use crate::state::AppState;
@@ -34,20 +39,36 @@ struct LogTarget {
     exercise_name: String,
     #[sea_orm(from_expr = "sessions::Column::Status")]
     session_status: SessionStatus,
+    #[sea_orm(from_expr = "sessions::Column::PatientId")]
+    patient_id: Uuid,
 }
 
-/// Creates or replaces the one log of a session and prescription.
+static LOG_TARGET: LazyLock<AuthenticatedQuery> = LazyLock::new(|| {
+    let [session_id, prescription_id] = [0, 1].map(AuthenticatedQuery::build_placeholder);
+    let sessions_of_program = prescriptions::Entity::belongs_to(sessions::Entity)
+        .from(prescriptions::Column::ProgramId)
+        .to(sessions::Column::ProgramId);
+    let select = prescriptions::Entity::find()
+        .select_only()
+        .join(JoinType::InnerJoin, prescriptions::Relation::Exercise.def())
+        .join(JoinType::InnerJoin, sessions_of_program.into())
+        .filter(sessions::Column::Id.into_expr().eq(session_id))
+        .filter(prescriptions::Column::Id.into_expr().eq(prescription_id));
+    AuthenticatedQuery::new(LogTarget::select_cols(select).into_query())
+});
+
+/// Authenticates `token`, and creates or replaces the one log of a session and prescription.
 pub async fn save_log(
     state: &AppState,
-    patient_id: Uuid,
+    token: &BearerToken,
     id: Uuid,
     request: SaveLogRequest,
 ) -> ApiResult<SavedLog> {
     let now = state.clock.now();
-    let target = get_target(&state.db, patient_id, &request).await?;
+    let target = get_target(state, token, &request).await?;
     let log = exercise_logs::Model {
         id,
-        patient_id,
+        patient_id: target.patient_id,
         session_id: request.session_id,
         prescription_id: request.prescription_id,
         revision: request.revision,
@@ -56,14 +77,15 @@ pub async fn save_log(
         pain: request.pain,
         note: request.note,
         skip_reason: request.skip_reason.filter(|_| !request.completed),
-        logged_at: request.logged_at.min(now),
+        logged_at: Ord::min(request.logged_at, now),
     };
-    let has_side_effects =
-        log.pain.is_some_and(is_high_pain) || target.session_status == SessionStatus::Completed;
-    let (stored, clinician_notified) = if has_side_effects {
-        store_with_side_effects(state, now, &target, log).await?
-    } else {
-        (store_without_lock(&state.db, &log).await?, false)
+    // Two copies of one write can collide on the primary key before the upsert detects its own
+    // conflict, so only a second violation means that the id belongs to another log.
+    let (stored, clinician_notified) = match commit_log(state, now, &target, &log).await {
+        Err(error) if error.code() == ErrorCode::IdConflict => {
+            commit_log(state, now, &target, &log).await?
+        }
+        result => result?,
     };
     Ok(SavedLog {
         log: build_log(stored, target),
@@ -115,23 +137,35 @@ pub fn select_logs() -> Select<exercise_logs::Entity> {
         .column_as(exercises::Column::Name, "exercise_name")
 }
 
+/// Returns the request's session and prescription if they belong to the user of `token`.
 async fn get_target(
-    db: &impl ConnectionTrait,
-    patient_id: Uuid,
+    state: &AppState,
+    token: &BearerToken,
     request: &SaveLogRequest,
 ) -> ApiResult<LogTarget> {
-    let sessions_of_program = prescriptions::Entity::belongs_to(sessions::Entity)
-        .from(prescriptions::Column::ProgramId)
-        .to(sessions::Column::ProgramId);
-    prescriptions::Entity::find_by_id(request.prescription_id)
-        .join(JoinType::InnerJoin, prescriptions::Relation::Exercise.def())
-        .join(JoinType::InnerJoin, sessions_of_program.into())
-        .filter(sessions::Column::Id.eq(request.session_id))
-        .filter(sessions::Column::PatientId.eq(patient_id))
-        .into_partial_model()
-        .one(db)
-        .await?
+    let ids = [request.session_id.into(), request.prescription_id.into()];
+    let (user, rows) = LOG_TARGET.fetch_rows(state, token, ids).await?;
+    user.require_role(Role::Patient)?;
+    rows.first()
+        .map(|row| LogTarget::from_query_result(row, ""))
+        .transpose()?
+        .filter(|target| target.patient_id == user.id)
         .ok_or_else(|| ApiError::not_found("session with this prescription"))
+}
+
+/// Returns the stored log, and whether its pain score is in an alert.
+async fn commit_log(
+    state: &AppState,
+    now: DateTime<Utc>,
+    target: &LogTarget,
+    log: &exercise_logs::Model,
+) -> ApiResult<(exercise_logs::Model, bool)> {
+    if log.pain.is_some_and(is_high_pain) || target.session_status == SessionStatus::Completed {
+        return store_with_side_effects(state, now, target, log).await;
+    }
+    // An ordinary log is one statement, with no lock.
+    let stored = store_log(&state.db, log).await;
+    Ok((stored.map_err(convert_store_error)?.log, false))
 }
 
 /// Stores the log in one transaction with its alert and its effect on recommendations.
@@ -139,7 +173,7 @@ async fn store_with_side_effects(
     state: &AppState,
     now: DateTime<Utc>,
     target: &LogTarget,
-    log: exercise_logs::Model,
+    log: &exercise_logs::Model,
 ) -> ApiResult<(exercise_logs::Model, bool)> {
     let (patient_id, high_pain) = (log.patient_id, log.pain.filter(|pain| is_high_pain(*pain)));
     let txn = state.db.begin().await?;
@@ -147,7 +181,7 @@ async fn store_with_side_effects(
     let StoredLog {
         log,
         is_new_revision,
-    } = store_log(&txn, &log).await.map_err(convert_store_error)?;
+    } = store_log(&txn, log).await.map_err(convert_store_error)?;
     let mut clinician_notified = false;
     if let Some(pain) = high_pain {
         let score = HighScore {
@@ -200,27 +234,8 @@ async fn store_log(
     }
 }
 
-/// Stores the log in one statement, with no lock.
-///
-/// Two copies of one write can collide on the primary key before the upsert detects its own
-/// conflict, so only a second violation means that the id belongs to another log.
-async fn store_without_lock(
-    db: &impl ConnectionTrait,
-    log: &exercise_logs::Model,
-) -> ApiResult<exercise_logs::Model> {
-    let result = match store_log(db, log).await {
-        Err(error) if is_unique_violation(&error) => store_log(db, log).await,
-        result => result,
-    };
-    Ok(result.map_err(convert_store_error)?.log)
-}
-
-fn is_unique_violation(error: &DbErr) -> bool {
-    matches!(error.sql_err(), Some(SqlErr::UniqueConstraintViolation(_)))
-}
-
 fn convert_store_error(error: DbErr) -> ApiError {
-    if is_unique_violation(&error) {
+    if matches!(error.sql_err(), Some(SqlErr::UniqueConstraintViolation(_))) {
         build_id_conflict()
     } else {
         error.into()

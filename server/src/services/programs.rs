@@ -1,44 +1,50 @@
 //! Reads program versions with their prescriptions and exercises.
 
-use sea_orm::sea_query::IntoCondition;
+use std::sync::LazyLock;
+
+use sea_orm::sea_query::{Expr, IntoCondition};
 use sea_orm::{
-    ColumnTrait, Condition, ConnectionTrait, DerivePartialModel, EntityTrait, JoinType,
-    QueryFilter, QueryOrder, QuerySelect, RelationTrait,
+    ColumnTrait, Condition, ConnectionTrait, DbErr, EntityTrait, ExprTrait, FromQueryResult,
+    JoinType, PartialModelTrait, QueryFilter, QueryOrder, QueryResult, QuerySelect, QueryTrait,
+    RelationTrait, Select,
 };
 use uuid::Uuid;
 
+use super::access::require_patient_access;
 use super::sql::equals_literal;
+use crate::auth::{AuthenticatedQuery, BearerToken};
 use crate::contract::programs::{Prescription, Program};
 use crate::entities::programs::{self, ProgramStatus};
 use crate::entities::{exercises, prescriptions, users};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Cursor, Page, PageQuery};
+use crate::state::AppState;
 
-#[derive(DerivePartialModel)]
-#[sea_orm(entity = "prescriptions::Entity")]
-struct PrescriptionRow {
-    #[sea_orm(nested)]
-    prescription: prescriptions::Model,
-    #[sea_orm(nested)]
-    exercise: exercises::Model,
-    #[sea_orm(nested)]
-    program: programs::Model,
-    #[sea_orm(from_expr = "users::Column::DisplayName")]
-    clinician_name: Option<String>,
-}
+const PROGRAM_PREFIX: &str = "p_";
+const EXERCISE_PREFIX: &str = "e_";
+
+static ACTIVE_PROGRAM: LazyLock<AuthenticatedQuery> = LazyLock::new(|| {
+    let patient_id = AuthenticatedQuery::build_placeholder(0);
+    let select = select_prescriptions().filter(is_active_program_of(patient_id));
+    AuthenticatedQuery::new(select.into_query())
+});
 
 pub async fn get_program(db: &impl ConnectionTrait, program_id: Uuid) -> ApiResult<Program> {
     let mut programs = load_programs(db, programs::Column::Id.eq(program_id)).await?;
     programs.pop().ok_or_else(|| ApiError::not_found("program"))
 }
 
+/// Authenticates `token` and returns the active program if its user may read the patient.
 pub async fn find_active_program(
-    db: &impl ConnectionTrait,
+    state: &AppState,
+    token: &BearerToken,
     patient_id: Uuid,
 ) -> ApiResult<Option<Program>> {
-    Ok(load_programs(db, is_active_program_of(patient_id))
-        .await?
-        .pop())
+    let (user, rows) = ACTIVE_PROGRAM
+        .fetch_rows(state, token, [patient_id.into()])
+        .await?;
+    require_patient_access(&state.db, user, patient_id).await?;
+    Ok(decode_programs(&rows)?.pop())
 }
 
 pub async fn list_programs(
@@ -55,16 +61,16 @@ pub async fn list_programs(
         .into_tuple()
         .all(db)
         .await?;
-    let programs = load_programs(db, programs::Column::Id.is_in(program_ids)).await?;
+    let programs = load_programs(db, programs::Column::Id.eq_any(program_ids)).await?;
     Ok(query.build_page(programs, |program| Cursor {
         time: program.created_at,
         id: program.id,
     }))
 }
 
-pub fn is_active_program_of(patient_id: Uuid) -> Condition {
+pub fn is_active_program_of(patient_id: impl Into<Expr>) -> Condition {
     Condition::all()
-        .add(programs::Column::PatientId.eq(patient_id))
+        .add(programs::Column::PatientId.into_expr().eq(patient_id))
         .add(equals_literal(
             programs::Column::Status,
             ProgramStatus::Active,
@@ -76,25 +82,39 @@ async fn load_programs(
     db: &impl ConnectionTrait,
     condition: impl IntoCondition,
 ) -> ApiResult<Vec<Program>> {
-    let rows: Vec<PrescriptionRow> = prescriptions::Entity::find()
+    let select = select_prescriptions().filter(condition).into_query();
+    Ok(decode_programs(&db.query_all(&select).await?)?)
+}
+
+/// Selects a row for each prescription, with its exercise and its program.
+fn select_prescriptions() -> Select<prescriptions::Entity> {
+    let select = prescriptions::Entity::find()
+        .column_as(users::Column::DisplayName, "clinician_name")
         .join(JoinType::InnerJoin, prescriptions::Relation::Program.def())
         .join(JoinType::InnerJoin, prescriptions::Relation::Exercise.def())
         .join(JoinType::LeftJoin, programs::Relation::Clinician.def())
-        .filter(condition)
         .order_by_desc(programs::Column::CreatedAt)
         .order_by_desc(programs::Column::Id)
-        .order_by_asc(prescriptions::Column::SortOrder)
-        .into_partial_model()
-        .all(db)
-        .await?;
+        .order_by_asc(prescriptions::Column::SortOrder);
+    let select = programs::Model::select_cols_nested(select, Some(PROGRAM_PREFIX), None);
+    exercises::Model::select_cols_nested(select, Some(EXERCISE_PREFIX), None)
+}
+
+/// Reads the rows of [`select_prescriptions`], and each program's columns only once.
+fn decode_programs(rows: &[QueryResult]) -> Result<Vec<Program>, DbErr> {
     let mut programs: Vec<Program> = Vec::new();
     for row in rows {
-        let prescription = build_prescription(row.prescription, row.exercise);
+        let model = prescriptions::Model::from_query_result(row, "")?;
+        let program_id = model.program_id;
+        let exercise = exercises::Model::from_query_result(row, EXERCISE_PREFIX)?;
+        let prescription = build_prescription(model, exercise);
         match programs.last_mut() {
-            Some(program) if program.id == row.program.id => {
-                program.prescriptions.push(prescription)
-            }
-            _ => programs.push(build_program(row.program, row.clinician_name, prescription)),
+            Some(program) if program.id == program_id => program.prescriptions.push(prescription),
+            _ => programs.push(build_program(
+                programs::Model::from_query_result(row, PROGRAM_PREFIX)?,
+                row.try_get("", "clinician_name")?,
+                prescription,
+            )),
         }
     }
     Ok(programs)

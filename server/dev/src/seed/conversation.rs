@@ -4,8 +4,11 @@ use chrono::TimeDelta;
 use limbwise_server::auth::CurrentUser;
 use limbwise_server::contract::messages::SendMessageRequest;
 use limbwise_server::contract::pdfs::{PaperSize, ShareProgramPdfRequest};
+use limbwise_server::entities::programs::Entity as Programs;
 use limbwise_server::entities::users::Role;
-use limbwise_server::services::{access, messages, pdfs, programs};
+use limbwise_server::services::programs::is_active_program_of;
+use limbwise_server::services::{access, messages, pdfs};
+use sea_orm::{EntityTrait, QueryFilter};
 use uuid::Uuid;
 
 use super::{Clinic, Patient};
@@ -22,7 +25,10 @@ pub async fn seed_conversation(clinic: &Clinic, patient: &Patient) -> anyhow::Re
     let link = access::require_active_link(&state.db, *clinician_id, patient.id).await?;
     clock.set(clock.present - TimeDelta::hours(30));
     if patient.case.messages.len() >= MIN_MESSAGE_COUNT_FOR_PDF
-        && let Some(program) = programs::find_active_program(&state.db, patient.id).await?
+        && let Some(program) = Programs::find()
+            .filter(is_active_program_of(patient.id))
+            .one(&state.db)
+            .await?
     {
         let request = ShareProgramPdfRequest {
             id: Uuid::new_v4(),

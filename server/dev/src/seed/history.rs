@@ -1,6 +1,7 @@
 //! The sessions and journal entries of a demo patient, day by day.
 
 use chrono::{NaiveTime, TimeDelta};
+use limbwise_server::auth::BearerToken;
 use limbwise_server::clock::Clock;
 use limbwise_server::contract::journal::SaveJournalEntryRequest;
 use limbwise_server::contract::programs::Program;
@@ -8,7 +9,7 @@ use limbwise_server::contract::sessions::{SaveLogRequest, SaveSessionRequest};
 use limbwise_server::entities::exercise_logs::SkipReason;
 use limbwise_server::entities::sessions::SessionStatus;
 use limbwise_server::rules::schedule::includes_weekday;
-use limbwise_server::services::{alert_lists, alerts, journal, logs, sessions};
+use limbwise_server::services::{accounts, alert_lists, alerts, journal, logs, sessions};
 use rand::rngs::StdRng;
 use rand::seq::IndexedRandom;
 use rand::{RngExt, SeedableRng};
@@ -29,21 +30,26 @@ pub async fn seed_history(clinic: &Clinic, patient: &Patient) -> anyhow::Result<
         Ending::StartsLater => today + TimeDelta::days(3),
         _ => today - TimeDelta::days(case.day_count),
     };
+    let user = accounts::get_user(&clinic.state.db, patient.id).await?;
+    let auth_session = accounts::issue_token(&clinic.state.db, clinic.clock.present, user).await?;
     let mut history = History {
         clinic,
         patient,
+        token: BearerToken::new(&auth_session.token),
         program: programs::assign_program(clinic, patient, start_date).await?,
         rng: StdRng::seed_from_u64(case.program_name.bytes().map(u64::from).sum()),
     };
     for age_days in (1..=(today - start_date).num_days()).rev() {
         history.seed_past_day(age_days).await?;
     }
-    history.seed_ending().await
+    history.seed_ending().await?;
+    Ok(accounts::sign_out(&clinic.state, patient.id, history.token).await?)
 }
 
 struct History<'a> {
     clinic: &'a Clinic,
     patient: &'a Patient,
+    token: BearerToken,
     program: Program,
     rng: StdRng,
 }
@@ -147,7 +153,7 @@ impl History<'_> {
     }
 
     async fn save_log(&self, log: SaveLogRequest) -> anyhow::Result<()> {
-        logs::save_log(&self.clinic.state, self.patient.id, Uuid::new_v4(), log).await?;
+        logs::save_log(&self.clinic.state, &self.token, Uuid::new_v4(), log).await?;
         Ok(())
     }
 
