@@ -3,7 +3,7 @@ import { skipToken, useQuery, type QueryClient } from "@tanstack/react-query";
 import { isHighPain } from "../lib/session/sessionMachine";
 import { mergeSessionSummaries } from "../lib/sessionMerge";
 import type { Write } from "../lib/writes";
-import type { SendOutcome } from "../services/queue/WriteQueue";
+import type { QueueDependencies, SendOutcome } from "../services/queue/WriteQueue";
 import { ApiError } from "./apiError";
 import { updateCachedData } from "./cache";
 import {
@@ -31,12 +31,15 @@ export function classifyFailure(error: ApiError): SendOutcome {
   return error.isTransient ? "retry" : "refused";
 }
 
-async function saveAndCacheRecord(
+type CacheUpdate = () => Promise<void>;
+
+/** Resolves with the function that puts the server's record in the cache. */
+async function saveRecord(
   queryClient: QueryClient,
   patientId: string,
   write: Write,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<CacheUpdate> {
   const path = { id: write.id };
   function cacheNotified(pain: number | null, clinicianNotified: boolean): void {
     if (isHighPain(pain)) queryClient.setQueryData(getNotifiedKey(write.id), clinicianNotified);
@@ -45,47 +48,64 @@ async function saveAndCacheRecord(
   switch (write.kind) {
     case "session": {
       const { data } = await saveSession({ path, body: write.body, signal });
-      return cacheSession(queryClient, data);
+      return () => cacheSession(queryClient, data);
     }
     case "log": {
       const { data } = await saveLog({ path, body: write.body, signal });
       cacheNotified(write.body.pain, data.clinicianNotified);
-      return cacheLog(queryClient, patientId, data.log);
+      return () => cacheLog(queryClient, patientId, data.log);
     }
     case "journal": {
       const { data } = await saveJournalEntry({ path, body: write.body, signal });
       cacheNotified(write.body.pain, data.clinicianNotified);
-      return data.entry
-        ? cacheJournalEntry(queryClient, patientId, data.entry)
-        : uncacheJournalEntry(queryClient, patientId, write.id);
+      return () =>
+        data.entry
+          ? cacheJournalEntry(queryClient, patientId, data.entry)
+          : uncacheJournalEntry(queryClient, patientId, write.id);
     }
     case "journalDeletion":
       await deleteJournalEntry({ path, query: { deletedAt: write.deletedAt }, signal });
-      return uncacheJournalEntry(queryClient, patientId, write.id);
+      return () => uncacheJournalEntry(queryClient, patientId, write.id);
   }
 }
 
-/** Sends `write`, and resolves with `confirmed` once the server's record is in the cache. */
-export async function sendWrite(
+/** Connects the write queue to the API and the query cache. */
+export function createWriteSender(
   queryClient: QueryClient,
   patientId: string,
-  write: Write,
-  signal: AbortSignal,
-): Promise<SendOutcome> {
-  try {
-    await saveAndCacheRecord(queryClient, patientId, write, signal);
-  } catch (error) {
-    if (signal.aborted) return "pause";
-    if (error instanceof ApiError) return classifyFailure(error);
-    throw error;
-  }
-  if (write.kind === "session" || write.kind === "log") {
-    await updateCachedData<Progress>(queryClient, progressKeys.detail(patientId), (progress) => ({
-      ...progress,
-      sessions: mergeSessionSummaries(progress.sessions, [write]),
-    }));
-  }
-  return "confirmed";
+): Pick<QueueDependencies, "sendWrite" | "cacheConfirmedWrites"> {
+  const confirmations: { write: Write; updateCache: CacheUpdate }[] = [];
+
+  return {
+    async sendWrite(write, signal) {
+      try {
+        const updateCache = await saveRecord(queryClient, patientId, write, signal);
+        confirmations.push({ write, updateCache });
+        return "confirmed";
+      } catch (error) {
+        if (signal.aborted) return "pause";
+        if (error instanceof ApiError) return classifyFailure(error);
+        throw error;
+      }
+    },
+
+    async cacheConfirmedWrites() {
+      const batch = confirmations.splice(0);
+      for (const { updateCache } of batch) await updateCache();
+
+      const writes = batch.map(({ write }) => write);
+      if (writes.some(({ kind }) => kind === "session" || kind === "log")) {
+        await updateCachedData<Progress>(
+          queryClient,
+          progressKeys.detail(patientId),
+          (progress) => ({
+            ...progress,
+            sessions: mergeSessionSummaries(progress.sessions, writes),
+          }),
+        );
+      }
+    },
+  };
 }
 
 /** Refetches the visible queries that confirmations cancelled or marked as stale. */

@@ -2,7 +2,7 @@ import { onlineManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 
-import { refreshSyncedQueries, sendWrite } from "../api/sync";
+import { createWriteSender, refreshSyncedQueries } from "../api/sync";
 import { useCurrentUser } from "../hooks/useCurrentUser";
 import { usePersistQueryCache } from "../hooks/usePersistQueryCache";
 import { useServices } from "../hooks/useServices";
@@ -23,7 +23,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
     const reportError = (error: unknown): void => crashReporter.recordError(error, "syncRecords");
     const queue = new WriteQueue({
       storage: createQueueStorage(userId),
-      sendWrite: (write, signal) => sendWrite(queryClient, userId, write, signal),
+      ...createWriteSender(queryClient, userId),
       onBatchConfirmed: () => {
         persistQueryCache().catch(reportError);
         refreshSyncedQueries(queryClient).catch(reportError);

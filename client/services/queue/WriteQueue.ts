@@ -5,6 +5,9 @@ import type { QueueItem, QueueStorage } from "./queueStorage";
 const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 60_000;
 
+/** A backlog of at least this many writes leaves the queue in batches, to save a render for each. */
+const BATCH_SIZE = 50;
+
 /** `retry` keeps the write at the head, `pause` stops the queue, `refused` sets the write aside. */
 export type SendOutcome = "confirmed" | "retry" | "pause" | "refused";
 
@@ -17,8 +20,9 @@ export interface QueueSnapshot {
 
 export interface QueueDependencies {
   storage: QueueStorage;
-  /** Resolves with `confirmed` only after the server's record is in the cache. */
   sendWrite(write: Write, signal: AbortSignal): Promise<SendOutcome>;
+  /** Puts the records confirmed so far in the cache. Their writes leave the queue afterwards. */
+  cacheConfirmedWrites(): Promise<void>;
   /** Called when sending stops, if the server confirmed at least one write. */
   onBatchConfirmed(): void;
   reportError(error: unknown): void;
@@ -32,6 +36,7 @@ export class WriteQueue extends Store<QueueSnapshot> {
   private controller: AbortController | undefined;
   private isSending = false;
   private isFlushRequested = false;
+  private hasConfirmed = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -87,44 +92,65 @@ export class WriteQueue extends Store<QueueSnapshot> {
 
   private async sendPendingItems(signal: AbortSignal): Promise<void> {
     this.isSending = true;
-    let hasConfirmed = false;
+    this.hasConfirmed = false;
     let outcome: SendOutcome | undefined;
     do {
       this.isFlushRequested = false;
-      outcome = await this.sendNextItem(signal).catch((error: unknown) => {
+      outcome = await this.sendNextBatch(signal).catch((error: unknown) => {
         this.dependencies.reportError(error);
         return "retry" as const;
       });
-      hasConfirmed ||= outcome === "confirmed";
+
       if (outcome !== "retry") this.failureCount = 0;
     } while (outcome === "confirmed" || outcome === "refused");
     this.isSending = false;
 
     if (!signal.aborted) {
-      if (hasConfirmed) this.dependencies.onBatchConfirmed();
+      if (this.hasConfirmed) this.dependencies.onBatchConfirmed();
       if (outcome === "pause") this.stop();
       if (outcome === "retry") this.scheduleRetry();
     }
     if (this.isFlushRequested) this.flush();
   }
 
-  /** Resolves with `undefined` when nothing is pending or `signal` is aborted. */
-  private async sendNextItem(signal: AbortSignal): Promise<SendOutcome | undefined> {
+  /**
+   * Resolves with the outcome of the last write sent, or with `undefined` when nothing is pending
+   * or `signal` is aborted.
+   */
+  private async sendNextBatch(signal: AbortSignal): Promise<SendOutcome | undefined> {
     await this.updateItems(async (items) => items);
-    const item = this.snapshot.items.find(({ status }) => status === "pending");
-    if (!item || signal.aborted) return undefined;
+    const pendingItems = this.snapshot.items.filter(({ status }) => status === "pending");
+    const batch = pendingItems.slice(0, pendingItems.length >= BATCH_SIZE ? BATCH_SIZE : 1);
+    const confirmedItems: QueueItem[] = [];
+    let outcome: SendOutcome | undefined;
 
-    const outcome = await this.dependencies.sendWrite(item.write, signal);
-    if (signal.aborted) return undefined;
-    if (outcome === "confirmed") {
-      // Each write holds its record's whole state, so it supersedes refused earlier ones.
-      await this.removeItems(
-        ({ sequence, write }) => write.id === item.write.id && sequence <= item.sequence,
-      );
-    } else if (outcome === "refused") {
-      await this.setStatus(({ sequence }) => sequence === item.sequence, "refused");
+    try {
+      for (const item of batch) {
+        if (signal.aborted) break;
+        outcome = await this.dependencies.sendWrite(item.write, signal);
+        if (outcome === "refused" && !signal.aborted) {
+          await this.setStatus(({ sequence }) => sequence === item.sequence, "refused");
+        }
+        if (outcome !== "confirmed") break;
+        confirmedItems.push(item);
+      }
+    } finally {
+      if (confirmedItems.length > 0 && !signal.aborted) await this.removeConfirmed(confirmedItems);
     }
-    return outcome;
+    return signal.aborted ? undefined : outcome;
+  }
+
+  private async removeConfirmed(confirmedItems: QueueItem[]): Promise<void> {
+    await this.dependencies.cacheConfirmedWrites();
+    // Each write holds its record's whole state, so it supersedes refused earlier ones.
+    const lastSequences = new Map(
+      confirmedItems.map(({ write, sequence }) => [write.id, sequence]),
+    );
+    await this.removeItems(
+      ({ write, sequence }) => sequence <= (lastSequences.get(write.id) ?? -1),
+    );
+    this.hasConfirmed = true;
+    this.failureCount = 0;
   }
 
   private scheduleRetry(): void {

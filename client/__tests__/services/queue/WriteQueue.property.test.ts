@@ -57,6 +57,7 @@ it("loses, duplicates and reorders nothing through faults and restarts", async (
       queue = new WriteQueue({
         storage: createQueueStorage("user-1"),
         sendWrite: server.sendWrite,
+        cacheConfirmedWrites: async () => undefined,
         onBatchConfirmed: () => undefined,
         reportError,
       });

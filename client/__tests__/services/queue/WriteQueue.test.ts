@@ -10,11 +10,19 @@ function createQueue({ userId = "user-1", outcomes = [] } = {}) {
   const sendWrite = jest.fn(async () => outcomes.shift() ?? "confirmed");
   const reportError = jest.fn();
   const onBatchConfirmed = jest.fn();
+  const cacheConfirmedWrites = jest.fn();
   const storage = createQueueStorage(userId);
-  const queue = new WriteQueue({ storage, sendWrite, reportError, onBatchConfirmed });
+  const queue = new WriteQueue({
+    storage,
+    sendWrite,
+    cacheConfirmedWrites,
+    reportError,
+    onBatchConfirmed,
+  });
   return {
     queue,
     sendWrite,
+    cacheConfirmedWrites,
     reportError,
     onBatchConfirmed,
     listSentIds: () => sendWrite.mock.calls.map(([write]) => write.id),
@@ -121,3 +129,25 @@ it.each(['{"notes": "private', '{"version":2,"status":"pending"}'])(
     expect(reportError.mock.calls[0][0].message).not.toContain("private");
   },
 );
+
+describe("a backlog", () => {
+  const writes = Array.from({ length: 100 }, (_, index) => buildJournalWrite(`entry-${index}`));
+
+  it("updates the cache once for each batch", async () => {
+    const { cacheConfirmedWrites, listItems } = await runQueue(writes);
+    expect(cacheConfirmedWrites).toHaveBeenCalledTimes(2);
+    expect(listItems()).toEqual([]);
+  });
+
+  it("removes only the confirmed writes of a batch that fails", async () => {
+    const outcomes = ["confirmed", "confirmed", "retry"];
+    const { listItems, onBatchConfirmed } = await runQueue(writes, { outcomes });
+    expect(listItems()).toEqual(writes.slice(2).map(({ id }) => `${id} pending`));
+    expect(onBatchConfirmed).toHaveBeenCalledTimes(1);
+  });
+
+  it("continues past a refused write", async () => {
+    const { listItems } = await runQueue(writes, { outcomes: ["confirmed", "refused"] });
+    expect(listItems()).toEqual(["entry-1 refused"]);
+  });
+});
