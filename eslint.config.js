@@ -2,7 +2,8 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
 
-const TEST_FILES = ["**/__tests__/**", "e2e/**"];
+const PLAYWRIGHT_FILES = ["e2e/**", "load-tests/app/**"];
+const TEST_FILES = ["**/__tests__/**", ...PLAYWRIGHT_FILES];
 
 module.exports = defineConfig([
   globalIgnores([
@@ -56,7 +57,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["e2e/**"],
+    files: PLAYWRIGHT_FILES,
     // A Playwright fixture takes a `use` callback, which is not React's, after a required `{}`.
     rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },

@@ -40,12 +40,15 @@ interface TestFixtures {
 interface WorkerFixtures {
   /** The demo clinic is seeded relative to today, so it runs at real time. */
   hasDemoData: boolean;
+  /** Whether pages follow `clock`. Its replacement timers would distort a measurement. */
+  hasFakeClock: boolean;
   server: TestServer;
   appUrl: string;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   hasDemoData: [false, { scope: "worker" }],
+  hasFakeClock: [true, { scope: "worker" }],
 
   server: [
     async ({ hasDemoData }, use) => {
@@ -88,7 +91,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   api: ({ server, clock }, use) => use(createApi(server.url, clock.now)),
 
-  openApp: async ({ browser, appUrl, server, clock, contexts }, use) => {
+  openApp: async ({ browser, appUrl, server, clock, contexts, hasFakeClock }, use) => {
     const uncaughtErrors: Error[] = [];
 
     await use(async (account, { before, notificationPermission, ...contextOptions } = {}) => {
@@ -107,7 +110,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         ...contextOptions,
       });
       contexts.push(context);
-      await context.clock.install({ time: clock.now() });
+      if (hasFakeClock) await context.clock.install({ time: clock.now() });
 
       const page = await context.newPage();
       page.on("pageerror", (error) => uncaughtErrors.push(error));
