@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { configureHttpClient } from "./api/httpClient";
 import { createQueryClient } from "./api/queryClient";
 import { AppErrorBoundary } from "./components/AppErrorBoundary";
+import { OfflineAnnouncer } from "./components/OfflineAnnouncer";
 import { SystemBars } from "./components/SystemBars";
 import { FONT_ASSETS } from "./constants/fonts";
 import { AccountLoader } from "./context/AccountLoader";
@@ -59,6 +60,7 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <RootProviders services={services}>
       <SystemBars />
+      <OfflineAnnouncer />
       <AppErrorBoundary>
         <AuthProvider cleanUp={cleanUpAccount}>
           <AppContent />

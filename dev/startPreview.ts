@@ -1,3 +1,5 @@
+import { AccessibilityInfo, Appearance } from "react-native";
+
 import { registerApp } from "../client/registerApp";
 import { getDevApiUrl } from "./apiUrl";
 import { PREVIEW_STORAGE_KEYS } from "./previewStorage";
@@ -10,6 +12,10 @@ import { browserTokenStorage } from "./standIns/tokenStorage";
 
 // A multiline input grows with its text on a phone.
 document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content }</style>");
+
+// react-native-web lacks these two functions, and a browser has no use for them.
+AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
+Object.assign(Appearance, { setColorScheme: () => undefined });
 
 registerApp({
   apiUrl: localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
 import { App } from "../App";
+import { TAB_ROLE } from "../constants/accessibility";
 import { writeCredentials } from "../services/credentialStore";
 import { getAccountStorageKey } from "../services/storageKeys";
 import { buildUser } from "./support/builders";
@@ -16,7 +16,6 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
 }));
 
-const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 const user = buildUser();
 const UNSENT_KEY = getAccountStorageKey(user.id, "unsent");
 

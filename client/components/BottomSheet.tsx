@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -89,6 +89,10 @@ function SheetPanel({
   useEffect(() => {
     offsetY.set(withTiming(visible ? 0 : SLIDE_DISTANCE, SLIDE_TIMING));
   }, [visible, offsetY]);
+
+  // KeyboardAvoidingView tracks only a keyboard that opens after it mounts; an earlier one would
+  // cover the sheet's buttons.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   // Modal's onDismiss is iOS-only, but every platform unmounts the content after dismissal.
   useEffect(() => () => onHidden?.(), [onHidden]);

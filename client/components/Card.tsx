@@ -45,6 +45,8 @@ export function Card({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
+    // Without a stacking context, a phone draws the gradient behind the card's own background.
+    isolation: "isolate",
     backgroundColor: colors.surfaceBottom,
     borderRadius: Radius.card,
     borderWidth: 1,

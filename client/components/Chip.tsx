@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { TAB_ROLE } from "../constants/accessibility";
 import { Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { Icon, type IconName } from "./Icon";
@@ -36,7 +37,7 @@ export function Chip({
 
   return (
     <PressableScale
-      role={role}
+      role={role === "tab" ? TAB_ROLE : role}
       accessibilityLabel={accessibilityLabel}
       haptic="selection"
       pressedScale={0.95}

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Size, Spacing } from "../constants/theme";
+import { useHasLargeText } from "../hooks/useFontScale";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
-export const HEADER_HEIGHT = 52;
+const MIN_HEIGHT = 52;
 
 export interface HeaderProps {
   title?: string;
@@ -21,6 +22,7 @@ export interface HeaderProps {
 export function Header({ title, leading, onLeadingPress, trailing }: HeaderProps): ReactElement {
   const { t } = useTranslation("common");
   const navigation = use(NavigationContext);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
       <View style={styles.slot}>
@@ -40,7 +42,7 @@ export function Header({ title, leading, onLeadingPress, trailing }: HeaderProps
           variant="header"
           role="heading"
           align="center"
-          numberOfLines={1}
+          numberOfLines={hasLargeText ? 2 : 1}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    height: HEADER_HEIGHT,
+    minHeight: MIN_HEIGHT,
     paddingHorizontal: Spacing.xs,
   },
   slot: { flexDirection: "row", alignItems: "center", minWidth: Size.sessionTouchTarget },

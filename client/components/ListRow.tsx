@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Size, Spacing } from "../constants/theme";
+import { useHasLargeText } from "../hooks/useFontScale";
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
 import { Text } from "./Text";
@@ -14,6 +15,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   icon?: IconName;
   trailing?: ReactNode;
+  /** Shown at the end of the row, or under the subtitle when text is large. */
+  badges?: ReactNode;
   value?: string;
   onPress?: () => void;
   showChevron?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   leading,
   icon,
   trailing,
+  badges,
   value,
   onPress,
   showChevron = onPress !== undefined,
@@ -38,21 +42,29 @@ export function ListRow({
   titleLines,
 }: ListRowProps): ReactElement {
   const color = destructive ? "danger" : "text";
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.body}>
-        <Text variant="bodyStrong" color={color} numberOfLines={titleLines}>
+        <Text
+          variant="bodyStrong"
+          color={color}
+          numberOfLines={hasLargeText ? undefined : titleLines}
+        >
           {title}
         </Text>
         {typeof subtitle === "string" ? <Text variant="secondary">{subtitle}</Text> : subtitle}
+        {hasLargeText && value !== undefined && <Text color="textSubtle">{value}</Text>}
+        {hasLargeText && badges ? <View style={styles.stackedBadges}>{badges}</View> : null}
       </View>
-      {value !== undefined && (
+      {!hasLargeText && value !== undefined && (
         <Text color="textSubtle" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       )}
+      {!hasLargeText && badges}
       {trailing}
       {showChevron && <Icon name="chevron-right" color="textSubtle" />}
     </>
@@ -98,4 +110,10 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 1 },
   value: { maxWidth: "48%" },
+  stackedBadges: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: Spacing.sm,
+    marginTop: Spacing.xs,
+  },
 });

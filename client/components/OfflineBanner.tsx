@@ -13,7 +13,7 @@ export function OfflineBanner(): ReactElement | null {
   const styles = useStyles();
   if (useIsOnline()) return null;
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner}>
+    <View accessible role="status" style={styles.banner}>
       <Icon name="wifi-off" size={15} color="warning" />
       <Text variant="secondaryStrong" color="warning">
         {t("offline")}

@@ -13,6 +13,7 @@ import { Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useTheme } from "../hooks/useTheme";
 import { playHaptic } from "../services/haptics";
+import { announceMessage } from "../services/screenReader";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -65,6 +66,12 @@ export function ScoreSlider({
     onChange(clampedScore);
   }
 
+  function stepScore(step: -1 | 1): void {
+    commitScore(score + step);
+    // Focus stays on the button, which has no value for the screen reader to read.
+    announceMessage(String(Math.max(0, score + step)));
+  }
+
   return (
     <Container style={styles.container}>
       <View style={isStacked ? styles.stackedHeader : styles.header}>
@@ -79,7 +86,7 @@ export function ScoreSlider({
             size={Size.sessionTouchTarget}
             accessibilityLabel={t("controls.decrease", { label: noun })}
             disabled={value === 0}
-            onPress={() => commitScore(score - 1)}
+            onPress={() => stepScore(-1)}
           />
           <Text
             variant="numberLarge"
@@ -96,7 +103,7 @@ export function ScoreSlider({
             size={Size.sessionTouchTarget}
             accessibilityLabel={t("controls.increase", { label: noun })}
             disabled={value === MAX_SCORE}
-            onPress={() => commitScore(score + 1)}
+            onPress={() => stepScore(1)}
           />
         </View>
       </View>

@@ -95,6 +95,8 @@ function ScrollingContent({
   return (
     <KeyboardAwareScrollView
       {...listProps}
+      // This view scrolls clear of the keyboard, which can therefore stay open.
+      onScrollBeginDrag={undefined}
       bottomOffset={keyboardOffset + Spacing.xxl}
       style={styles.fill}
       contentContainerStyle={[contentContainerStyle, styles.content]}

@@ -1,14 +1,19 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
+import { clamp } from "react-native-reanimated";
 
 import { Fonts, Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useFontScale } from "../hooks/useFontScale";
+import { announceMessage } from "../services/screenReader";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
 
 const BUTTON_WIDTH = 36;
+/** Fits three digits at the default text size. */
+const INPUT_WIDTH = 33;
 
 interface StepperProps {
   label: string;
@@ -34,12 +39,18 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation("common");
   const styles = useStyles();
+  const inputWidth = INPUT_WIDTH * useFontScale();
   // Holds incomplete input, such as an empty field, until the field loses focus.
   const [draftText, setDraftText] = useState<string | null>(null);
 
   function commitValue(nextValue: number): void {
     setDraftText(null);
-    onChange(Math.min(max, Math.max(min, nextValue)));
+    onChange(clamp(nextValue, min, max));
+  }
+
+  function stepValue(difference: number): void {
+    commitValue(value + difference);
+    announceMessage(String(clamp(value + difference, min, max)));
   }
 
   function handleChangeText(text: string): void {
@@ -59,7 +70,7 @@ export function Stepper({
           iconSize={18}
           accessibilityLabel={t("controls.decrease", { label: accessibilityLabel })}
           disabled={value <= min}
-          onPress={() => commitValue(value - step)}
+          onPress={() => stepValue(-step)}
           hitSlop={Spacing.xs}
           style={styles.button}
         />
@@ -67,17 +78,19 @@ export function Stepper({
           accessibilityLabel={accessibilityLabel}
           value={draftText ?? String(value)}
           inputMode="numeric"
+          // The iOS number pad has no return key; this adds a Done button above it.
+          returnKeyType="done"
           selectTextOnFocus
           onChangeText={handleChangeText}
           onBlur={() => setDraftText(null)}
-          style={styles.input}
+          style={[styles.input, { width: inputWidth, minWidth: inputWidth }]}
         />
         <IconButton
           icon="plus"
           iconSize={18}
           accessibilityLabel={t("controls.increase", { label: accessibilityLabel })}
           disabled={value >= max}
-          onPress={() => commitValue(value + step)}
+          onPress={() => stepValue(step)}
           hitSlop={Spacing.xs}
           style={styles.button}
         />
@@ -96,8 +109,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   button: { width: BUTTON_WIDTH },
   input: {
-    width: 33,
-    minWidth: 33,
     minHeight: Size.touchTarget,
     fontFamily: Fonts.mono,
     fontSize: 18,

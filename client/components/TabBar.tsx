@@ -8,6 +8,7 @@ import { use, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
+import { TAB_ROLE } from "../constants/accessibility";
 import { Radius, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useTheme } from "../hooks/useTheme";
@@ -80,8 +81,7 @@ function Tab({ options, focused, onPress }: TabProps): ReactElement {
 
   return (
     <PressableScale
-      // VoiceOver gives the "tab" role no trait, so iOS uses a selectable button.
-      role={Platform.OS === "ios" ? "button" : "tab"}
+      role={TAB_ROLE}
       aria-selected={focused}
       accessibilityLabel={badge ? t("controls.tabWithBadge", { title, badge }) : title}
       accessibilityShowsLargeContentViewer

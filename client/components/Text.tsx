@@ -6,10 +6,8 @@ import {
 } from "react-native";
 
 import type { ColorToken } from "../constants/palettes";
-import { Typography, type TextVariant } from "../constants/theme";
+import { MAX_FONT_SCALE, Typography, type TextVariant } from "../constants/theme";
 import { useTheme } from "../hooks/useTheme";
-
-export const MAX_FONT_SCALE = 2;
 
 const SUBTLE_VARIANTS: readonly TextVariant[] = ["secondary", "caption", "label"];
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Fonts, Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
-import { useAnnouncement } from "../hooks/useAnnouncement";
+import { FieldError } from "./FieldError";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextInput, type TextInputProps } from "./TextInput";
@@ -34,7 +34,6 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  useAnnouncement(error);
 
   return (
     <View style={variant === "box" && styles.field}>
@@ -77,11 +76,7 @@ export function TextField({
           />
         )}
       </View>
-      {error ? (
-        <Text variant="secondary" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </View>
   );

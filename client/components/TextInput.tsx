@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, TextInput as NativeTextInput } from "react-native";
 
-import { Fonts } from "../constants/theme";
+import { Fonts, MAX_FONT_SCALE } from "../constants/theme";
 import { useTheme } from "../hooks/useTheme";
-import { MAX_FONT_SCALE } from "./Text";
 
 export type TextInputProps = ComponentProps<typeof NativeTextInput>;
 

@@ -6,6 +6,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { Radius, Size, Spacing } from "../constants/theme";
 import { ToastStateContext } from "../context/ToastContext";
 import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useHasLargeText } from "../hooks/useFontScale";
 import { useToast } from "../hooks/useToast";
 import { Icon } from "./Icon";
 import { PressableScale } from "./PressableScale";
@@ -36,6 +37,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   const showToast = useToast();
   const isFocused = useIsScreenFocused();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   if (!toast || !isFocused) return null;
 
   const { message, tone = "neutral", action } = toast;
@@ -48,16 +50,20 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
         key={message}
         entering={FadeInDown.duration(180)}
         role="status"
-        style={[styles.toast, tone === "error" && styles.error]}
+        style={[
+          styles.toast,
+          hasLargeText && styles.stackedToast,
+          tone === "error" && styles.error,
+        ]}
       >
-        <Icon name={TONE_ICONS[tone]} color={color} />
+        {!hasLargeText && <Icon name={TONE_ICONS[tone]} color={color} />}
         <Text color={color} style={styles.message}>
           {message}
         </Text>
         {action && (
           <PressableScale
             accessibilityLabel={action.label}
-            style={styles.action}
+            style={[styles.action, hasLargeText && styles.stackedAction]}
             onPress={() => {
               showToast(null);
               action.onPress();
@@ -85,8 +91,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primary,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
+  stackedToast: { flexDirection: "column", alignItems: "flex-start", gap: 0 },
   error: { backgroundColor: colors.badge },
-  message: { flex: 1, paddingVertical: Spacing.lg },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: Spacing.lg },
   action: { minHeight: Size.touchTarget, minWidth: Size.touchTarget, justifyContent: "center" },
+  stackedAction: { alignSelf: "flex-end", marginBottom: Spacing.md },
   actionLabel: { textDecorationLine: "underline" },
 }));

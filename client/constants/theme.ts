@@ -18,6 +18,7 @@ export const Radius = { sm: 8, md: 14, card: 20, pill: 999 } as const;
 export const Size = { touchTarget: 44, sessionTouchTarget: 56, button: 54 } as const;
 
 export const DISABLED_OPACITY = 0.4;
+export const MAX_FONT_SCALE = 2;
 
 export const Fonts = {
   title: "Oswald_600SemiBold",

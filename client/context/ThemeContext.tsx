@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance, useColorScheme } from "react-native";
 import { z } from "zod";
 
 import { DARK_THEME, LIGHT_THEME, type Theme } from "../constants/theme";
@@ -37,6 +37,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
       setPreference(storedPreferenceSchema.parse(stored)),
     );
   }, []);
+
+  // Dialogs, the share sheet and Android's navigation bar follow the native colour scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === "system" ? "auto" : preference);
+  }, [preference]);
 
   const value = useMemo<ThemeContextValue>(() => {
     const scheme = preference === "system" ? systemScheme : preference;

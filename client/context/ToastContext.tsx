@@ -1,7 +1,7 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { playHaptic } from "../services/haptics";
+import { announceMessage } from "../services/screenReader";
 
 const TIMEOUT_MS = 4000;
 const EXTENDED_TIMEOUT_MS = 10_000;
@@ -24,7 +24,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     if (toast.tone === "success" || toast.tone === "error") playHaptic(toast.tone);
     const timeoutMs = toast.action || toast.tone === "error" ? EXTENDED_TIMEOUT_MS : TIMEOUT_MS;
     const timer = setTimeout(() => setToast(null), timeoutMs);

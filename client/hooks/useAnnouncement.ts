@@ -1,9 +1,10 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+
+import { announceMessage } from "../services/screenReader";
 
 /** Announces `message` to the screen reader each time it changes to a non-empty value. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

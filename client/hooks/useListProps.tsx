@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { RefreshControl, type ScrollViewProps } from "react-native";
+import { Keyboard, RefreshControl, type ScrollViewProps } from "react-native";
 
 import { Spacing } from "../constants/theme";
 import { useBottomInset } from "./useBottomInset";
@@ -8,7 +8,11 @@ import { useTheme } from "./useTheme";
 
 type ListProps = Pick<
   ScrollViewProps,
-  "contentContainerStyle" | "keyboardShouldPersistTaps" | "refreshControl" | "tabIndex"
+  | "contentContainerStyle"
+  | "keyboardShouldPersistTaps"
+  | "onScrollBeginDrag"
+  | "refreshControl"
+  | "tabIndex"
 >;
 
 /**
@@ -29,6 +33,8 @@ export function useListProps(onRefresh?: () => Promise<unknown>): ListProps {
       paddingBottom: bottomInset + Spacing.lg,
     },
     keyboardShouldPersistTaps: "handled",
+    // The keyboard of a search field would cover the last rows.
+    onScrollBeginDrag: () => Keyboard.dismiss(),
     // Lets a hardware keyboard scroll content that has no controls.
     tabIndex: 0,
     refreshControl: onRefresh && (

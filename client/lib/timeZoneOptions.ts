@@ -40,3 +40,13 @@ export function isTimeZoneSupported(timeZone: string): boolean {
     return false;
   }
 }
+
+/**
+ * Returns `timeZone` if this phone has it. Otherwise returns a zone with the same rules, such as
+ * Europe/Kiev for Europe/Kyiv, and failing that UTC: a user's zone can come from a newer phone.
+ */
+export function resolveSupportedZone(timeZone: string): string {
+  if (isTimeZoneSupported(timeZone)) return timeZone;
+  const aliases = rawTimeZones.find(({ group }) => group.includes(timeZone))?.group ?? [];
+  return aliases.find(isTimeZoneSupported) ?? "UTC";
+}

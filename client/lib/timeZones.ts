@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import type { CalendarDate } from "./dates";
+import { resolveSupportedZone } from "./timeZoneOptions";
 
 /** A point in time: a Date, an ISO 8601 string with an offset, or epoch milliseconds. */
 export type Instant = Date | string | number;
@@ -13,7 +14,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: resolveSupportedZone(timeZone),
       hour12: false,
       year: "numeric",
       month: "numeric",

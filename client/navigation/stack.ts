@@ -7,5 +7,9 @@ import type { RootStackParamList } from "./routes";
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** `Screen` draws the header. */
-export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  // `Screen` draws the header.
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which competes with dragging over a chart.
+  fullScreenGestureEnabled: false,
+};

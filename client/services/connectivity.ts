@@ -10,9 +10,11 @@ export function trackConnectivity(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      setFocused(state === "active");
+      // iOS reports no network change to a backgrounded app, which could then stay offline.
+      if (state === "active") void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

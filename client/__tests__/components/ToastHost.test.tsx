@@ -29,7 +29,9 @@ async function openToast() {
 
 test("a toast is announced to screen readers", async () => {
   await openToast();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Removed");
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith("Removed", {
+    queue: true,
+  });
 });
 
 test("a toast's action runs and dismisses the toast", async () => {

@@ -1,4 +1,5 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
+import { Appearance } from "react-native";
 
 import { ThemeProvider } from "../../context/ThemeContext";
 import { useTheme } from "../../hooks/useTheme";
@@ -19,4 +20,12 @@ test("the chosen theme survives a restart", async () => {
 
   const { result } = await renderTheme();
   await waitFor(() => expect(result.current.isDark).toBe(true));
+});
+
+test("native dialogs follow the chosen theme", async () => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+  const { result } = await renderTheme();
+  await act(() => result.current.setPreference("dark"));
+  await act(() => result.current.setPreference("system"));
+  expect(setColorScheme.mock.calls.slice(-2)).toEqual([["dark"], ["auto"]]);
 });

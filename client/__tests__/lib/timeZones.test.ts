@@ -21,3 +21,25 @@ test.each([
 ])("resolves %s", (_name, date, time, timeZone, expected) => {
   expect(getInstantInZone(date, time, timeZone)).toEqual(new Date(expected));
 });
+
+describe("on a phone whose zone data is older than the user's zone", () => {
+  const { DateTimeFormat } = Intl;
+
+  beforeEach(() =>
+    jest.spyOn(Intl, "DateTimeFormat").mockImplementation((locale, options) => {
+      if (["Europe/Kyiv", "America/Ciudad_Juarez"].includes(options.timeZone)) {
+        throw new RangeError("Invalid timezone name");
+      }
+      return new DateTimeFormat(locale, options);
+    }),
+  );
+  afterEach(() => jest.restoreAllMocks());
+
+  test("a renamed zone uses its earlier name", () => {
+    expect(getTimeInZone("2027-03-01T09:00:00Z", "Europe/Kyiv")).toBe("11:00");
+  });
+
+  test("a zone with no other name uses UTC", () => {
+    expect(getTimeInZone("2027-03-01T09:00:00Z", "America/Ciudad_Juarez")).toBe("09:00");
+  });
+});

@@ -22,3 +22,9 @@ test.each([
   AppState.addEventListener.mock.lastCall[1](state);
   expect(focusManager.isFocused()).toBe(expected);
 });
+
+test("the network is read again on foreground", () => {
+  NetInfo.refresh.mockClear();
+  AppState.addEventListener.mock.lastCall[1]("active");
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});

@@ -15,6 +15,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+// The preset's mock of the native module lacks Android's touch feedback.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
 require("react-native-reanimated").setUpTests();

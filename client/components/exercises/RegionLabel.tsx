@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Region } from "../../constants/regions";
 import { Typography } from "../../constants/theme";
+import { useFontScale } from "../../hooks/useFontScale";
 import { RegionDot } from "../RegionDot";
 import { Text } from "../Text";
 
@@ -15,7 +16,7 @@ interface RegionLabelProps {
 
 export function RegionLabel({ region, detail }: RegionLabelProps): ReactElement {
   const { t } = useTranslation("common");
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       <View style={[styles.dot, { height: Typography.secondary.lineHeight * fontScale }]}>

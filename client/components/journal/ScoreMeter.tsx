@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import {
   HIGH_PAIN_THRESHOLD,
@@ -10,6 +10,7 @@ import {
 } from "../../constants/scores";
 import { Radius, Spacing } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/createThemedStyles";
+import { useFontScale } from "../../hooks/useFontScale";
 import { useTheme } from "../../hooks/useTheme";
 import { Text } from "../Text";
 
@@ -24,7 +25,7 @@ interface ScoreMeterProps {
 export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const styles = useStyles();
   const name = t(`common:scores.${kind}.name`);
   const isHighPain = kind === "pain" && value >= HIGH_PAIN_THRESHOLD;

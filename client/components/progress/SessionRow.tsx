@@ -47,7 +47,7 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
           <SyncStateLabel recordId={session.id} hideWhenSent />
         </>
       }
-      trailing={
+      badges={
         <>
           {hasNote && <Icon name="message-square" size={16} color="textSubtle" />}
           {pain !== null && <PainBadge pain={pain} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks/useFontScale";
 
 interface FactListProps {
   /** A fact without a value is omitted. */
@@ -10,16 +11,17 @@ interface FactListProps {
 }
 
 export function FactList({ facts }: FactListProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <>
       {facts
         .filter(({ value }) => value)
         .map(({ label, value }) => (
-          <View key={label} accessible style={styles.row}>
-            <Text color="textSubtle" style={styles.label}>
+          <View key={label} accessible style={!hasLargeText && styles.row}>
+            <Text color="textSubtle" style={!hasLargeText && styles.label}>
               {label}
             </Text>
-            <Text style={styles.value}>{value}</Text>
+            <Text style={!hasLargeText && styles.value}>{value}</Text>
           </View>
         ))}
     </>

@@ -29,9 +29,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
           subtitle={
             <>
               <Text variant="secondary">{t(`roles.${role}`)}</Text>
-              <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
-                {email}
-              </Text>
+              <Text variant="secondary">{email}</Text>
             </>
           }
           leading={<Avatar name={displayName} />}

@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import type { Alert } from "../../../api/generated";
+import { TAB_ROLE } from "../../../constants/accessibility";
 import { AlertsScreen } from "../../../screens/clinician/alerts/AlertsScreen";
 import { ClinicianEventListener } from "../../../screens/clinician/ClinicianEventListener";
 import { buildAlert, buildPatientOverview, SUNDAY_NOON } from "../../support/clinicianBuilders";
@@ -82,7 +83,7 @@ test.each([
 
 test("acknowledged alerts stay readable", async () => {
   await renderAlerts([]);
-  await userEvent.press(screen.getByRole("tab", { name: "Acknowledged" }));
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: "Acknowledged" }));
   expect(await screen.findByText("Acknowledged · Today, 12:00")).toBeOnTheScreen();
 });
 

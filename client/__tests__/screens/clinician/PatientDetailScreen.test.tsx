@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
+import { TAB_ROLE } from "../../../constants/accessibility";
 import { PatientDetailScreen } from "../../../screens/clinician/patientDetail/PatientDetailScreen";
 import { buildPatientOverview, buildRecommendation } from "../../support/clinicianBuilders";
 import {
@@ -87,7 +88,7 @@ test.each([
   ["Exercises", "3 × 12"],
 ])('the %s section shows "%s"', async (name, expectedText) => {
   await renderPatient();
-  await userEvent.press(await screen.findByRole("tab", { name }));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 

@@ -6,10 +6,10 @@ import type { Exercise } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { ExerciseToolbar } from "../../../components/exercises/ExerciseToolbar";
 import { NoMatchingExercises } from "../../../components/exercises/NoMatchingExercises";
+import { FieldError } from "../../../components/FieldError";
 import { GroupedRow } from "../../../components/GroupedRow";
 import { QueryState } from "../../../components/QueryState";
 import { SkeletonRows } from "../../../components/Skeleton";
-import { Text } from "../../../components/Text";
 import { PROGRAM_LIMITS } from "../../../constants/programs";
 import { useExerciseSearch } from "../../../hooks/useExerciseSearch";
 import { useListProps } from "../../../hooks/useListProps";
@@ -56,9 +56,10 @@ export function ExercisePicker({
       footer={
         <>
           {isOverLimit && (
-            <Text variant="secondary" color="danger" align="center" role="alert">
-              {t("picker.limit", { count: PROGRAM_LIMITS.prescriptionCount })}
-            </Text>
+            <FieldError
+              align="center"
+              message={t("picker.limit", { count: PROGRAM_LIMITS.prescriptionCount })}
+            />
           )}
           <Button
             label={count === 0 ? t("picker.addNone") : t("picker.add", { count })}

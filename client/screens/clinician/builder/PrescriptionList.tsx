@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type FlatList } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import ReorderableList from "react-native-reorderable-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
+import { type PrescriptionValues } from "../../../lib/programForm";
 import { formatProgramDetails } from "../../../lib/programFormat";
 import { useBuilder } from "./BuilderContext";
 import { ExercisePicker } from "./ExercisePicker";
@@ -31,6 +32,16 @@ export function PrescriptionList({ header }: { header: ReactNode }): ReactElemen
   const keyboardHeight = useKeyboardState((state) => state.height);
   const marginBottom = Math.max(0, keyboardHeight - useSafeAreaInsets().bottom);
   const count = prescriptions.length;
+  const listRef = useRef<FlatList<PrescriptionValues>>(null);
+  const focusedIndex = useRef<number | null>(null);
+
+  // iOS leaves a focused field where it is when the list shrinks above the keyboard.
+  function revealFocusedRow(): void {
+    const index = focusedIndex.current;
+    if (keyboardHeight > 0 && index !== null && index < count) {
+      listRef.current?.scrollToIndex({ index, viewPosition: 1 });
+    }
+  }
 
   const listHeader = (
     <View style={styles.header}>
@@ -54,27 +65,33 @@ export function PrescriptionList({ header }: { header: ReactNode }): ReactElemen
   );
 
   return (
-    <View style={[styles.fill, { marginBottom }]}>
+    <View style={[styles.fill, { marginBottom }]} onLayout={revealFocusedRow}>
       <ReorderableList
         {...listProps}
+        ref={listRef}
         data={prescriptions}
         keyExtractor={(item) => item.prescriptionKey}
         onReorder={({ from, to }) => actions.move(from, to)}
         renderItem={({ item, index }) => (
-          <PrescriptionRow
-            prescription={item}
-            index={index}
-            count={count}
-            isOpen={item.prescriptionKey === openKey}
-            actions={actions}
-            onToggle={() =>
-              setOpenKey(item.prescriptionKey === openKey ? null : item.prescriptionKey)
-            }
-            onOpenOptions={() => {
-              setOptionsKey(item.prescriptionKey);
-              setOverlay("prescriptionOptions");
-            }}
-          />
+          <View
+            onFocus={() => (focusedIndex.current = index)}
+            onBlur={() => (focusedIndex.current = null)}
+          >
+            <PrescriptionRow
+              prescription={item}
+              index={index}
+              count={count}
+              isOpen={item.prescriptionKey === openKey}
+              actions={actions}
+              onToggle={() =>
+                setOpenKey(item.prescriptionKey === openKey ? null : item.prescriptionKey)
+              }
+              onOpenOptions={() => {
+                setOptionsKey(item.prescriptionKey);
+                setOverlay("prescriptionOptions");
+              }}
+            />
+          </View>
         )}
         ListHeaderComponent={listHeader}
         ListFooterComponent={count > 0 ? <ProgramExtras /> : <StartingPoints />}

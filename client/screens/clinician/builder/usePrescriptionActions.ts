@@ -1,7 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { reorderItems } from "react-native-reorderable-list";
 
 import type { BodySide, Exercise } from "../../../api/generated";
@@ -12,6 +11,7 @@ import {
   type PrescriptionValues,
   type ProgramFormValues,
 } from "../../../lib/programForm";
+import { announceMessage } from "../../../services/screenReader";
 
 export interface PrescriptionActions {
   /** Returns the key of the first added prescription. */
@@ -77,9 +77,7 @@ export function usePrescriptionActions(
     move(fromIndex, toIndex) {
       const items = reorderItems(getItems(), fromIndex, toIndex);
       setItems(items);
-      AccessibilityInfo.announceForAccessibility(
-        t("row.position", { position: toIndex + 1, total: items.length }),
-      );
+      announceMessage(t("row.position", { position: toIndex + 1, total: items.length }));
     },
 
     remove(index) {

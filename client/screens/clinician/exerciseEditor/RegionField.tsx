@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Chip } from "../../../components/Chip";
 import { ChipRow } from "../../../components/ChipRow";
+import { FieldError } from "../../../components/FieldError";
 import { RegionDot } from "../../../components/RegionDot";
 import { Text } from "../../../components/Text";
 import { REGIONS } from "../../../constants/regions";
@@ -28,11 +29,7 @@ export function RegionField({ control }: { control: Control<ExerciseFormValues> 
           />
         ))}
       </ChipRow>
-      {fieldState.error && (
-        <Text variant="secondary" color="danger" role="alert">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { ExerciseLog } from "../../../api/generated";
 import { Badge } from "../../../components/Badge";
@@ -30,8 +30,8 @@ export function ExerciseLogRow({ log, timeZone, today }: ExerciseLogRowProps): R
       <ListRow
         title={formatDateHeading(getDateInZone(log.loggedAt, timeZone), today)}
         subtitle={log.completed ? formatDose(log) : skippedText}
-        trailing={
-          <View style={styles.scores}>
+        badges={
+          <>
             {log.rpe !== null && (
               <Badge
                 label={t("common:scores.namedValue", {
@@ -41,20 +41,10 @@ export function ExerciseLogRow({ log, timeZone, today }: ExerciseLogRowProps): R
               />
             )}
             {log.pain !== null && <PainBadge pain={log.pain} />}
-          </View>
+          </>
         }
       />
       <RowNote text={log.note} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  scores: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    gap: 6,
-    maxWidth: "55%",
-  },
-});

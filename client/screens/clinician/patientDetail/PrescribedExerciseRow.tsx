@@ -38,7 +38,7 @@ export function PrescribedExerciseRow({
         .filter(Boolean)
         .join(", ")}
       leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
-      trailing={pain !== null && <PainBadge pain={pain} />}
+      badges={pain !== null && <PainBadge pain={pain} />}
       showChevron={pain === null}
       onPress={() =>
         navigation.navigate("ExerciseHistory", {

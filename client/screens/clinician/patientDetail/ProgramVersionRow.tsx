@@ -43,9 +43,7 @@ export function ProgramVersionRow({
       <ListRow
         title={t("versions.title", { version: program.version, date })}
         subtitle={`${program.name} · ${formatWeekdays(program.weekdays)}`}
-        trailing={
-          program.status === "active" && <Badge tone="accent" label={t("versions.active")} />
-        }
+        badges={program.status === "active" && <Badge tone="accent" label={t("versions.active")} />}
       />
       {isComparable && (
         <View style={styles.changes}>

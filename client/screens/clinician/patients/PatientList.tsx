@@ -42,6 +42,7 @@ export function PatientList({
       extraData={now}
       stickySectionHeadersEnabled={false}
       initialNumToRender={14}
+      windowSize={7}
       keyExtractor={(item) => ("code" in item ? item.code : item.patient.id)}
       renderSectionHeader={({ section }) => (
         <SectionLabel style={styles.sectionLabel}>{t(`groups.${section.key}`)}</SectionLabel>

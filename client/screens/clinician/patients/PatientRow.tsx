@@ -7,6 +7,8 @@ import { Avatar } from "../../../components/Avatar";
 import { ListRow } from "../../../components/ListRow";
 import { PainBadge } from "../../../components/PainBadge";
 import { Text } from "../../../components/Text";
+import { Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { formatPercent } from "../../../lib/progressFormat";
 import type { TriagedPatient } from "../../../lib/triage";
 import { formatTriageStatus } from "../../../lib/triageFormat";
@@ -22,6 +24,7 @@ export const PatientRow = memo(function PatientRow({
 }: PatientRowProps): ReactElement {
   const { t } = useTranslation("patients");
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { patient, adherencePercent } = triagedPatient;
   const { displayName, latestPain, openAlert } = patient;
   const status = formatTriageStatus(triagedPatient, now);
@@ -45,8 +48,8 @@ export const PatientRow = memo(function PatientRow({
       }
       accessibilityLabel={labelParts.filter(Boolean).join(", ")}
       leading={<Avatar name={displayName} hasAlert={openAlert !== null} />}
-      trailing={
-        <View style={styles.scores}>
+      badges={
+        <View style={hasLargeText ? styles.inlineScores : styles.scores}>
           {latestPain && <PainBadge pain={latestPain.pain} />}
           <Text variant="number" color="textSubtle" style={styles.percent}>
             {percent}
@@ -62,5 +65,6 @@ export const PatientRow = memo(function PatientRow({
 const styles = StyleSheet.create({
   status: { fontSize: 13, lineHeight: 18 },
   scores: { alignItems: "flex-end", gap: 1 },
+  inlineScores: { flexDirection: "row", alignItems: "center", gap: Spacing.sm },
   percent: { fontSize: 14 },
 });

@@ -149,7 +149,8 @@ export function Chat({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // The list slides up with the keyboard, and must not draw over the header meanwhile.
+  fill: { flex: 1, overflow: "hidden" },
   list: { flexGrow: 1, paddingHorizontal: Spacing.lg },
   day: { paddingTop: Spacing.lg, paddingBottom: Spacing.sm },
   loadEarlier: { alignSelf: "center", marginTop: Spacing.sm },

@@ -46,6 +46,7 @@ export function JournalList({ entries, query }: JournalListProps): ReactElement 
     <FlatList
       {...listProps}
       data={entries}
+      windowSize={5}
       keyExtractor={(entry) => entry.id}
       onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}

@@ -18,7 +18,6 @@ import { useNow } from "../../../hooks/useNow";
 import { useToast } from "../../../hooks/useToast";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { isEntryEditable, JOURNAL_SCORE_KINDS } from "../../../lib/journal";
-import { playHaptic } from "../../../services/haptics";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { EditWindowNote } from "./EditWindowNote";
 import { type JournalFormOutput, journalFormSchema } from "./journalFormSchema";
@@ -61,7 +60,6 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
     const onSuccess = (): void => {
       if (values.pain >= HIGH_PAIN_THRESHOLD && values.pain !== editedEntry?.pain)
         return onHighPainSaved(id);
-      playHaptic("success");
       showToast({ message: t("form.saved"), tone: "success" });
       leaveForm();
     };

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Text } from "../../../components/Text";
+import { useFontScale } from "../../../hooks/useFontScale";
 import { formatPercent } from "../../../lib/progressFormat";
 
 export const RING_SIZE = 72;
@@ -15,7 +16,7 @@ interface AdherenceRingProps {
 
 export function AdherenceRing({ days, percent }: AdherenceRingProps): ReactElement {
   const { t } = useTranslation("progress");
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const label =
     percent === null
       ? t("adherence.unscheduledLabel", { days })

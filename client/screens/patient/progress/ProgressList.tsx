@@ -54,6 +54,7 @@ export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactE
     <FlatList
       {...listProps}
       data={sessions}
+      windowSize={5}
       keyExtractor={(session) => session.id}
       ListHeaderComponent={header}
       onEndReached={() => loadNextPage(historyQuery)}

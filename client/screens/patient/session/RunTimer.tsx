@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Text } from "../../../components/Text";
@@ -15,8 +15,6 @@ import { useRunProgress } from "./useRunProgress";
 
 const RING_SIZE = 196;
 const COMPACT_RING_SIZE = 128;
-/** Larger text moves the counters from beside the ring to a row under it. */
-const MAX_INLINE_FONT_SCALE = 1.2;
 
 interface RunTimerProps {
   run: Run;
@@ -26,17 +24,12 @@ interface RunTimerProps {
 export function RunTimer({ run, step }: RunTimerProps): ReactElement {
   const { t } = useTranslation("session");
   const { sets, reps } = useSession(getPrescription);
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
-  const ring = <TimerRing run={run} step={step} />;
   return (
-    <>
-      {isStacked && <View style={styles.row}>{ring}</View>}
-      <View style={styles.row}>
-        <Counter name={t("run.set")} value={step.set} total={sets} />
-        {!isStacked && ring}
-        <Counter name={t("run.rep")} value={step.rep} total={reps} />
-      </View>
-    </>
+    <View style={styles.row}>
+      <Counter name={t("run.set")} value={step.set} total={sets} />
+      <TimerRing run={run} step={step} />
+      <Counter name={t("run.rep")} value={step.rep} total={reps} />
+    </View>
   );
 }
 
@@ -116,10 +109,12 @@ function Counter(props: { name: string; value: number; total: number }): ReactEl
       style={styles.counter}
     >
       <Text variant="label">{name}</Text>
-      <Text variant="numberMedium" style={styles.counterValue}>
-        {value}
+      <View style={styles.fraction}>
+        <Text variant="numberMedium" style={styles.counterValue}>
+          {value}
+        </Text>
         <Text variant="number" color="textSubtle">{`/${total}`}</Text>
-      </Text>
+      </View>
     </View>
   );
 }
@@ -130,5 +125,13 @@ const styles = StyleSheet.create({
   // From a metre away, the monospaced font's dotted zero reads as an eight.
   value: { fontFamily: Fonts.bodyStrong, fontVariant: ["tabular-nums"] },
   counter: { flex: 1, alignItems: "center" },
+  // Large text wraps the total under the value, so that the counters stay beside the ring.
+  fraction: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "center",
+  },
   counterValue: { fontSize: 28, lineHeight: 36 },
 });

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSessionStore";
@@ -7,6 +6,7 @@ import { getCurrentStep } from "../../../lib/session/activeSession";
 import { getCue, getWarningCue } from "../../../lib/session/sessionCues";
 import { getRun } from "../../../lib/session/sessionState";
 import { playHaptic } from "../../../services/haptics";
+import { announceMessage } from "../../../services/screenReader";
 import { speakCue, stopSpeaking } from "../../../services/speech";
 import { useVoiceSetting } from "./useVoiceSetting";
 
@@ -31,7 +31,7 @@ export function SessionCues(): null {
     if (!cueText || isVoiceOn === undefined) return;
     speakIfEnabled(cueText);
     // With the voice on, a screen reader would say the same words over it.
-    if (!isVoiceOn && isAnnounced) AccessibilityInfo.announceForAccessibility(cueText);
+    if (!isVoiceOn && isAnnounced) announceMessage(cueText);
   }, [cueText, isAnnounced, isVoiceOn, step]);
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { SectionLabel } from "../../../components/SectionLabel";
 import { Text } from "../../../components/Text";
 import { Radius, Size, Spacing } from "../../../constants/theme";
 import { createThemedStyles } from "../../../hooks/createThemedStyles";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { SKIP_REASONS, type SkipReason } from "../../../lib/writes";
 
 interface SkipReasonsProps {
@@ -17,6 +18,7 @@ interface SkipReasonsProps {
 export function SkipReasons({ value, onChange }: SkipReasonsProps): ReactElement {
   const { t } = useTranslation("session");
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <SectionLabel>{t("skip.reason")}</SectionLabel>
@@ -32,7 +34,11 @@ export function SkipReasons({ value, onChange }: SkipReasonsProps): ReactElement
               accessibilityLabel={label}
               haptic="selection"
               onPress={() => onChange(isSelected ? null : reason)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[
+                styles.option,
+                hasLargeText && styles.fullWidth,
+                isSelected && styles.selected,
+              ]}
             >
               <Text variant="bodyStrong" align="center" color={isSelected ? "onPrimary" : "text"}>
                 {label}
@@ -56,5 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: Radius.md,
     backgroundColor: colors.controlFill,
   },
+  fullWidth: { flexBasis: "100%" },
   selected: { backgroundColor: colors.primary },
 }));

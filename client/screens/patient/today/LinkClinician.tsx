@@ -17,7 +17,6 @@ import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { Fonts, Spacing } from "../../../constants/theme";
 import { useToast } from "../../../hooks/useToast";
-import { playHaptic } from "../../../services/haptics";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 
 const CODE_LENGTH = 6;
@@ -46,7 +45,6 @@ export function LinkClinician({
   const submitCode = handleSubmit(async ({ code }) => {
     try {
       const { clinicianName } = await redeem.mutateAsync(code);
-      playHaptic("success");
       showToast({ tone: "success", message: t("link.linked", { name: clinicianName }) });
     } catch (error) {
       const isInvalid = hasErrorCode(error, "invite_invalid");

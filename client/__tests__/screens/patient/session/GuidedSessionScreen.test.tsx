@@ -161,7 +161,9 @@ describe("run", () => {
     await pressButton("Start exercise");
     await advanceSeconds(45);
     expect(speakCue).not.toHaveBeenCalled();
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[GET_READY_CUE]]);
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+      [GET_READY_CUE, { queue: true }],
+    ]);
   });
 });
 
