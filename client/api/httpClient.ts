@@ -1,5 +1,6 @@
 import { isAxiosError, isCancel } from "axios";
 
+import { serializeRequest } from "../lib/requestJson";
 import { getAuthorizationHeaders, resolveApiUrl, setApiUrl } from "../services/apiConnection";
 import { createNetworkError, parseErrorResponse } from "./apiError";
 import { client } from "./generated/client.gen";
@@ -52,5 +53,6 @@ export function configureHttpClient(apiUrl: string): void {
     baseURL: resolveApiUrl(""),
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
+    bodySerializer: serializeRequest,
   });
 }

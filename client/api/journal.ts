@@ -16,7 +16,7 @@ import {
   listJournalEntries,
   type ListJournalEntriesResponse,
 } from "./generated";
-import { listPageItems, PAGING_OPTIONS } from "./paging";
+import { listPageItems, mapPageItems, PAGING_OPTIONS } from "./paging";
 
 const PAGE_SIZE = 100;
 
@@ -94,13 +94,12 @@ function replaceCachedEntry(
   entryId: string,
   entry: JournalEntry | null,
 ): Promise<void> {
-  return updateCachedData<JournalPages>(queryClient, journalKeys.list(patientId), (data) => ({
-    ...data,
-    pages: data.pages.map((page, pageIndex) => {
-      const otherEntries = page.items.filter(({ id }) => id !== entryId);
-      return { ...page, items: entry && pageIndex === 0 ? [entry, ...otherEntries] : otherEntries };
+  return updateCachedData<JournalPages>(queryClient, journalKeys.list(patientId), (data) =>
+    mapPageItems(data, (entries, pageIndex) => {
+      const otherEntries = entries.filter(({ id }) => id !== entryId);
+      return entry && pageIndex === 0 ? [entry, ...otherEntries] : otherEntries;
     }),
-  }));
+  );
 }
 
 export function cacheJournalEntry(

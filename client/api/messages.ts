@@ -11,6 +11,7 @@ import {
 } from "@tanstack/react-query";
 
 import { useServices } from "../hooks/useServices";
+import type { FileService } from "../services/types";
 import { isTransientError } from "./apiError";
 import {
   type Conversation,
@@ -20,7 +21,7 @@ import {
   markConversationRead,
   type Message,
 } from "./generated";
-import { listPageItems, PAGING_OPTIONS } from "./paging";
+import { listPageItems, mapPageItems, PAGING_OPTIONS } from "./paging";
 
 type MessagePages = InfiniteData<ListMessagesResponse>;
 
@@ -69,14 +70,7 @@ export async function updateThread(
   const queryKey = messageKeys.thread(conversationId);
   const wasFetching = queryClient.isFetching({ queryKey }) > 0;
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<MessagePages>(
-    queryKey,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) => ({ ...page, items: update(page.items, index) })),
-      },
-  );
+  queryClient.setQueryData<MessagePages>(queryKey, (data) => data && mapPageItems(data, update));
   if (wasFetching) await queryClient.invalidateQueries({ queryKey });
 }
 
@@ -107,4 +101,10 @@ export function useOpenAttachmentMutation(): UseMutationResult<
       await files.share(fileName, { mimeType: "application/pdf" });
     },
   });
+}
+
+/** Removes every downloaded PDF, since a file's name does not identify its conversation. */
+export async function removeStoredAttachments(files: FileService): Promise<void> {
+  const fileNames = (await files.listNames()).filter((name) => name.endsWith(".pdf"));
+  await Promise.all(fileNames.map((name) => files.remove(name)));
 }

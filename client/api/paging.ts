@@ -25,3 +25,14 @@ export const PAGING_OPTIONS = {
 export function listPageItems<Item>(data: InfiniteData<{ items: Item[] }>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
+
+/** Returns `data` with `update` applied to the items of each page. */
+export function mapPageItems<Page extends { items: unknown[] }>(
+  data: InfiniteData<Page>,
+  update: (items: Page["items"], pageIndex: number) => Page["items"],
+): InfiniteData<Page> {
+  return {
+    ...data,
+    pages: data.pages.map((page, pageIndex) => ({ ...page, items: update(page.items, pageIndex) })),
+  };
+}

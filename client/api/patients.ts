@@ -4,7 +4,6 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
-  type QueryFilters,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -30,10 +29,6 @@ export const patientKeys = {
     ["patient", patientId, "logs", prescriptionKey] as const,
 };
 
-function matchPatientQueries(patientId: string): QueryFilters {
-  return { predicate: ({ queryKey }) => queryKey.includes(patientId) };
-}
-
 /** Refetches the patient list and every query whose key contains `patientId`. */
 export async function invalidatePatientData(
   queryClient: QueryClient,
@@ -41,18 +36,8 @@ export async function invalidatePatientData(
 ): Promise<void> {
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: patientKeys.list }),
-    queryClient.invalidateQueries(matchPatientQueries(patientId)),
+    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(patientId) }),
   ]);
-}
-
-/** Deletes a former patient's records from the cache, and so from the phone. */
-export function removePatientData(queryClient: QueryClient, patientId: string): void {
-  queryClient.setQueryData<PatientOverview[]>(patientKeys.list, (patients) =>
-    patients?.filter(({ id }) => id !== patientId),
-  );
-  // Resetting makes an open screen refetch and learn that the link has ended.
-  void queryClient.resetQueries(matchPatientQueries(patientId));
-  queryClient.removeQueries({ ...matchPatientQueries(patientId), type: "inactive" });
 }
 
 export function usePatientsQuery(): UseQueryResult<PatientOverview[]> {

@@ -15,7 +15,7 @@ import {
   type ListSessionsResponse,
   type Session,
 } from "./generated";
-import { PAGING_OPTIONS } from "./paging";
+import { listPageItems, mapPageItems, PAGING_OPTIONS } from "./paging";
 
 type HistoryData = InfiniteData<ListSessionsResponse>;
 
@@ -37,11 +37,11 @@ export function useSessionHistory(patientId: string): SessionHistory {
       (await listSessions({ path: { patientId }, query: { cursor }, signal })).data,
     ...PAGING_OPTIONS,
   });
-  const pages = query.data?.pages;
+  const { data } = query;
   const sessions = useMemo(() => {
-    const merged = mergeSessions(pages?.flatMap(({ items }) => items) ?? [], writes, patientId);
-    return pages || merged.length > 0 ? merged : undefined;
-  }, [pages, writes, patientId]);
+    const merged = mergeSessions(data ? listPageItems(data) : [], writes, patientId);
+    return data || merged.length > 0 ? merged : undefined;
+  }, [data, writes, patientId]);
   return { query, sessions };
 }
 
@@ -50,10 +50,9 @@ function updateHistory(
   patientId: string,
   updatePage: (sessions: Session[], pageIndex: number) => Session[],
 ): Promise<void> {
-  return updateCachedData<HistoryData>(queryClient, sessionKeys.history(patientId), (data) => ({
-    ...data,
-    pages: data.pages.map((page, index) => ({ ...page, items: updatePage(page.items, index) })),
-  }));
+  return updateCachedData<HistoryData>(queryClient, sessionKeys.history(patientId), (data) =>
+    mapPageItems(data, updatePage),
+  );
 }
 
 /** Puts a confirmed session in the cached history. Its position is settled on read. */

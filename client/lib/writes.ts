@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const MAX_NOTE_LENGTH = 2000;
+export const MAX_LOG_NOTE_LENGTH = 2000;
 
 export const SKIP_REASONS = [
   "pain",

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
 
+import { listEssentialKeys } from "../api/essentialKeys";
 import type { User } from "../api/generated";
 import { subscribeToTokenRejection } from "../api/httpClient";
 import { createQueryClient } from "../api/queryClient";
@@ -24,7 +25,7 @@ export function createAccountRuntime(
   onTokenRejected: (user: User) => void,
 ): AccountRuntime {
   const queryClient = createQueryClient(services.crashReporter);
-  const cacheStore = createQueryCacheStore(queryClient, user.id, services);
+  const cacheStore = createQueryCacheStore(queryClient, user.id, services, listEssentialKeys(user));
   const refetchAll = (): void =>
     void queryClient.invalidateQueries({ predicate: isPersistedQuery });
   const rejectToken = (): void => onTokenRejected(user);

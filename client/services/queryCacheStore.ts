@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from "@tanstack/react-query";
+import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import {
   type PersistedClient,
   type Persister,
@@ -31,11 +31,21 @@ export function isPersistedQuery(query: Pick<Query, "meta">): boolean {
   return query.meta?.persist !== false;
 }
 
-/** Keeps the most recently updated queries that fit in MAX_CACHE_LENGTH characters. */
-function serializeCache(cache: PersistedClient): string {
+/**
+ * Keeps the queries that fit in MAX_CACHE_LENGTH characters: those of `essentialKeys` first, then
+ * the most recently updated.
+ */
+function serializeCache(cache: PersistedClient, essentialKeys: QueryKey[]): string {
+  const essentialHashes = new Set(essentialKeys.map(hashKey));
+  const getPriority = ({ queryHash }: { queryHash: string }): number =>
+    Number(essentialHashes.has(queryHash));
   let remainingLength = MAX_CACHE_LENGTH;
   const queries = [...cache.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort(
+      (first, second) =>
+        getPriority(second) - getPriority(first) ||
+        second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    )
     // A failed refetch leaves the earlier data valid. Every restored query refetches on use.
     .map((query) => ({
       ...query,
@@ -65,10 +75,11 @@ export function createQueryCacheStore(
   queryClient: QueryClient,
   userId: string,
   { files, crashReporter }: Pick<Services, "files" | "crashReporter">,
+  essentialKeys: QueryKey[] = [],
 ): QueryCacheStore {
   const fileName = `${FILE_NAME_PREFIX}${userId}.json`;
   const persister: Persister = {
-    persistClient: (cache) => files.writeText(fileName, serializeCache(cache)),
+    persistClient: (cache) => files.writeText(fileName, serializeCache(cache, essentialKeys)),
     async restoreClient() {
       const text = await files.readText(fileName);
       return text === null ? undefined : (JSON.parse(text) as PersistedClient);

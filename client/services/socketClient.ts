@@ -1,4 +1,5 @@
 import type { ClientEvent, ServerEvent } from "../api/generated";
+import { serializeRequest } from "../lib/requestJson";
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 10_000;
@@ -51,7 +52,7 @@ export class SocketClient implements Socket {
   };
 
   send = (event: ClientEvent): void => {
-    if (this.status === "connected") this.webSocket?.send(JSON.stringify(event));
+    if (this.status === "connected") this.webSocket?.send(serializeRequest(event));
   };
 
   /** Connects without waiting for the backoff, or checks that the open connection still works. */

@@ -1,5 +1,5 @@
 import { getErrorMessage } from "../../api/errorMessages";
-import { getMe } from "../../api/generated";
+import { getMe, saveLog } from "../../api/generated";
 import { subscribeToTokenRejection } from "../../api/httpClient";
 import { setAuthToken } from "../../services/apiConnection";
 import { buildErrorReply, mockApi } from "../support/mockApi";
@@ -71,4 +71,13 @@ test("a late 401 for an earlier token does not reject the current one", async ()
     return buildErrorReply(401, "unauthenticated");
   });
   expect(onTokenRejected).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["half an emoji", "Sore 😖😖".slice(0, -1), "Sore 😖"],
+  ["a NUL character", "Sore\0 knee", "Sore knee"],
+])("a note with %s is sent without it", async (_name, note, expectedNote) => {
+  mockApi.onPut().reply(200, {});
+  await saveLog({ path: { id: "log-1" }, body: { pain: 8, note } });
+  expect(JSON.parse(mockApi.history.put[0].data)).toEqual({ pain: 8, note: expectedNote });
 });

@@ -1,6 +1,14 @@
 import openApi from "../../../server/openapi.json";
 import { EQUIPMENT, EXERCISE_LIMITS, POSITIONS } from "../../constants/exercises";
 import { PROGRAM_LIMITS } from "../../constants/programs";
+import {
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from "../../lib/accountSchemas";
+import { MAX_MESSAGE_LENGTH } from "../../lib/messages";
+import { MAX_LOG_NOTE_LENGTH, SKIP_REASONS } from "../../lib/writes";
+import { MAX_JOURNAL_NOTES_LENGTH } from "../../screens/patient/journalEntry/journalFormSchema";
 
 const schemas: Record<string, any> = openApi.components.schemas;
 
@@ -31,6 +39,25 @@ it("limits a custom exercise as the API does", () => {
     nameLength: name.maxLength,
     cueCount: setupCues.maxItems,
   });
+});
+
+it("limits the account forms as the API does", () => {
+  expect(schemas.SignUpRequest.properties).toMatchObject({
+    displayName: { maxLength: MAX_NAME_LENGTH },
+    password: { minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH },
+  });
+});
+
+it.each([
+  ["SendMessageRequest", "text", MAX_MESSAGE_LENGTH],
+  ["SaveLogRequest", "note", MAX_LOG_NOTE_LENGTH],
+  ["SaveJournalEntryRequest", "notes", MAX_JOURNAL_NOTES_LENGTH],
+])("limits %s.%s as the API does", (schemaName, field, maxLength) => {
+  expect(schemas[schemaName].properties[field].maxLength).toBe(maxLength);
+});
+
+it("offers the skip reasons that the API accepts", () => {
+  expect(new Set(SKIP_REASONS)).toEqual(new Set(schemas.SkipReason.enum));
 });
 
 it("offers every position and piece of equipment as a filter", () => {

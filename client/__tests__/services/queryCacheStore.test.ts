@@ -1,12 +1,21 @@
+import { listEssentialKeys } from "../../api/essentialKeys";
+import { programKeys } from "../../api/programs";
+import { progressKeys } from "../../api/progress";
 import { createQueryClient } from "../../api/queryClient";
 import { createQueryCacheStore, MAX_CACHE_LENGTH } from "../../services/queryCacheStore";
+import { buildUser } from "../support/builders";
 import { createFakeServices } from "../support/fakeServices";
 
 let services;
 
 async function launchApp(userId = "patient-1") {
   const queryClient = createQueryClient(services.crashReporter);
-  const store = createQueryCacheStore(queryClient, userId, services);
+  const store = createQueryCacheStore(
+    queryClient,
+    userId,
+    services,
+    listEssentialKeys(buildUser({ id: userId })),
+  );
   await store.restore();
   return { queryClient, store };
 }
@@ -72,6 +81,18 @@ test("evicts the oldest data beyond the size limit", async () => {
   await store.save();
   const restoredQueries = (await launchApp()).queryClient.getQueryCache().getAll();
   expect(restoredQueries.map((query) => query.queryKey)).toEqual([["new"]]);
+});
+
+test("never evicts the patient's program or progress for newer data", async () => {
+  const { queryClient, store } = await launchApp();
+  const expectedKeys = [programKeys.active("patient-1"), progressKeys.detail("patient-1")];
+  for (const queryKey of expectedKeys) {
+    queryClient.setQueryData(queryKey, "x".repeat(MAX_CACHE_LENGTH * 0.2), { updatedAt: 1 });
+  }
+  queryClient.setQueryData(["history"], "x".repeat(MAX_CACHE_LENGTH * 0.9), { updatedAt: 2 });
+  await store.save();
+  const restoredQueries = (await launchApp()).queryClient.getQueryCache().getAll();
+  expect(restoredQueries.map((query) => query.queryKey)).toEqual(expectedKeys);
 });
 
 test("reports a corrupt file and starts empty", async () => {

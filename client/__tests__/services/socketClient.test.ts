@@ -104,3 +104,9 @@ test("neither sends nor reconnects after disconnect", () => {
   expect(connections[0].sentEvents).toHaveLength(1);
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test("sends a message without the characters that the server refuses", () => {
+  const { client } = connectClient();
+  client.send({ type: "message:send", text: "Hello\0\ud83d" });
+  expect(connections[0].sentEvents.at(-1).text).toBe("Hello");
+});

@@ -1,9 +1,8 @@
-import { DraftCleanup } from "../../screens/clinician/builder/DraftCleanup";
 import { ProgramBuilderScreen } from "../../screens/clinician/builder/ProgramBuilderScreen";
 import { ExerciseEditorScreen } from "../../screens/clinician/exerciseEditor/ExerciseEditorScreen";
 import { LibraryScreen } from "../../screens/clinician/library/LibraryScreen";
 import { ExerciseDetailScreen } from "../../screens/exercise/ExerciseDetailScreen";
-import { removeDrafts } from "../../services/programDrafts";
+import { removeProgramDrafts } from "../../services/programDraftStore";
 import { defineScreen, type Area } from "../area";
 
 export const libraryArea: Area = {
@@ -13,11 +12,11 @@ export const libraryArea: Area = {
     defineScreen({ name: "ExerciseEditor", component: ExerciseEditorScreen, role: "clinician" }),
     defineScreen({ name: "ProgramBuilder", component: ProgramBuilderScreen, role: "clinician" }),
   ],
-  backgroundTasks: [{ component: DraftCleanup, role: "clinician" }],
+
   async cleanUp({ userId, reason }) {
     // Drafts hold notes about patients. They outlast only a sign-out that the user did not choose.
     if (reason !== "expired") {
-      await removeDrafts(userId);
+      await removeProgramDrafts(userId);
     }
   },
 };

@@ -2,8 +2,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { alertKeys } from "../../api/alerts";
+import { removePatientData } from "../../api/formerPatients";
 import { inviteKeys } from "../../api/invites";
-import { invalidatePatientData, patientKeys, removePatientData } from "../../api/patients";
+import { invalidatePatientData, patientKeys } from "../../api/patients";
 import { useServices } from "../../hooks/useServices";
 import { useSocketEvent } from "../../hooks/useSocketEvent";
 
@@ -40,7 +41,7 @@ export function ClinicianEventListener(): null {
     void invalidatePatientData(queryClient, patientId);
   });
 
-  useSocketEvent("link:ended", ({ patientId }) => removePatientData(queryClient, patientId));
+  useSocketEvent("link:ended", (link) => removePatientData(queryClient, link));
 
   return null;
 }

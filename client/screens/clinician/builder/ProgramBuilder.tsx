@@ -9,7 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { useToast } from "../../../hooks/useToast";
 import { useToday } from "../../../hooks/useToday";
 import { getFirstName } from "../../../lib/names";
-import type { ProgramDraft } from "../../../services/programDrafts";
+import type { ProgramDraft } from "../../../services/programDraftStore";
 import { BuilderContext, type Builder, type OverlayName } from "./BuilderContext";
 import { BuilderOverlays } from "./BuilderOverlays";
 import { ConflictSheet } from "./ConflictSheet";

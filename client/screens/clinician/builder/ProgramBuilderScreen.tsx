@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePatientQuery } from "../../../api/patients";
@@ -10,18 +10,18 @@ import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
 import { Radius } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import type { StackScreenProps } from "../../../navigation/routes";
-import { getDraftKey, readDraft } from "../../../services/programDrafts";
+import { getProgramDraftKey, readProgramDraft } from "../../../services/programDraftStore";
 import { ProgramBuilder } from "./ProgramBuilder";
 
 export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder">): ReactElement {
   const { t } = useTranslation("builder");
   const { patientId, mode } = route.params;
-  const draftKey = getDraftKey(useCurrentUser().id, patientId, mode);
+  const draftKey = getProgramDraftKey(useCurrentUser().id, patientId, mode);
   const patientQuery = usePatientQuery(patientId);
   const programQuery = useActiveProgramQuery(patientId);
   const draftQuery = useQuery({
     queryKey: ["programDraft", draftKey],
-    queryFn: () => readDraft(draftKey),
+    queryFn: () => readProgramDraft(draftKey),
     networkMode: "always",
     gcTime: 0,
     refetchOnMount: "always",
@@ -31,7 +31,18 @@ export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder
   // A cached result would predate the edits made during the last visit.
   const storedDraft = draftQuery.isFetchedAfterMount ? draftQuery.data : undefined;
 
-  if (patientQuery.data && programQuery.data !== undefined && storedDraft !== undefined) {
+  // The form copies the program once, so it waits for one attempt to replace a stale version.
+  const [isProgramSettled, setIsProgramSettled] = useState(false);
+  if (!isProgramSettled && (!programQuery.isFetching || programQuery.failureCount > 0)) {
+    setIsProgramSettled(true);
+  }
+
+  if (
+    isProgramSettled &&
+    patientQuery.data &&
+    programQuery.data !== undefined &&
+    storedDraft !== undefined
+  ) {
     return (
       <ProgramBuilder
         key={draftKey}

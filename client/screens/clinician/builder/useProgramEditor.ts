@@ -11,7 +11,7 @@ import {
   type ProgramBase,
   type ProgramFormValues,
 } from "../../../lib/programForm";
-import { writeDraft, type ProgramDraft } from "../../../services/programDrafts";
+import { writeProgramDraft, type ProgramDraft } from "../../../services/programDraftStore";
 
 export interface ProgramEditor {
   form: UseFormReturn<ProgramFormValues>;
@@ -50,7 +50,7 @@ export function useProgramEditor(
   const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
 
   useEffect(() => {
-    writeDraft(draftKey, isDirty ? { values, base } : null).then(
+    writeProgramDraft(draftKey, isDirty ? { values, base } : null).then(
       () => setHasStorageFailed(false),
       () => setHasStorageFailed(true),
     );
@@ -77,7 +77,7 @@ export function useProgramEditor(
     },
 
     removeDraft: () =>
-      writeDraft(draftKey, null).catch((error: unknown) =>
+      writeProgramDraft(draftKey, null).catch((error: unknown) =>
         crashReporter.recordError(error, "removeProgramDraft"),
       ),
   };

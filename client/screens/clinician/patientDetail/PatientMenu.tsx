@@ -3,10 +3,10 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { alertKeys } from "../../../api/alerts";
 import { getErrorMessage } from "../../../api/errorMessages";
+import { removePatientData } from "../../../api/formerPatients";
 import type { PatientOverview } from "../../../api/generated";
-import { removePatientData, useEndPatientLinkMutation } from "../../../api/patients";
+import { useEndPatientLinkMutation } from "../../../api/patients";
 import { ActionSheet, type SheetAction } from "../../../components/ActionSheet";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { IconButton } from "../../../components/IconButton";
@@ -19,7 +19,7 @@ export function PatientMenu({ patient }: { patient: PatientOverview }): ReactEle
   const showToast = useToast();
   const endLink = useEndPatientLinkMutation(patient.linkId);
   const [openSheet, setOpenSheet] = useState<"actions" | "endLink" | null>(null);
-  const { id: patientId, displayName: name } = patient;
+  const { id: patientId, displayName: name, linkId } = patient;
 
   const newProgramAction: SheetAction = {
     label: t("detail.newProgram"),
@@ -40,8 +40,7 @@ export function PatientMenu({ patient }: { patient: PatientOverview }): ReactEle
     endLink.mutateAsync().then(
       () => {
         if (navigation.isFocused()) navigation.goBack();
-        removePatientData(queryClient, patientId);
-        void queryClient.invalidateQueries({ queryKey: alertKeys.all });
+        removePatientData(queryClient, { patientId, linkId });
         showToast({ message: t("detail.linkEnded", { name }) });
       },
       (error: unknown) => showToast({ message: getErrorMessage(error), tone: "error" }),

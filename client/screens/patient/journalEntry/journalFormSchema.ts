@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { i18n } from "../../../locales/i18n";
 
-export const MAX_NOTES_LENGTH = 5000;
+export const MAX_JOURNAL_NOTES_LENGTH = 5000;
 
 const scoreSchema = z
   .number()
@@ -16,8 +16,8 @@ export const journalFormSchema = z.object({
   notes: z
     .string()
     .trim()
-    .max(MAX_NOTES_LENGTH, {
-      error: () => i18n.t("journal:form.notesTooLong", { max: MAX_NOTES_LENGTH }),
+    .max(MAX_JOURNAL_NOTES_LENGTH, {
+      error: () => i18n.t("journal:form.notesTooLong", { max: MAX_JOURNAL_NOTES_LENGTH }),
     })
     .transform((notes) => notes || null),
 });

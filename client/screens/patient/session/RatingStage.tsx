@@ -15,7 +15,7 @@ import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { getFirstName } from "../../../lib/names";
 import { getPrescription } from "../../../lib/session/activeSession";
-import { MAX_NOTE_LENGTH, type Outcome } from "../../../lib/writes";
+import { MAX_LOG_NOTE_LENGTH, type Outcome } from "../../../lib/writes";
 import { SaveError } from "../../../components/SaveError";
 import { SessionFrame, type StageProps } from "./SessionFrame";
 import { SkipReasons } from "./SkipReasons";
@@ -70,7 +70,7 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
             ? t("rating.noteFor", { name: getFirstName(link.clinicianName) })
             : t("rating.notePlaceholder")
         }
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_LOG_NOTE_LENGTH}
         value={draft.note ?? ""}
         onChangeText={(note) => editDraft({ note })}
       />

@@ -8,8 +8,10 @@ import { WeekCard } from "../../../components/progress/WeekCard";
 import { ReminderPrompts } from "../../../components/reminders/ReminderPrompts";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { usePrefetchProgramMedia } from "../../../hooks/usePrefetchProgramMedia";
+import { useQueuedWrites } from "../../../hooks/useQueue";
 import { useToday } from "../../../hooks/useToday";
 import { diffPrescriptions } from "../../../lib/programDiff";
+import { mergeSessionSummaries } from "../../../lib/sessionMerge";
 import { TodayCard } from "./TodayCard";
 
 interface TodayProgramProps {
@@ -26,6 +28,7 @@ export function TodayProgram({
 }: TodayProgramProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday(useCurrentUser().timeZone);
+  const writes = useQueuedWrites();
   usePrefetchProgramMedia(program);
 
   const lastProgramId = progress?.sessions.findLast(
@@ -44,7 +47,7 @@ export function TodayProgram({
       {!hasOpenSession && (
         <TodayCard
           program={program}
-          facts={progress ?? { schedules: [program], sessions: [] }}
+          facts={progress ?? { schedules: [program], sessions: mergeSessionSummaries([], writes) }}
           today={today}
         />
       )}

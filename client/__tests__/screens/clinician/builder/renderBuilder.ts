@@ -34,7 +34,11 @@ export function mockActiveProgram(program: Program | null) {
   mockApi.onGet("/patients/patient-1/program").reply(200, { program });
 }
 
-export async function renderBuilder(mode: "new" | "edit", activeProgram: Program | null = null) {
+export async function renderBuilder(
+  mode: "new" | "edit",
+  activeProgram: Program | null = null,
+  options = {},
+) {
   mockFigures();
   mockActiveProgram(activeProgram);
   mockApi
@@ -45,6 +49,7 @@ export async function renderBuilder(mode: "new" | "edit", activeProgram: Program
   const result = await renderScreen(ProgramBuilderScreen, {
     user: buildUser({ role: "clinician" }),
     params: { patientId: "patient-1", mode },
+    ...options,
   });
   await screen.findByRole("button", { name: SAVE_LABEL });
   return result;

@@ -1,6 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { patientKeys } from "../../../../api/patients";
+import { programKeys } from "../../../../api/programs";
+import { buildPatientOverview } from "../../../support/clinicianBuilders";
 import { buildProgram } from "../../../support/exerciseBuilders";
 import { buildErrorReply, mockApi } from "../../../support/mockApi";
 import {
@@ -21,6 +24,21 @@ async function renderRenamedProgram() {
   await userEvent.paste(getNameField(), "Knee, phase 2");
   return result;
 }
+
+it("edits the latest version when the cached one was replaced, as by a recommendation", async () => {
+  await renderBuilder(
+    "edit",
+    { ...ACTIVE_PROGRAM, id: "program-2", version: 2 },
+    {
+      prepareQueryClient(queryClient) {
+        queryClient.setQueryData(patientKeys.list, [buildPatientOverview()]);
+        queryClient.setQueryData(programKeys.active("patient-1"), ACTIVE_PROGRAM, { updatedAt: 1 });
+      },
+    },
+  );
+
+  expect((await saveProgram()).body.baseVersion).toBe(2);
+});
 
 describe("a failed save", () => {
   async function failToSave() {

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { TodayScreen } from "../../../../screens/patient/today/TodayScreen";
+import { createQueueStorage } from "../../../../services/queue/queueStorage";
+import { buildFinishedSessionWrite } from "../../../support/adherenceFacts";
 import { emitAppState } from "../../../support/appState";
 import { buildUser } from "../../../support/builders";
 import { mockFigures } from "../../../support/mockFigures";
@@ -91,6 +93,18 @@ describe("with a program", () => {
     await renderToday({ program: revised, sessions: [DONE_SESSION] });
     expect(await screen.findByText("10 → 12")).toBeOnTheScreen();
     expect(screen.getByText("New")).toBeOnTheScreen();
+  });
+
+  it("counts an unsent session when progress fails to load", async () => {
+    mockPatientRoutes({ program });
+    mockApi.onGet(/\/progress$/).reply(...buildErrorReply(400, "malformed_request"));
+    mockApi.onPut().networkError();
+    await createQueueStorage(user.id).saveItems([
+      { sequence: 0, status: "pending", write: buildFinishedSessionWrite(MONDAY) },
+    ]);
+    await renderScreen(TodayScreen, { user });
+    expect(await screen.findByText("Saved on this phone")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Start session" })).toBeNull();
   });
 
   it("can start a session when progress fails to load", async () => {

@@ -16,19 +16,23 @@ const storedDraftSchema = z.object({
 /** An unfinished program. It exists only on the clinician's phone, so no patient can see it. */
 export type ProgramDraft = z.infer<typeof storedDraftSchema>["draft"];
 
-export function getDraftKey(userId: string, patientId: string, mode: "new" | "edit"): string {
+export function getProgramDraftKey(
+  userId: string,
+  patientId: string,
+  mode: "new" | "edit",
+): string {
   return getAccountStorageKey(userId, `${KEY_PREFIX}${patientId}:${mode}`);
 }
 
 /** Resolves to null when there is no draft, or none that this version of the app can read. */
-export async function readDraft(draftKey: string): Promise<ProgramDraft | null> {
+export async function readProgramDraft(draftKey: string): Promise<ProgramDraft | null> {
   const text = await AsyncStorage.getItem(draftKey);
   const stored = parseStoredValue(storedDraftSchema, text, "The program draft");
   return stored instanceof Error ? null : stored.draft;
 }
 
 /** A null `draft` removes the stored one. */
-export function writeDraft(draftKey: string, draft: ProgramDraft | null): Promise<void> {
+export function writeProgramDraft(draftKey: string, draft: ProgramDraft | null): Promise<void> {
   if (!draft) {
     return AsyncStorage.removeItem(draftKey);
   }
@@ -39,7 +43,10 @@ export function writeDraft(draftKey: string, draft: ProgramDraft | null): Promis
 }
 
 /** Removes the clinician's drafts, except those for the patients in `keptPatientIds`. */
-export async function removeDrafts(userId: string, keptPatientIds: string[] = []): Promise<void> {
+export async function removeProgramDrafts(
+  userId: string,
+  keptPatientIds: string[] = [],
+): Promise<void> {
   const prefix = getAccountStorageKey(userId, KEY_PREFIX);
   const keys = (await AsyncStorage.getAllKeys()).filter(
     (key) =>
