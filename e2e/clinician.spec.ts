@@ -67,6 +67,24 @@ test("Acceptance 7: Progression recommendation", async ({ api, openApp }) => {
   await expect(page.getByText("Heel Slide: Reps 10 → 12")).toBeVisible();
 });
 
+test("a finished session appears on an open patient without a refresh", async ({
+  api,
+  openApp,
+}) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  await api.assignProgram(clinician, patient);
+  const clinicianPage = await openApp(clinician);
+  await clinicianPage.getByRole("button", { name: "Helen Brandt" }).click();
+  await openTab(clinicianPage, "Sessions");
+  await expect(clinicianPage.getByRole("heading", { name: "No sessions yet" })).toBeVisible();
+
+  await completeSession(await openApp(patient), [{ pain: 2, effort: 4, note: "Easier today" }]);
+
+  await expect(clinicianPage.getByRole("button", { name: /1 of 1 exercise/ })).toBeVisible();
+  await expect(clinicianPage.getByText("Easier today", { exact: true })).toBeVisible();
+  await expect(clinicianPage.getByRole("group", { name: "7 days: 100%" })).toBeVisible();
+});
+
 test("a revoked invite cannot be redeemed", async ({ api, openApp }) => {
   const clinician = await api.createClinician();
   const { code } = await clinician.post("/invites");

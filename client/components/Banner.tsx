@@ -16,6 +16,9 @@ const BANNER_TONES = {
   danger: { ...TONE_COLORS.danger, defaultIcon: "alert-circle" },
 } as const;
 
+/** A message of at most this many characters stays readable in a narrow column. */
+const MAX_SHORT_MESSAGE_LENGTH = 40;
+
 interface BannerProps {
   message: string;
   title?: string;
@@ -27,6 +30,7 @@ interface BannerProps {
 export function Banner({ message, title, tone = "info", icon, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill, defaultIcon } = BANNER_TONES[tone];
+  const isShort = !title && message.length <= MAX_SHORT_MESSAGE_LENGTH;
   useAnnouncement(tone === "danger" ? [title, message].filter(Boolean).join(". ") : undefined);
 
   return (
@@ -34,7 +38,7 @@ export function Banner({ message, title, tone = "info", icon, action }: BannerPr
       role={tone === "danger" ? "alert" : undefined}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isShort && styles.shortContent]}>
         <Icon name={icon ?? defaultIcon} color={content} />
         <View style={styles.body}>
           {title ? <Text variant="bodyStrong">{title}</Text> : null}
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: "flex-start",
     gap: Spacing.md,
   },
+  shortContent: { flexBasis: 140, alignItems: "center" },
   body: { flex: 1, gap: 2 },
   message: { fontSize: 15, lineHeight: 21 },
 });

@@ -78,7 +78,7 @@ export function Button({
         variant="bodyStrong"
         color={content}
         align="center"
-        style={[styles.label, { fontSize }]}
+        style={[styles.label, { fontSize }, variant === "ghost" && styles.ghostLabel]}
       >
         {label}
       </Text>
@@ -97,4 +97,5 @@ const styles = StyleSheet.create({
     borderRadius: Radius.pill,
   },
   label: { flexShrink: 1 },
+  ghostLabel: { textDecorationLine: "underline" },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Spacing } from "../constants/theme";
 import { Button, type ButtonProps } from "./Button";
 import { Illustration, type IllustrationName } from "./Illustration";
 import { Text } from "./Text";
+
+/** Below this window height, the full-size illustration pushes the action out of view. */
+const MIN_REGULAR_HEIGHT = 640;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -22,9 +25,10 @@ export function EmptyState({
   action,
   compact = false,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
     <View style={[styles.container, !compact && styles.fullScreen]}>
-      <Illustration name={illustration} width={compact ? 132 : 208} />
+      <Illustration name={illustration} width={compact || isShortWindow ? 132 : 208} />
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>

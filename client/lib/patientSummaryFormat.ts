@@ -6,6 +6,12 @@ import { DAYS_PER_WEEK } from "./dates";
 import { SUMMARY_WINDOW_DAYS, type PatientSummary, type ScoreTrend } from "./patientSummary";
 import { formatPercent } from "./progressFormat";
 
+export interface SummaryHighlight {
+  kind: "sessions" | "trend" | "skipped" | "note";
+  text: string;
+  caption?: string;
+}
+
 const t = i18n.getFixedT(null, "patients");
 
 /** "Mini Squat (2), Heel Slide (1)". */
@@ -61,20 +67,37 @@ export function formatPatientSummary(
 }
 
 /** The short lines under the summary's numbers. Facts that the patient has none of are omitted. */
-export function listSummaryHighlights(summary: PatientSummary): string[] {
-  const { weekAdherence, painTrend, effortTrend, skippedExercises, notes } = summary;
+export function listSummaryHighlights(summary: PatientSummary): SummaryHighlight[] {
+  const { weekAdherence, painTrend, effortTrend, skippedExercises, notes, endDate } = summary;
   const latestNote = notes.at(-1);
-  const facts = [
+  const trends = [
     painTrend && t("summary.painTrend", { ...painTrend }),
     effortTrend && t("summary.effortTrend", { ...effortTrend }),
-    notes.length > 0 && t("summary.notes", { count: notes.length }),
   ].filter(Boolean);
-  return [
-    weekAdherence.prescribedSessions > weekAdherence.scheduledDays &&
-      t("summary.sessions", { ...weekAdherence }),
-    facts.length > 0 && t("summary.window", { facts: facts.join(" · ") }),
-    skippedExercises.length > 0 &&
-      t("summary.skipped", { exercises: formatSkippedExercises(summary) }),
-    latestNote !== undefined && t("summary.latestNote", { text: latestNote.text }),
-  ].filter((line) => line !== false);
+  const highlights: (SummaryHighlight | false)[] = [
+    weekAdherence.prescribedSessions > weekAdherence.scheduledDays && {
+      kind: "sessions",
+      text: t("summary.sessions", { ...weekAdherence }),
+    },
+    trends.length > 0 && {
+      kind: "trend",
+      text: t("summary.window", { trends: trends.join(", ") }),
+    },
+    skippedExercises.length > 0 && {
+      kind: "skipped",
+      text: t("summary.skipped", { exercises: formatSkippedExercises(summary) }),
+    },
+    latestNote !== undefined && {
+      kind: "note",
+      text: t("summary.quotedNote", { text: latestNote.text }),
+      caption: [
+        formatShortDate(latestNote.date, endDate),
+        latestNote.exerciseName ?? t("detail.sections.journal"),
+        notes.length > 1 && t("summary.noteCount", { total: notes.length }),
+      ]
+        .filter(Boolean)
+        .join(" · "),
+    },
+  ];
+  return highlights.filter((highlight) => highlight !== false);
 }

@@ -9,6 +9,10 @@ const LONG_NAME = "Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley Smythe"
 const click = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true }).click();
 
+function waitForThumbnail(page: Page, name: RegExp) {
+  return expect(page.getByRole("button", { name }).locator("svg").first()).toBeVisible();
+}
+
 test("a new program", async ({ api, openApp, capture }) => {
   const clinician = await api.createClinician();
   await api.link(clinician, await api.createPatient({ displayName: "Helen Brandt" }));
@@ -17,7 +21,11 @@ test("a new program", async ({ api, openApp, capture }) => {
   await capture(page, "builder-empty");
 
   await click(page, /^A template/);
+  await click(page, "Knee");
+  await waitForThumbnail(page, /^Knee: /);
   await capture(page, "builder-templates");
+  await page.getByLabel("Search templates").fill("trampoline");
+  await capture(page, "builder-templates-empty");
   await page.keyboard.press("Escape");
 
   await page.getByLabel("Name", { exact: true }).fill("Knee, weeks 3–6");
@@ -31,6 +39,11 @@ test("a new program", async ({ api, openApp, capture }) => {
   }
   await page.getByLabel("Search exercises").fill("raise");
   await capture(page, "builder-picker");
+  await click(page, "About Straight Leg Raise");
+  await capture(page, "builder-picker-details");
+  await page.keyboard.press("Escape");
+  await page.getByLabel("Search exercises").fill("trampoline");
+  await capture(page, "builder-picker-empty");
 
   await click(page, "Add 3 exercises");
   await page.getByRole("checkbox", { name: "Right" }).click();
@@ -39,6 +52,10 @@ test("a new program", async ({ api, openApp, capture }) => {
   await click(page, "More options for Heel Slide");
   await page.getByLabel("Resistance").fill("Red band");
   await capture(page, "builder-options");
+  await click(page, "Done");
+
+  await click(page, /^Precautions/);
+  await capture(page, "builder-precautions");
   await click(page, "Done");
 
   await click(page, "Program actions");
@@ -93,12 +110,13 @@ test("copying from another patient", async ({ api, openApp, capture }) => {
   const page = await openApp(await api.signInDemo("Dana Okafor"));
   await page.getByRole("searchbox").fill("Helen");
   await openBuilder(page, "Helen Brandt");
+  await waitForThumbnail(page, /^Heel Slide/);
   await capture(page, "builder-edit");
 
   await click(page, "Program actions");
   await click(page, "Start a new program instead");
   await capture(page, "builder-replace");
-  await click(page, /^Another patient's program/);
+  await click(page, /^Another patient’s program/);
   await capture(page, "builder-patients");
 });
 

@@ -13,6 +13,11 @@ async function openPatient(page: Page, name: string) {
   await page.getByRole("button", { name }).click();
 }
 
+async function openFirstExercise(page: Page) {
+  await openTab(page, "Exercises");
+  await page.getByRole("button", { name: /×/ }).first().click();
+}
+
 function scrollToTop(page: Page, role: "tab" | "heading", name: string) {
   return page.getByRole(role, { name }).evaluate((element) => element.scrollIntoView());
 }
@@ -45,6 +50,21 @@ test("patients, 500 with long names", async ({ api, openApp, capture }) => {
   await capture(page, "patients-500");
 });
 
+test("an invite fails, and then is redeemed", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.createClinician());
+  await expect(page.getByText("Invite your first patient")).toBeVisible();
+  await failRequests(page, /\/invites$/);
+  await pressButton(page, "Invite patient");
+  await expect(page.getByText("Couldn’t create an invite, retry").first()).toBeVisible();
+  await capture(page, "invite-error");
+  await page.unroute(/\/invites$/);
+  await pressButton(page, "Invite patient");
+  const code = await page.getByRole("group", { name: "Invite code" }).textContent();
+  await (await api.createPatient()).post("/me/link", { code });
+  await expect(page.getByRole("button", { name: "Back to patients" })).toBeVisible();
+  await capture(page, "invite-redeemed");
+});
+
 test("a new clinician invites a patient", async ({ api, openApp, capture }) => {
   const page = await openApp(await api.createClinician(), {
     notificationPermission: "undetermined",
@@ -54,8 +74,14 @@ test("a new clinician invites a patient", async ({ api, openApp, capture }) => {
   await pressButton(page, "Invite patient");
   await expect(page.getByRole("button", { name: "Copy code" })).toBeVisible();
   await capture(page, "invite-full");
+  await setOffline(page, true);
+  await capture(page, "invite-offline");
+  await setOffline(page, false);
   await pressButton(page, "Back");
   await capture(page, "patients-pending-invite");
+  await page.getByRole("button", { name: /^Revoke invite/ }).click();
+  await capture(page, "invite-revoke");
+  await pressButton(page, "Cancel");
   await openTab(page, "Alerts");
   await capture(page, "alerts-empty");
 });
@@ -91,6 +117,16 @@ for (const [state, interceptRequests] of [
     await waitForState(page);
     await capture(page, `patient-detail-${state}`);
   });
+
+  test(`exercise history, ${state}`, async ({ api, openApp, capture }) => {
+    const page = await openApp(await api.signInDemo(CLINICIAN_NAME), {
+      before: (newPage) => interceptRequests(newPage, /\/prescriptions\/.+\/logs/),
+    });
+    await openPatient(page, "Helen Brandt");
+    await openFirstExercise(page);
+    await waitForState(page);
+    await capture(page, `exercise-history-${state}`);
+  });
 }
 
 test("patient detail", async ({ api, openApp, capture }) => {
@@ -103,12 +139,43 @@ test("patient detail", async ({ api, openApp, capture }) => {
     await scrollToTop(page, "tab", section);
     await capture(page, `patient-detail-${section.toLowerCase()}`);
   }
-  await page.getByRole("button", { name: /×/ }).first().click();
+});
+
+test("exercise history", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signInDemo(CLINICIAN_NAME));
+  await openPatient(page, "Helen Brandt");
+  await openFirstExercise(page);
   await expect(page.getByRole("heading", { name: "Every log" })).toBeVisible();
   await capture(page, "exercise-history-full");
   await page.getByRole("img", { name: /^Pain:/ }).click();
   await expect(page.getByRole("heading", { name: "Pain and effort" })).toBeHidden();
   await capture(page, "exercise-history-selected-date");
+  await setOffline(page, true);
+  await capture(page, "exercise-history-offline");
+});
+
+test("exercise history with no logs and a long name", async ({ api, openApp, capture }) => {
+  const clinician = await api.createClinician();
+  const patient = await api.createPatient({ displayName: LONG_NAME });
+  await api.link(clinician, patient);
+  await api.assignProgram(clinician, patient);
+  const page = await openApp(clinician);
+  await openPatient(page, LONG_NAME);
+  await openFirstExercise(page);
+  await expect(page.getByText("Not logged yet")).toBeVisible();
+  await capture(page, "exercise-history-empty");
+});
+
+test("session detail for a clinician", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signInDemo(CLINICIAN_NAME));
+  await openPatient(page, "Marta Silva");
+  await openTab(page, "Sessions");
+  await page
+    .getByRole("button", { name: /of \d+ exercises/ })
+    .first()
+    .click();
+  await expect(page.getByRole("group", { name: /^Highest pain/ })).toBeVisible();
+  await capture(page, "session-detail-clinician");
 });
 
 test("patient detail with an open alert", async ({ api, openApp, capture }) => {

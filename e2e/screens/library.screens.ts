@@ -58,6 +58,17 @@ test("exercise detail for a clinician", async ({ api, openApp, capture }) => {
   await capture(page, "exercise-editor-copy");
 });
 
+test("exercise detail offline and after a failure", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.createClinician(), {
+    before: (page) => failRequests(page, /\/animation/),
+  });
+  await openExercise(page, "Straight Leg Raise");
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await capture(page, "exercise-clinician-error");
+  await setOffline(page, true);
+  await capture(page, "exercise-clinician-offline");
+});
+
 test("exercise detail for a patient, under Reduce Motion", async ({ api, openApp, capture }) => {
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, {

@@ -2,15 +2,14 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { REGIONS } from "../../constants/regions";
 import { Spacing } from "../../constants/theme";
 import type { ExerciseSearch } from "../../hooks/useExerciseSearch";
 import { countSheetFilters } from "../../lib/exerciseSearch";
 import { Chip } from "../Chip";
 import { ChipRow } from "../ChipRow";
-import { RegionDot } from "../RegionDot";
 import { SearchField } from "../SearchField";
 import { ExerciseFilterSheet } from "./ExerciseFilterSheet";
+import { RegionChips } from "./RegionChips";
 
 const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 380;
 
@@ -21,7 +20,7 @@ interface ExerciseToolbarProps {
 }
 
 export function ExerciseToolbar({ search, trailing }: ExerciseToolbarProps): ReactElement {
-  const { t } = useTranslation(["library", "common"]);
+  const { t } = useTranslation("library");
   const { filters, setFilters } = search;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { width, fontScale } = useWindowDimensions();
@@ -51,22 +50,10 @@ export function ExerciseToolbar({ search, trailing }: ExerciseToolbarProps): Rea
           selected={sheetFilterCount > 0}
           onPress={() => setIsSheetVisible(true)}
         />
-        <Chip
-          label={t("filters.all")}
-          selected={filters.region === null}
-          onPress={() => setFilters({ ...filters, region: null })}
+        <RegionChips
+          value={filters.region}
+          onChange={(region) => setFilters({ ...filters, region })}
         />
-        {REGIONS.map((region) => (
-          <Chip
-            key={region}
-            label={t(`common:regions.${region}`)}
-            leading={<RegionDot region={region} />}
-            selected={filters.region === region}
-            onPress={() =>
-              setFilters({ ...filters, region: filters.region === region ? null : region })
-            }
-          />
-        ))}
       </ChipRow>
       <ExerciseFilterSheet
         visible={isSheetVisible}

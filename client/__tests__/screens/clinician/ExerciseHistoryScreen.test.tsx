@@ -1,19 +1,32 @@
 import { screen } from "@testing-library/react-native";
 
-import type { ExerciseLog } from "../../../api/generated";
+import type { ExerciseLog, Program } from "../../../api/generated";
 import { ExerciseHistoryScreen } from "../../../screens/clinician/exerciseHistory/ExerciseHistoryScreen";
 import { buildPatientOverview } from "../../support/clinicianBuilders";
+import { buildPrescription, buildProgram } from "../../support/exerciseBuilders";
 import { buildLog, buildPage } from "../../support/historyBuilders";
 import { mockApi } from "../../support/mockApi";
+import { mockFigures } from "../../support/mockFigures";
 import { renderClinicianScreen } from "../../support/renderClinicianScreen";
 
-function renderHistory(logs: ExerciseLog[]) {
+function renderHistory(logs: ExerciseLog[], programs: Program[] = []) {
+  mockFigures();
+  mockApi.onGet("/patients/patient-1/programs").reply(200, buildPage(programs));
   mockApi.onGet("/patients/patient-1").reply(200, buildPatientOverview());
   mockApi.onGet("/patients/patient-1/prescriptions/key-1/logs").reply(200, buildPage(logs));
   return renderClinicianScreen(ExerciseHistoryScreen, {
     params: { patientId: "patient-1", prescriptionKey: "key-1", exerciseName: "Heel Slide" },
   });
 }
+
+test.each([
+  ["active", "Prescribed to Helen Brandt"],
+  ["archived", "No longer prescribed to Helen Brandt"],
+] as const)('the dose of an %s program is labelled "%s"', async (status, expectedText) => {
+  const prescriptions = [buildPrescription({ prescriptionKey: "key-1", reps: 12 })];
+  await renderHistory([], [buildProgram({ status, prescriptions })]);
+  expect(await screen.findByRole("button", { name: `3 × 12, ${expectedText}` })).toBeOnTheScreen();
+});
 
 test("the chart marks a change of dose", async () => {
   await renderHistory([

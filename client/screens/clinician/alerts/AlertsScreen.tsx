@@ -5,13 +5,12 @@ import { FlatList, StyleSheet } from "react-native";
 import { useAcknowledgedAlertsQuery, useOpenAlertsQuery } from "../../../api/alerts";
 import { loadNextPage } from "../../../api/paging";
 import { Banner } from "../../../components/Banner";
-import { Chip } from "../../../components/Chip";
-import { ChipRow } from "../../../components/ChipRow";
 import { EmptyState } from "../../../components/EmptyState";
 import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
 import { QueryState } from "../../../components/QueryState";
 import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
 import { Screen } from "../../../components/Screen";
+import { SectionTabs } from "../../../components/SectionTabs";
 import { SettingsButton } from "../../../components/SettingsButton";
 import { SkeletonRows } from "../../../components/Skeleton";
 import { Spacing } from "../../../constants/theme";
@@ -31,25 +30,20 @@ export function AlertsScreen(): ReactElement {
   const query = isOpen ? openQuery : acknowledgedQuery;
   const { contentContainerStyle, ...listProps } = useListProps(query.refetch);
   const openCount = openQuery.data?.length ?? 0;
+  const openLabel =
+    openCount > 0 ? t("filters.openWithCount", { total: openCount }) : t("filters.open");
 
   const toolbar = (
     <>
-      <ChipRow role="tablist" accessibilityLabel={t("filters.label")}>
-        <Chip
-          role="tab"
-          label={
-            openCount > 0 ? t("filters.openWithCount", { total: openCount }) : t("filters.open")
-          }
-          selected={isOpen}
-          onPress={() => setStatus("open")}
-        />
-        <Chip
-          role="tab"
-          label={t("filters.acknowledged")}
-          selected={!isOpen}
-          onPress={() => setStatus("acknowledged")}
-        />
-      </ChipRow>
+      <SectionTabs
+        accessibilityLabel={t("filters.label")}
+        options={[
+          { value: "open", label: openLabel },
+          { value: "acknowledged", label: t("filters.acknowledged") },
+        ]}
+        selectedValue={status}
+        onSelect={setStatus}
+      />
       <RefreshFailedBanner query={query} />
     </>
   );

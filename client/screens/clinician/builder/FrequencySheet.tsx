@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { BottomSheet } from "../../../components/BottomSheet";
-import { Chip } from "../../../components/Chip";
-import { ChipRow } from "../../../components/ChipRow";
+import { OptionCard } from "../../../components/OptionCard";
 import { PROGRAM_LIMITS } from "../../../constants/programs";
+import { Spacing } from "../../../constants/theme";
 import { formatFrequency } from "../../../lib/programFormat";
 import { useBuilder } from "./BuilderContext";
 
@@ -20,12 +21,11 @@ export function FrequencySheet(): ReactElement {
 
   return (
     <BottomSheet visible={overlay === "frequency"} title={title} onClose={() => setOverlay(null)}>
-      <ChipRow wrap role="radiogroup" accessibilityLabel={title}>
+      <View role="radiogroup" accessibilityLabel={title} style={styles.options}>
         {SESSION_COUNTS.map((count) => (
-          <Chip
+          <OptionCard
             key={count}
-            role="radio"
-            label={formatFrequency(count)}
+            title={formatFrequency(count)}
             selected={count === editor.values.sessionsPerDay}
             onPress={() => {
               editor.form.setValue("sessionsPerDay", count);
@@ -33,7 +33,11 @@ export function FrequencySheet(): ReactElement {
             }}
           />
         ))}
-      </ChipRow>
+      </View>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: Spacing.sm },
+});

@@ -9,14 +9,25 @@ import { Size, Spacing } from "../../../constants/theme";
 interface InlineButtonProps {
   icon: IconName;
   label: string;
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 /** A button without fill or padding, which aligns with the text around it. */
-export function InlineButton({ icon, label, style, onPress }: InlineButtonProps): ReactElement {
+export function InlineButton({
+  icon,
+  label,
+  accessibilityLabel = label,
+  style,
+  onPress,
+}: InlineButtonProps): ReactElement {
   return (
-    <PressableScale accessibilityLabel={label} style={[styles.button, style]} onPress={onPress}>
+    <PressableScale
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.button, style]}
+      onPress={onPress}
+    >
       <Icon name={icon} size={18} />
       <Text variant="bodyStrong" style={styles.label}>
         {label}

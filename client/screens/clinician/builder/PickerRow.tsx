@@ -11,6 +11,7 @@ import { PressableScale } from "../../../components/PressableScale";
 import { Text } from "../../../components/Text";
 import { Radius, Spacing } from "../../../constants/theme";
 import { createThemedStyles } from "../../../hooks/createThemedStyles";
+import { useIsNarrow } from "../../../hooks/useIsNarrow";
 import { formatDose } from "../../../lib/dose";
 
 interface PickerRowProps {
@@ -33,6 +34,7 @@ export const PickerRow = memo(function PickerRow({
 }: PickerRowProps): ReactElement {
   const { t } = useTranslation("builder");
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isSelected = selectionNumber > 0;
   const detail = isInProgram ? t("picker.inProgram") : formatDose(exercise.defaultDose);
 
@@ -55,7 +57,7 @@ export const PickerRow = memo(function PickerRow({
             </Text>
           )}
         </View>
-        <ExerciseThumbnail exercise={exercise} />
+        <ExerciseThumbnail exercise={exercise} style={isNarrow && styles.narrowThumbnail} />
         <View style={styles.text}>
           <View style={styles.title}>
             <Text variant="bodyStrong" style={styles.name}>
@@ -97,6 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.controlBorder,
   },
   selectedCheckbox: { borderColor: colors.primary, backgroundColor: colors.primary },
+  narrowThumbnail: { width: 52 },
   text: { flex: 1, gap: 1 },
   title: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flexShrink: 1 },

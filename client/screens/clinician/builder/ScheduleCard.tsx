@@ -8,7 +8,7 @@ import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { TextField } from "../../../components/TextField";
 import { PROGRAM_LIMITS } from "../../../constants/programs";
-import { Spacing } from "../../../constants/theme";
+import { Size, Spacing } from "../../../constants/theme";
 import { formatRelativeDate, formatShortDate } from "../../../lib/dateFormat";
 import { isStartDateFixed, resolveStartDate } from "../../../lib/programForm";
 import { formatFrequency } from "../../../lib/programFormat";
@@ -97,6 +97,11 @@ const styles = StyleSheet.create({
     columnGap: Spacing.sm,
     marginTop: Spacing.xs,
   },
-  fixedDate: { flexDirection: "row", alignItems: "center", gap: Spacing.sm },
+  fixedDate: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: Spacing.sm,
+    minHeight: Size.touchTarget,
+  },
   notice: { marginBottom: Spacing.md },
 });

@@ -6,13 +6,16 @@ import { getErrorMessage } from "../../../api/errorMessages";
 import { useExercisesQuery } from "../../../api/exercises";
 import type { Template } from "../../../api/generated";
 import { useDeleteTemplateMutation, useTemplatesQuery } from "../../../api/templates";
+import { ChipRow } from "../../../components/ChipRow";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { EmptyState } from "../../../components/EmptyState";
+import { RegionChips } from "../../../components/exercises/RegionChips";
 import { QueryState } from "../../../components/QueryState";
 import { SearchField } from "../../../components/SearchField";
 import { SectionLabel } from "../../../components/SectionLabel";
-import { SkeletonRows } from "../../../components/Skeleton";
-import { Spacing } from "../../../constants/theme";
+import { Skeleton } from "../../../components/Skeleton";
+import type { Region } from "../../../constants/regions";
+import { Radius, Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
 import { matchesSearch } from "../../../lib/search";
 import { FullScreenModal } from "./FullScreenModal";
@@ -29,15 +32,22 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
     Promise.all([templatesQuery.refetch(), exercisesQuery.refetch()]);
   const listProps = useListProps(refetch);
   const [searchText, setSearchText] = useState("");
+  const [region, setRegion] = useState<Region | null>(null);
   const [templateToDelete, setTemplateToDelete] = useState<Template | null>(null);
 
-  const matches = (templatesQuery.data ?? []).filter(({ name }) =>
-    matchesSearch(searchText, [name]),
+  const matches = (templatesQuery.data ?? []).filter(
+    (template) =>
+      (region === null || template.region === region) && matchesSearch(searchText, [template.name]),
   );
   const sections = [
     { title: t("templates.own"), data: matches.filter(({ isBuiltIn }) => !isBuiltIn) },
     { title: t("templates.builtIn"), data: matches.filter(({ isBuiltIn }) => isBuiltIn) },
   ].filter(({ data }) => data.length > 0);
+
+  function clearFilters(): void {
+    setSearchText("");
+    setRegion(null);
+  }
 
   function closeDeleteSheet(): void {
     setTemplateToDelete(null);
@@ -50,11 +60,16 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
       onClose={onClose}
       scroll={false}
       toolbar={
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t("templates.search")}
-        />
+        <>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("templates.search")}
+          />
+          <ChipRow>
+            <RegionChips value={region} onChange={setRegion} />
+          </ChipRow>
+        </>
       }
     >
       <QueryState
@@ -63,7 +78,13 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
           isError: templatesQuery.isError || exercisesQuery.isError,
           refetch,
         }}
-        skeleton={<SkeletonRows leading="thumbnail" />}
+        skeleton={
+          <>
+            <Skeleton width={150} height={14} />
+            <Skeleton height={190} radius={Radius.card} />
+            <Skeleton height={190} radius={Radius.card} />
+          </>
+        }
         padded
       >
         {(exercises) => (
@@ -86,7 +107,11 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
               <EmptyState
                 illustration="search"
                 title={t("templates.noMatches")}
-                action={{ label: t("clearSearch"), onPress: () => setSearchText("") }}
+                action={{
+                  label: t("templates.showAll"),
+                  variant: "outline",
+                  onPress: clearFilters,
+                }}
               />
             }
             initialNumToRender={6}

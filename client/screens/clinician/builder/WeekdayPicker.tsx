@@ -49,15 +49,17 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactEle
               haptic="selection"
               pressedScale={0.9}
               onPress={() => onChange(toggleItem(value, weekday))}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={styles.day}
             >
-              <Text
-                variant="bodyStrong"
-                color={isSelected ? "onPrimary" : "text"}
-                maxFontSizeMultiplier={1.6}
-              >
-                {formatWeekday(weekday, "narrow")}
-              </Text>
+              <View style={[styles.circle, isSelected && styles.selectedCircle]}>
+                <Text
+                  variant="bodyStrong"
+                  color={isSelected ? "onPrimary" : "text"}
+                  maxFontSizeMultiplier={1.6}
+                >
+                  {formatWeekday(weekday, "narrow")}
+                </Text>
+              </View>
             </PressableScale>
           );
         })}
@@ -80,10 +82,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     maxWidth: Size.touchTarget,
     minHeight: Size.touchTarget,
+    justifyContent: "center",
+  },
+  circle: {
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: Radius.pill,
     backgroundColor: colors.controlFill,
   },
-  selectedDay: { backgroundColor: colors.primary },
+  selectedCircle: { backgroundColor: colors.primary },
 }));

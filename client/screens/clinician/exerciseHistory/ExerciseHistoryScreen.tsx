@@ -17,6 +17,7 @@ import { useToday } from "../../../hooks/useToday";
 import type { StackScreenProps } from "../../../navigation/routes";
 import { ExerciseLogRow } from "./ExerciseLogRow";
 import { ExerciseTrend } from "./ExerciseTrend";
+import { LatestDoseCard } from "./LatestDoseCard";
 
 export function ExerciseHistoryScreen({
   route,
@@ -24,13 +25,15 @@ export function ExerciseHistoryScreen({
   const { t } = useTranslation("patients");
   const { patientId, prescriptionKey, exerciseName } = route.params;
   const clinician = useCurrentUser();
-  const timeZone = usePatientQuery(patientId).data?.timeZone ?? clinician.timeZone;
+  const { data: patient } = usePatientQuery(patientId);
+  const timeZone = patient?.timeZone ?? clinician.timeZone;
   const today = useToday(timeZone);
   const query = usePrescriptionLogsQuery(patientId, prescriptionKey);
   const listProps = useListProps(query.refetch);
 
   const skeleton = (
     <>
+      <Skeleton height={78} radius={Radius.card} />
       <Skeleton height={220} radius={Radius.card} />
       <SkeletonRows />
     </>
@@ -50,9 +53,10 @@ export function ExerciseHistoryScreen({
             )}
             onEndReached={() => loadNextPage(query)}
             ListHeaderComponent={
-              logs.length > 0 ? (
-                <ExerciseTrend logs={logs} timeZone={timeZone} today={today} />
-              ) : undefined
+              <>
+                {patient && <LatestDoseCard patient={patient} prescriptionKey={prescriptionKey} />}
+                {logs.length > 0 && <ExerciseTrend logs={logs} timeZone={timeZone} today={today} />}
+              </>
             }
             ListEmptyComponent={
               <EmptyState

@@ -9,13 +9,16 @@ import type { PatientOverview } from "../../../api/generated";
 import { useSharePdfMutation } from "../../../api/pdfs";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
+import { IconButton } from "../../../components/IconButton";
 import { Spacing } from "../../../constants/theme";
+import { useIsNarrow } from "../../../hooks/useIsNarrow";
 import { useToast } from "../../../hooks/useToast";
 
 export function PatientActions({ patient }: { patient: PatientOverview }): ReactElement {
   const { t } = useTranslation(["patients", "common"]);
   const navigation = useNavigation();
   const showToast = useToast();
+  const isNarrow = useIsNarrow();
   const sharePdf = useSharePdfMutation();
   const { id: patientId, displayName: name, linkId, program } = patient;
 
@@ -56,13 +59,23 @@ export function PatientActions({ patient }: { patient: PatientOverview }): React
             style={styles.button}
           />
         )}
-        <Button
-          size="compact"
-          variant="outline"
-          label={t("detail.message")}
-          onPress={openThread}
-          style={styles.button}
-        />
+        {program && isNarrow ? (
+          <IconButton
+            variant="tonal"
+            icon="message-circle"
+            iconSize={20}
+            accessibilityLabel={t("detail.message")}
+            onPress={openThread}
+          />
+        ) : (
+          <Button
+            size="compact"
+            variant="outline"
+            label={t("detail.message")}
+            onPress={openThread}
+            style={styles.button}
+          />
+        )}
       </View>
       {program && sharePdf.isError && (
         <Banner

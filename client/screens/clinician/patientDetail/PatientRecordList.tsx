@@ -8,12 +8,11 @@ import type { PatientOverview } from "../../../api/generated";
 import { loadNextPage } from "../../../api/paging";
 import { invalidatePatientData } from "../../../api/patients";
 import { useProgressQuery } from "../../../api/progress";
-import { Chip } from "../../../components/Chip";
-import { ChipRow } from "../../../components/ChipRow";
 import { EmptyState } from "../../../components/EmptyState";
 import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
 import { QueryState } from "../../../components/QueryState";
 import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
+import { SectionTabs } from "../../../components/SectionTabs";
 import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
 import { Radius, Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
@@ -59,22 +58,17 @@ export function PatientRecordList({ patient }: { patient: PatientOverview }): Re
           today={getDateInZone(progressQuery.dataUpdatedAt, patient.timeZone)}
         />
       )}
-      {progressQuery.isLoading && <Skeleton height={112} radius={Radius.card} />}
+      {progressQuery.isLoading && <Skeleton height={180} radius={Radius.card} />}
       {openAlerts?.map((alert) => (
         <AlertCard key={alert.id} alert={alert} isOnPatientScreen />
       ))}
       <RecommendationList patientId={patient.id} />
-      <ChipRow role="tablist" accessibilityLabel={t("detail.sectionsLabel")}>
-        {RECORD_SECTIONS.map((option) => (
-          <Chip
-            key={option}
-            role="tab"
-            label={t(`detail.sections.${option}`)}
-            selected={option === section}
-            onPress={() => setSection(option)}
-          />
-        ))}
-      </ChipRow>
+      <SectionTabs
+        accessibilityLabel={t("detail.sectionsLabel")}
+        options={RECORD_SECTIONS.map((value) => ({ value, label: t(`detail.sections.${value}`) }))}
+        selectedValue={section}
+        onSelect={setSection}
+      />
     </View>
   );
 

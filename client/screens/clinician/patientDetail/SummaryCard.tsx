@@ -1,10 +1,9 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { PatientOverview, Progress } from "../../../api/generated";
 import { Card } from "../../../components/Card";
-import { Divider } from "../../../components/Divider";
 import { IconButton } from "../../../components/IconButton";
 import { Stat } from "../../../components/Stat";
 import { Text } from "../../../components/Text";
@@ -12,8 +11,9 @@ import { HIGH_PAIN_THRESHOLD } from "../../../constants/scores";
 import { Spacing } from "../../../constants/theme";
 import { useCopyText } from "../../../hooks/useCopyText";
 import type { CalendarDate } from "../../../lib/dates";
-import { formatPatientSummary, listSummaryHighlights } from "../../../lib/patientSummaryFormat";
+import { formatPatientSummary } from "../../../lib/patientSummaryFormat";
 import { formatPercent } from "../../../lib/progressFormat";
+import { SummaryHighlights } from "./SummaryHighlights";
 import { usePatientSummary } from "./usePatientSummary";
 
 interface SummaryCardProps {
@@ -27,7 +27,6 @@ export function SummaryCard({ patient, progress, today }: SummaryCardProps): Rea
   const copyText = useCopyText();
   const { summary, isComplete } = usePatientSummary(patient, progress, today);
   const { program, latestPain } = patient;
-  const highlights = listSummaryHighlights(summary);
 
   function copySummary(): void {
     const text = formatPatientSummary(patient, summary);
@@ -51,32 +50,34 @@ export function SummaryCard({ patient, progress, today }: SummaryCardProps): Rea
           style={styles.copyButton}
         />
       </View>
-      <View style={styles.stats}>
-        <Stat value={formatPercent(summary.weekAdherence.percent)} label={t("summary.week")} />
-        <Stat value={formatPercent(summary.monthAdherence.percent)} label={t("summary.month")} />
-        <Stat
-          value={String(latestPain?.pain ?? t("common:noValue"))}
-          label={t("common:scores.pain.name")}
-          color={latestPain && latestPain.pain >= HIGH_PAIN_THRESHOLD ? "danger" : "text"}
-        />
-        <Stat
-          value={String(summary.effortTrend?.last ?? t("common:noValue"))}
-          label={t("common:scores.effort.name")}
-        />
+      <View style={styles.statGroups}>
+        <StatGroup title={t("summary.adherence")}>
+          <Stat value={formatPercent(summary.weekAdherence.percent)} label={t("summary.week")} />
+          <Stat value={formatPercent(summary.monthAdherence.percent)} label={t("summary.month")} />
+        </StatGroup>
+        <StatGroup title={t("summary.latest")}>
+          <Stat
+            value={String(latestPain?.pain ?? t("common:noValue"))}
+            label={t("common:scores.pain.name")}
+            color={latestPain && latestPain.pain >= HIGH_PAIN_THRESHOLD ? "danger" : "text"}
+          />
+          <Stat
+            value={String(summary.effortTrend?.last ?? t("common:noValue"))}
+            label={t("common:scores.effort.name")}
+          />
+        </StatGroup>
       </View>
-      {highlights.length > 0 && (
-        <>
-          <Divider />
-          <View>
-            {highlights.map((highlight) => (
-              <Text key={highlight} variant="secondary" numberOfLines={3}>
-                {highlight}
-              </Text>
-            ))}
-          </View>
-        </>
-      )}
+      <SummaryHighlights summary={summary} />
     </Card>
+  );
+}
+
+function StatGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.statGroup}>
+      <Text variant="caption">{title}</Text>
+      <View style={styles.stats}>{children}</View>
+    </View>
   );
 }
 
@@ -84,10 +85,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: Spacing.lg },
   title: { flex: 1 },
   copyButton: { margin: -Spacing.md },
-  stats: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    gap: Spacing.md,
-  },
+  statGroups: { flexDirection: "row", flexWrap: "wrap", gap: Spacing.md },
+  statGroup: { flexGrow: 1 },
+  stats: { flexDirection: "row", gap: Spacing.lg },
 });

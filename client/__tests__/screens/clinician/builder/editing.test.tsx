@@ -140,7 +140,7 @@ describe("an existing program", () => {
     await press(/^Heel Slide, 3 × 10/);
     await press("Left", "checkbox");
 
-    await press("Set left");
+    await press("Use left");
 
     expect(screen.getAllByRole("button", { name: /· left/ })).toHaveLength(3);
   });

@@ -166,7 +166,7 @@ describe("the draft", () => {
     const { goBack } = await renderBuilder("new");
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("disk full"));
     await press("Monday", "checkbox");
-    await screen.findByText(/couldn't be kept on the phone/);
+    await screen.findByText(/couldn’t be kept on the phone/);
 
     await goBack();
 

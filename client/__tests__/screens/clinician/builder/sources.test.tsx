@@ -33,6 +33,17 @@ it("assigns a template without further input", async () => {
   });
 });
 
+it("hides the templates of other regions until the filter is cleared", async () => {
+  await openTemplates();
+  await screen.findByText(TEMPLATE.name);
+
+  await press("Neck");
+  expect(screen.queryByText(TEMPLATE.name)).not.toBeOnTheScreen();
+
+  await press("Show all templates");
+  expect(screen.getByText(TEMPLATE.name)).toBeOnTheScreen();
+});
+
 it("deletes one's own template after confirmation", async () => {
   mockApi.onDelete("/templates/template-1").reply(204);
   await openTemplates();
@@ -61,7 +72,7 @@ it("copies another patient's program without notes or precautions", async () => 
     .reply(200, [buildPatientOverview({ id: "patient-2", displayName: "Owen Price", program })]);
   await renderBuilder("new");
 
-  await press(/^Another patient's program/);
+  await press(/^Another patient’s program/);
   await press(/^Owen Price/);
   await waitFor(() => expect(listRowNames()).toHaveLength(3));
 

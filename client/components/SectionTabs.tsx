@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+
+import { TAB_ROLE } from "../constants/accessibility";
+import { Radius, Size, Spacing } from "../constants/theme";
+import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useIsNarrow } from "../hooks/useIsNarrow";
+import { PressableScale } from "./PressableScale";
+import { Text } from "./Text";
+
+interface SectionTabsProps<Value extends string> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** Underlined tabs that span the screen's width. They scroll only when large text overflows it. */
+export function SectionTabs<Value extends string>({
+  accessibilityLabel,
+  options,
+  selectedValue,
+  onSelect,
+}: SectionTabsProps<Value>): ReactElement {
+  const styles = useStyles();
+  const isNarrow = useIsNarrow();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View role="tablist" accessibilityLabel={accessibilityLabel} style={styles.row}>
+        {options.map(({ value, label }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <PressableScale
+              key={value}
+              role={TAB_ROLE}
+              aria-selected={isSelected}
+              accessibilityLabel={label}
+              haptic="selection"
+              onPress={() => onSelect(value)}
+              style={styles.tab}
+            >
+              <Text
+                variant="secondaryStrong"
+                color={isSelected ? "text" : "textSubtle"}
+                style={isNarrow && styles.narrowLabel}
+              >
+                {label}
+              </Text>
+              {isSelected && <View style={styles.indicator} />}
+            </PressableScale>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrollView: { flexGrow: 0, marginHorizontal: -Spacing.lg },
+  scrollContent: { flexGrow: 1 },
+  row: {
+    flexGrow: 1,
+    flexDirection: "row",
+    paddingHorizontal: Spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: Size.touchTarget,
+    paddingHorizontal: Spacing.xs,
+  },
+  narrowLabel: { fontSize: 13 },
+  indicator: {
+    position: "absolute",
+    left: Spacing.xs,
+    right: Spacing.xs,
+    bottom: 0,
+    height: 3,
+    borderRadius: Radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));
