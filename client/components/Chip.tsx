@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { TAB_ROLE } from "../constants/accessibility";
 import { Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { Icon, type IconName } from "./Icon";
@@ -13,7 +12,7 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   leading?: ReactNode;
-  role?: "button" | "radio" | "checkbox" | "tab";
+  role?: "button" | "radio" | "checkbox";
   accessibilityLabel?: string;
 }
 
@@ -30,14 +29,13 @@ export function Chip({
   const color = selected ? "onPrimary" : "text";
   const stateProps = {
     button: { accessibilityState: { selected } },
-    tab: { "aria-selected": selected ?? false },
     radio: { "aria-checked": selected ?? false },
     checkbox: { "aria-checked": selected ?? false },
   }[role];
 
   return (
     <PressableScale
-      role={role === "tab" ? TAB_ROLE : role}
+      role={role}
       accessibilityLabel={accessibilityLabel}
       haptic="selection"
       pressedScale={0.95}

@@ -6,7 +6,7 @@ import { Spacing } from "../constants/theme";
 interface ChipRowProps {
   /** Wraps onto further lines instead of scrolling to the screen edges. */
   wrap?: boolean;
-  role?: "radiogroup" | "tablist";
+  role?: "radiogroup";
   accessibilityLabel?: string;
   children: ReactNode;
 }

@@ -13,13 +13,10 @@ function waitForThumbnail(page: Page, name: RegExp) {
   return expect(page.getByRole("button", { name }).locator("svg").first()).toBeVisible();
 }
 
-test("a new program", async ({ api, openApp, capture }) => {
-  const clinician = await api.createClinician();
-  await api.link(clinician, await api.createPatient({ displayName: "Helen Brandt" }));
+test("the builder's pickers", async ({ api, openApp, capture }) => {
+  const { clinician, patient } = await api.createLinkedPair();
   const page = await openApp(clinician);
-  await openBuilder(page, "Helen Brandt");
-  await capture(page, "builder-empty");
-
+  await openBuilder(page, patient.user.displayName);
   await click(page, /^A template/);
   await click(page, "Knee");
   await waitForThumbnail(page, /^Knee: /);
@@ -27,6 +24,25 @@ test("a new program", async ({ api, openApp, capture }) => {
   await page.getByLabel("Search templates").fill("trampoline");
   await capture(page, "builder-templates-empty");
   await page.keyboard.press("Escape");
+
+  await click(page, "Add exercises");
+  await page.getByLabel("Search exercises").fill("trampoline");
+  await expect(page.getByText("No exercises match")).toBeVisible();
+  await capture(page, "builder-picker-empty");
+  await page.getByLabel("Search exercises").fill("raise");
+  await page.getByRole("checkbox", { name: "Heel Raise", exact: true }).click();
+  await capture(page, "builder-picker");
+  await click(page, "About Heel Raise");
+  await expect(page.getByRole("img", { name: "Demonstration of Heel Raise" })).toBeVisible();
+  await capture(page, "builder-picker-details");
+});
+
+test("a new program", async ({ api, openApp, capture }) => {
+  const clinician = await api.createClinician();
+  await api.link(clinician, await api.createPatient({ displayName: "Helen Brandt" }));
+  const page = await openApp(clinician);
+  await openBuilder(page, "Helen Brandt");
+  await capture(page, "builder-empty");
 
   await page.getByLabel("Name", { exact: true }).fill("Knee, weeks 3–6");
   for (const name of ["Monday", "Wednesday", "Friday"]) {
@@ -37,14 +53,6 @@ test("a new program", async ({ api, openApp, capture }) => {
     await page.getByLabel("Search exercises").fill(name);
     await page.getByRole("checkbox", { name, exact: true }).click();
   }
-  await page.getByLabel("Search exercises").fill("raise");
-  await capture(page, "builder-picker");
-  await click(page, "About Straight Leg Raise");
-  await capture(page, "builder-picker-details");
-  await page.keyboard.press("Escape");
-  await page.getByLabel("Search exercises").fill("trampoline");
-  await capture(page, "builder-picker-empty");
-
   await click(page, "Add 3 exercises");
   await page.getByRole("checkbox", { name: "Right" }).click();
   await capture(page, "builder-full");

@@ -12,7 +12,11 @@ export function NoMatchingExercises({ search }: { search: ExerciseSearch }): Rea
       illustration="search"
       title={t("noMatches.title")}
       message={t("noMatches.message")}
-      action={{ label: t("noMatches.action"), onPress: () => search.setFilters(EMPTY_FILTERS) }}
+      action={{
+        label: t("noMatches.action"),
+        variant: "outline",
+        onPress: () => search.setFilters(EMPTY_FILTERS),
+      }}
     />
   );
 }

@@ -6,13 +6,16 @@ import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonRows } from "../../components/Skeleton";
 import { Radius } from "../../constants/theme";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
 import type { StackScreenProps } from "../../navigation/routes";
+import { PatientNameLabel } from "./PatientNameLabel";
 import { SessionLogs } from "./SessionLogs";
 import { SessionSummaryCard } from "./SessionSummaryCard";
 
 export function SessionDetailScreen({ route }: StackScreenProps<"SessionDetail">): ReactElement {
   const { t } = useTranslation("progress");
   const query = useSessionDetail(route.params.patientId, route.params.sessionId);
+  const isClinician = useCurrentUser().role === "clinician";
   const skeleton = (
     <>
       <Skeleton height={190} radius={Radius.card} />
@@ -21,6 +24,7 @@ export function SessionDetailScreen({ route }: StackScreenProps<"SessionDetail">
   );
   return (
     <Screen title={t("session.title")} leading="back" onRefresh={query.refetch}>
+      {isClinician && <PatientNameLabel patientId={route.params.patientId} />}
       <QueryState query={query} skeleton={skeleton}>
         {(session) => (
           <>

@@ -65,7 +65,10 @@ export const PickerRow = memo(function PickerRow({
             </Text>
             {isStarred && <StarIcon isFilled size={14} />}
           </View>
-          <RegionLabel region={exercise.region} detail={detail} />
+          <RegionLabel
+            region={exercise.region}
+            detail={isNarrow && !isInProgram ? undefined : detail}
+          />
         </View>
       </PressableScale>
       <IconButton

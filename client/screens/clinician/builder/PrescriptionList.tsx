@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Spacing } from "../../../constants/theme";
+import { useIsNarrow } from "../../../hooks/useIsNarrow";
 import { useListProps } from "../../../hooks/useListProps";
 import { type PrescriptionValues } from "../../../lib/programForm";
 import { formatProgramDetails } from "../../../lib/programFormat";
@@ -31,6 +32,7 @@ export function PrescriptionList({ header }: { header: ReactNode }): ReactElemen
   // The footer rises with the keyboard, less the bottom inset; the list ends where it starts.
   const keyboardHeight = useKeyboardState((state) => state.height);
   const marginBottom = Math.max(0, keyboardHeight - useSafeAreaInsets().bottom);
+  const isNarrow = useIsNarrow();
   const count = prescriptions.length;
   const listRef = useRef<FlatList<PrescriptionValues>>(null);
   const focusedIndex = useRef<number | null>(null);
@@ -53,7 +55,8 @@ export function PrescriptionList({ header }: { header: ReactNode }): ReactElemen
             <InlineButton
               icon="plus"
               style={styles.addButton}
-              label={t("exercises.add")}
+              label={t(isNarrow ? "exercises.addShort" : "exercises.add")}
+              accessibilityLabel={t("exercises.add")}
               onPress={() => setOverlay("exercisePicker")}
             />
           }

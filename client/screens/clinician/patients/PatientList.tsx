@@ -6,6 +6,7 @@ import { Banner } from "../../../components/Banner";
 import { EmptyState } from "../../../components/EmptyState";
 import { GroupedRow } from "../../../components/GroupedRow";
 import { SectionLabel } from "../../../components/SectionLabel";
+import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
 import { useNow } from "../../../hooks/useNow";
@@ -13,6 +14,8 @@ import { InviteRow } from "./InviteRow";
 import { PatientRow } from "./PatientRow";
 import type { PatientSection } from "./patientSections";
 import { useInviteButtonProps } from "./useInviteButtonProps";
+
+const ADHERENCE_SECTION_KEYS: PatientSection["key"][] = ["needsAttention", "onTrack"];
 
 interface PatientListProps {
   sections: PatientSection[];
@@ -45,7 +48,16 @@ export function PatientList({
       windowSize={7}
       keyExtractor={(item) => ("code" in item ? item.code : item.patient.id)}
       renderSectionHeader={({ section }) => (
-        <SectionLabel style={styles.sectionLabel}>{t(`groups.${section.key}`)}</SectionLabel>
+        <SectionLabel
+          style={styles.sectionLabel}
+          trailing={
+            ADHERENCE_SECTION_KEYS.includes(section.key) && (
+              <Text variant="caption">{t("adherenceColumn")}</Text>
+            )
+          }
+        >
+          {t(`groups.${section.key}`)}
+        </SectionLabel>
       )}
       renderSectionFooter={() => <View style={styles.sectionGap} />}
       renderItem={({ item, index, section }) => (
