@@ -47,7 +47,7 @@ impl TryFrom<String> for Cursor {
 pub struct PageQuery {
     /// The `nextCursor` of the previous page.
     #[garde(skip)]
-    #[param(value_type = Option<String>)]
+    #[param(value_type = Option<String>, pattern = "^[0-9]+_[0-9a-f-]{36}$")]
     pub cursor: Option<Cursor>,
     /// The page size; 30 by default.
     #[garde(custom(in_range(1, 100)))]

@@ -15,7 +15,7 @@ pub struct FileContent(pub Vec<u8>);
 #[derive(ToSchema)]
 pub struct UploadMediaRequest {
     /// A JPEG, PNG or WebP photo of at most 25 MiB, or an MP4 or MOV video of at most 200 MiB.
-    #[schema(inline)]
+    #[schema(value_type = String, format = Binary)]
     pub file: FileContent,
 }
 

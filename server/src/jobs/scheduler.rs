@@ -1,9 +1,8 @@
 //! Ticks the background work. Every instance runs the same ticks, in UTC.
 
-use std::sync::Arc;
+use std::{sync::Arc, time::Duration};
 
-use sea_orm::DbErr;
-use tokio::sync::Semaphore;
+use tokio::{sync::Semaphore, time::timeout};
 use tokio_cron_scheduler::{Job as CronJob, JobScheduler, JobSchedulerError};
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
@@ -12,6 +11,8 @@ use crate::state::AppState;
 
 /// Overlapping runs keep one slow mail from delaying the jobs that become due after it.
 const MAX_CONCURRENT_WORKERS: usize = 4;
+/// A run that waits on a dead database connection must not block the later runs of its task.
+const STEP_TIMEOUT: Duration = Duration::from_secs(60);
 
 #[derive(Clone, Copy, Debug)]
 enum Task {
@@ -70,13 +71,17 @@ impl Scheduler {
     }
 }
 
-async fn run_task(task: Task, state: &AppState, shutdown: &CancellationToken) -> Result<(), DbErr> {
+async fn run_task(
+    task: Task,
+    state: &AppState,
+    shutdown: &CancellationToken,
+) -> anyhow::Result<()> {
     match task {
         Task::RunJobs => {
-            while !shutdown.is_cancelled() && run_batch(state).await? {}
-            Ok(())
+            while !shutdown.is_cancelled() && timeout(STEP_TIMEOUT, run_batch(state)).await?? {}
         }
-        Task::EnqueueReminders => enqueue_due_reminders(state).await,
-        Task::DeleteExpiredRows => delete_expired_rows(state).await,
+        Task::EnqueueReminders => timeout(STEP_TIMEOUT, enqueue_due_reminders(state)).await??,
+        Task::DeleteExpiredRows => timeout(STEP_TIMEOUT, delete_expired_rows(state)).await??,
     }
+    Ok(())
 }

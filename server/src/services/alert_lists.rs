@@ -27,7 +27,7 @@ const SCORES: &str = "
     LEFT JOIN prescriptions pr ON pr.id = el.prescription_id
     LEFT JOIN exercises e ON e.id = pr.exercise_id
     LEFT JOIN journal_entries j ON j.id = a.journal_entry_id AND j.patient_id = a.patient_id
-    ORDER BY sc.pain DESC, sc.logged_at DESC";
+    ORDER BY sc.pain DESC, sc.logged_at DESC, sc.record_id";
 
 #[derive(DerivePartialModel)]
 #[sea_orm(entity = "alerts::Entity")]

@@ -34,5 +34,6 @@ mod sessions;
 mod socket;
 mod socket_access;
 mod startup;
+mod stored_formats;
 pub mod support;
 mod templates;

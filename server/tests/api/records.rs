@@ -54,6 +54,7 @@ impl Clinic {
             .await
             .expect_ok();
 
+        self.app.clock.advance(TimeDelta::minutes(1));
         let entry_id = Uuid::new_v4();
         self.save_entry(entry_id, json!({ "pain": 9, "notes": "Sore" }))
             .await
