@@ -57,5 +57,5 @@ function QueryFallback({
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: Spacing.md },
+  skeleton: { flexGrow: 1, gap: Spacing.md },
 });

@@ -8,15 +8,18 @@ interface StatProps {
   value: string;
   label: string;
   color?: ColorToken;
+  align?: "center";
 }
 
-export function Stat({ value, label, color }: StatProps): ReactElement {
+export function Stat({ value, label, color, align }: StatProps): ReactElement {
   return (
     <View accessible role="group" accessibilityLabel={`${label}: ${value}`}>
-      <Text variant="numberMedium" color={color}>
+      <Text variant="numberMedium" color={color} align={align}>
         {value}
       </Text>
-      <Text variant="secondary">{label}</Text>
+      <Text variant="secondary" align={align}>
+        {label}
+      </Text>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { createEmailAddress } from "../support/api";
-import { failRequests } from "../support/app";
+import { failRequests, setOffline } from "../support/app";
 import { expect, test } from "../support/screens";
 
 test("Welcome and sign-in", async ({ openApp, capture }) => {
@@ -14,6 +14,11 @@ test("Welcome and sign-in", async ({ openApp, capture }) => {
   await page.getByRole("button", { name: "Sign in" }).click();
   await expect(page.getByRole("alert")).toBeVisible();
   await capture(page, "sign-in-error");
+
+  await setOffline(page, true);
+  await page.getByRole("button", { name: "Sign in" }).click();
+  await capture(page, "sign-in-offline");
+  await setOffline(page, false);
 
   await page.getByRole("button", { name: "Forgot password?" }).click();
   await capture(page, "forgot-password");

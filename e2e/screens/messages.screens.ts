@@ -71,6 +71,9 @@ test("Thread", async ({ api, server, clock, openApp, capture }) => {
   ]);
 
   const page = await openApp(patient);
+  await openTab(page, "Messages");
+  await expect(page.getByRole("button", { name: "Write a message" })).toBeVisible();
+  await capture(page, "messages-patient");
   await openThread(page, "Dana Okafor");
   await expect(page.getByRole("button", { name: "Send" })).toBeVisible();
   await capture(page, "thread-full");
@@ -84,7 +87,7 @@ test("Thread", async ({ api, server, clock, openApp, capture }) => {
   await expect(page.getByText("You can read these messages")).toBeVisible();
   await capture(page, "thread-read-only");
   await page.getByRole("button", { name: "Back" }).click();
-  await capture(page, "messages-patient");
+  await capture(page, "messages-patient-ended");
 });
 
 test("Thread without data", async ({ api, openApp, capture }) => {

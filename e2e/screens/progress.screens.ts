@@ -24,7 +24,7 @@ test("Progress and session detail", async ({ api, openApp, capture }) => {
 
   await pressButton(page, "How these numbers work");
   await capture(page, "progress-explanation");
-  await page.keyboard.press("Escape");
+  await pressButton(page, "Done");
 
   await setOffline(page, true);
   await scrollToTop(page.getByRole("heading", { name: "Pain and effort" }));
@@ -80,6 +80,15 @@ for (const [state, interceptRequests] of [
     }
   });
 }
+
+test("Progress without its history", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.signInDemo("Helen Brandt"), {
+    before: (newPage) => failRequests(newPage, /\/sessions/),
+  });
+  await openTab(page, "Progress");
+  await page.getByRole("button", { name: "Retry" }).scrollIntoViewIfNeeded();
+  await capture(page, "progress-history-error");
+});
 
 test("Progress and Journal: empty", async ({ api, openApp, capture }) => {
   const { clinician, patient } = await api.createLinkedPair();

@@ -50,6 +50,8 @@ test("today loading and failed", async ({ api, openApp, capture }) => {
   const loading = await openApp(patient, { before: (page) => stallRequests(page, /\/program$/) });
   await expect(loading.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await capture(loading, "today-loading");
+  await setOffline(loading, true);
+  await capture(loading, "today-offline-uncached");
   const failed = await openApp(patient, { before: (page) => failRequests(page, /\/program$/) });
   await expect(failed.getByRole("button", { name: "Retry" })).toBeVisible();
   await capture(failed, "today-error");
@@ -85,7 +87,12 @@ test("today without a session due", async ({ api, openApp, capture, clock }) => 
 test("today twice daily", async ({ api, openApp, capture }) => {
   const prescriptions = PRESCRIPTIONS.slice(0, 1);
   const page = await openApp(await createPatient(api, { sessionsPerDay: 2, prescriptions }));
-  await completeSession(page, [{}]);
+  await pressButton(page, "Start session");
+  await completeExercise(page, { effort: 4, pain: 1 });
+  await waitForHeading(page, "Well done!");
+  await capture(page, "session-summary-complete");
+  await pressButton(page, "Finish");
+  await waitForHeading(page, "Your exercises");
   await capture(page, "today-partly-done");
   await completeSession(page, [{}]);
   await capture(page, "today-done");
@@ -134,6 +141,40 @@ test("session run", async ({ api, openApp, capture }) => {
   await capture(page, "today-resume");
 });
 
+test("session under Reduce Motion, offline", async ({ api, openApp, capture }) => {
+  const prescriptions = [{ ...PRESCRIPTIONS[1], holdSeconds: 30 }];
+  const page = await openApp(await createPatient(api, { prescriptions }), {
+    reducedMotion: "reduce",
+  });
+  await pressButton(page, "Start session");
+  await expect(page.getByRole("img", { name: "Demonstration of Heel Slide" })).toBeVisible();
+  await pressButton(page, "Start exercise");
+  await freezeTimeAfter(page, 15_000);
+  await capture(page, "session-reduce-motion");
+  await setOffline(page, true);
+  await capture(page, "session-offline");
+});
+
+test("exercise detail from Today", async ({ api, openApp, capture }) => {
+  const page = await openApp(await createPatient(api));
+  await page.getByRole("button", { name: /^Heel Slide/ }).click();
+  await pressButton(page, "Pause demonstration");
+  await setOffline(page, true);
+  await capture(page, "exercise-patient-offline");
+});
+
+test("error boundary", async ({ api, openApp, capture }) => {
+  const page = await openApp(await createPatient(api), {
+    before: (newPage) =>
+      newPage.route(/\/program$/, async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), name: null } });
+      }),
+  });
+  await waitForHeading(page, "Something went wrong");
+  await capture(page, "error-boundary");
+});
+
 test("session rating and summary", async ({ api, openApp, capture }) => {
   const page = await openApp(await createPatient(api));
   await pressButton(page, "Start session");
@@ -143,6 +184,7 @@ test("session rating and summary", async ({ api, openApp, capture }) => {
   await setScore(page, "pain", 2);
   await capture(page, "session-rating");
   await pressButton(page, "Save and continue");
+  await capture(page, "session-intro-second");
   await completeExercise(page, { effort: 5, pain: 3 });
 
   await pressButton(page, "Skip");

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import type { Animation } from "../../api/generated";
 import type { Region } from "../../constants/regions";
 import { Spacing } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/createThemedStyles";
 import { Text } from "../Text";
 import { FigureCanvas } from "./FigureCanvas";
 
@@ -17,6 +18,7 @@ interface FigurePosesProps {
 /** The start and end poses side by side, shown in place of the animation under Reduce Motion. */
 export function FigurePoses({ animation, region }: FigurePosesProps): ReactElement {
   const { t } = useTranslation("library");
+  const styles = useStyles();
   const startProgress = useSharedValue(0);
   // A cyclic animation ends on its first frame, so its furthest pose is the middle one.
   const endProgress = useSharedValue(animation.isCyclic ? 0.5 : 1);
@@ -27,11 +29,9 @@ export function FigurePoses({ animation, region }: FigurePosesProps): ReactEleme
 
   return (
     <View style={styles.row}>
-      {poses.map(({ label, progress }) => (
-        <View key={label} style={styles.pose}>
-          <View style={{ aspectRatio: animation.width / animation.height }}>
-            <FigureCanvas animation={animation} region={region} progress={progress} />
-          </View>
+      {poses.map(({ label, progress }, index) => (
+        <View key={label} style={[styles.pose, index > 0 && styles.secondPose]}>
+          <FigureCanvas animation={animation} region={region} progress={progress} />
           <Text variant="label" align="center">
             {label}
           </Text>
@@ -41,7 +41,8 @@ export function FigurePoses({ animation, region }: FigurePosesProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row", alignItems: "center" },
-  pose: { flex: 1, gap: Spacing.sm },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flex: 1, flexDirection: "row", paddingVertical: Spacing.sm },
+  pose: { flex: 1, paddingHorizontal: Spacing.xs },
+  secondPose: { borderLeftWidth: 1, borderColor: colors.divider },
+}));

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -39,9 +40,18 @@ function useDeliveryState(recordId: string): keyof typeof APPEARANCES {
   return isNotified === false ? "unlinked" : "saved";
 }
 
+interface HighPainNoticeProps {
+  /** The id of a log or a journal entry. */
+  recordId: string;
+  pain: number;
+}
+
 /** Tells the patient who knows of the high pain score in a log or journal entry. */
-export function HighPainNotice({ recordId }: { recordId: string }): ReactElement {
+export function HighPainNotice({ recordId, pain }: HighPainNoticeProps): ReactElement {
   const { t } = useTranslation(["sync", "common"]);
+  const navigation = useNavigation();
+  const link = useMyLinkQuery().data;
+  const isOnline = useIsOnline();
   const queue = useQueue();
   const retry = useMutation({ mutationFn: () => queue.retryRefused() });
   const state = useDeliveryState(recordId);
@@ -51,27 +61,41 @@ export function HighPainNotice({ recordId }: { recordId: string }): ReactElement
   useAnnouncement(`${title}. ${t("highPain.emergency")}`);
 
   return (
-    <Card variant="danger">
-      <View style={styles.row}>
-        <Icon name={icon} size={24} color={color} />
-        <View style={styles.body}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text variant={textVariant}>{t(`highPain.${state}.message`)}</Text>
+    <>
+      <Text variant="title" role="heading">
+        {t("highPain.score", { pain })}
+      </Text>
+      <Card variant="danger">
+        <View style={styles.row}>
+          <Icon name={icon} size={24} color={color} />
+          <View style={styles.body}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <Text variant={textVariant}>{t(`highPain.${state}.message`)}</Text>
+          </View>
         </View>
-      </View>
-      {state === "refused" && (
-        <Button label={t("common:saveFailed")} variant="outline" onPress={retry.mutate} />
+        {state === "refused" && (
+          <Button label={t("common:saveFailed")} variant="outline" onPress={retry.mutate} />
+        )}
+        <Divider />
+        <View style={styles.row}>
+          <Icon name="phone" size={24} color="danger" />
+          <Text variant={textVariant} style={styles.body}>
+            {t("highPain.emergency")}
+          </Text>
+        </View>
+      </Card>
+      {link && isOnline && (
+        <Button
+          label={t("highPain.write")}
+          icon="message-circle"
+          variant="tonal"
+          size="large"
+          onPress={() => navigation.navigate("Thread", { conversationId: link.id })}
+        />
       )}
-      <Divider />
-      <View style={styles.row}>
-        <Icon name="phone" size={24} color="danger" />
-        <Text variant={textVariant} style={styles.body}>
-          {t("highPain.emergency")}
-        </Text>
-      </View>
-    </Card>
+    </>
   );
 }
 

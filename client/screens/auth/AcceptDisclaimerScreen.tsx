@@ -6,6 +6,7 @@ import { useSignOut } from "../../api/auth";
 import { getErrorMessage } from "../../api/errorMessages";
 import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { DisclaimerCards } from "./DisclaimerCards";
 import { FormIntro } from "./FormIntro";
 import { SubmitFooter } from "./SubmitFooter";
@@ -14,10 +15,11 @@ export function AcceptDisclaimerScreen(): ReactElement {
   const { t } = useTranslation("auth");
   const acceptance = useUpdateProfileMutation();
   const signOut = useSignOut();
+  const isCompact = useIsCompact();
 
   return (
     <Screen
-      title={t("disclaimer.title")}
+      title={t(isCompact ? "disclaimer.heading" : "disclaimer.title")}
       footer={
         <SubmitFooter
           label={t("disclaimer.accept")}
@@ -27,7 +29,8 @@ export function AcceptDisclaimerScreen(): ReactElement {
         />
       }
     >
-      <FormIntro heading={t("disclaimer.heading")} />
+      {/* On a short screen, the header takes the heading so that the last card shows. */}
+      {!isCompact && <FormIntro heading={t("disclaimer.heading")} />}
       <DisclaimerCards />
       <Button label={t("disclaimer.decline")} variant="ghost" size="compact" onPress={signOut} />
     </Screen>

@@ -8,6 +8,7 @@ import { Logo } from "../../components/Logo";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import type { StackScreenProps } from "../../navigation/routes";
 import { IconParagraph } from "./IconParagraph";
 
@@ -19,6 +20,7 @@ const FEATURES = [
 
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
+  const isCompact = useIsCompact();
   return (
     <Screen
       footer={
@@ -35,14 +37,20 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
         </>
       }
     >
-      <View style={styles.hero}>
-        <Logo size={96} />
-        <Text variant="display" role="heading" maxFontSizeMultiplier={1.2}>
-          {t("common:appName")}
-        </Text>
-        <Text variant="bodyLarge" color="textSubtle" align="center">
-          {t("welcome.tagline")}
-        </Text>
+      <View style={[styles.hero, isCompact && styles.compactHero]}>
+        <Logo size={isCompact ? 64 : 96} />
+        <View style={!isCompact && styles.centered}>
+          <Text
+            variant={isCompact ? "title" : "display"}
+            role="heading"
+            maxFontSizeMultiplier={1.2}
+          >
+            {t("common:appName")}
+          </Text>
+          <Text variant={isCompact ? "body" : "bodyLarge"} color="textSubtle" align="center">
+            {t("welcome.tagline")}
+          </Text>
+        </View>
       </View>
       <Card variant="accent" style={styles.features}>
         {FEATURES.map(({ name, icon }) => (
@@ -65,5 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: Spacing.lg,
   },
+  compactHero: { flexDirection: "row", flexWrap: "wrap", alignContent: "center", gap: Spacing.sm },
+  centered: { alignItems: "center" },
   features: { gap: Spacing.lg },
 });

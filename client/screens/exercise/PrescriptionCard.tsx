@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { Prescription, Program } from "../../api/generated";
 import { Banner } from "../../components/Banner";
 import { Card } from "../../components/Card";
 import { PrecautionsBanner } from "../../components/program/PrecautionsBanner";
 import { SectionLabel } from "../../components/SectionLabel";
-import { Text } from "../../components/Text";
-import { describeDose, formatDose } from "../../lib/dose";
+import { Stat } from "../../components/Stat";
+import { Spacing } from "../../constants/theme";
 import { FactList } from "./FactList";
 
 interface PrescriptionCardProps {
@@ -17,15 +18,19 @@ interface PrescriptionCardProps {
 
 export function PrescriptionCard({ program, prescription }: PrescriptionCardProps): ReactElement {
   const { t } = useTranslation("library");
-  const { bodySide, resistance, restSeconds, note } = prescription;
+  const { sets, reps, holdSeconds, bodySide, resistance, restSeconds, note } = prescription;
 
   return (
     <>
       <Card>
         <SectionLabel>{t("detail.prescription")}</SectionLabel>
-        <Text variant="numberMedium" accessibilityLabel={describeDose(prescription)}>
-          {formatDose(prescription)}
-        </Text>
+        <View style={styles.stats}>
+          <Stat value={String(sets)} label={t("detail.sets", { count: sets })} />
+          <Stat value={String(reps)} label={t("detail.reps", { count: reps })} />
+          {holdSeconds > 0 && (
+            <Stat value={t("detail.seconds", { count: holdSeconds })} label={t("detail.hold")} />
+          )}
+        </View>
         <FactList
           facts={[
             { label: t("detail.side"), value: bodySide && t(`sides.${bodySide}`) },
@@ -42,3 +47,7 @@ export function PrescriptionCard({ program, prescription }: PrescriptionCardProp
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stats: { flexDirection: "row", flexWrap: "wrap", columnGap: Spacing.xxl, rowGap: Spacing.sm },
+});

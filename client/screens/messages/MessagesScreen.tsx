@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 
 import type { Conversation } from "../../api/generated";
 import { useConversationsQuery } from "../../api/messages";
@@ -12,13 +12,12 @@ import { Screen } from "../../components/Screen";
 import { SearchField } from "../../components/SearchField";
 import { SettingsButton } from "../../components/SettingsButton";
 import { SkeletonRows } from "../../components/Skeleton";
-import { Text } from "../../components/Text";
-import { Spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useListProps } from "../../hooks/useListProps";
 import { useToday } from "../../hooks/useToday";
 import { matchesSearch } from "../../lib/search";
 import { ConversationRow } from "./ConversationRow";
+import { PatientFooter } from "./PatientFooter";
 
 /** A shorter list fits on the screen and needs no search. */
 const MIN_SEARCHABLE_COUNT = 7;
@@ -84,9 +83,7 @@ function ConversationList({
       }
       ListFooterComponent={
         role === "patient" && matches.length > 0 ? (
-          <Text variant="secondary" align="center" style={styles.note}>
-            {t("emergencyNote")}
-          </Text>
+          <PatientFooter conversations={conversations} />
         ) : undefined
       }
     />
@@ -122,5 +119,3 @@ export function MessagesScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { padding: Spacing.lg } });

@@ -43,14 +43,14 @@ export function LogRow({ log, exercise }: LogRowProps): ReactElement {
           />
         }
         accessibilityLabel={labelParts.filter(Boolean).join(", ")}
-        trailing={log.completed && <Icon name="check" color="accent" />}
+        trailing={log.completed && <Icon name="check-circle" color="accent" />}
         subtitle={
           <>
             <Text variant="secondary">{formatDoseDetails(log)}</Text>
             <View style={styles.badges}>
               {!log.completed && <Badge tone="warning" label={skipLabel} />}
-              {log.pain !== null && <PainBadge pain={log.pain} />}
               {log.rpe !== null && <Badge label={formatScores({ effort: log.rpe })} />}
+              {log.pain !== null && <PainBadge pain={log.pain} />}
             </View>
           </>
         }

@@ -6,10 +6,10 @@ import type { Session } from "../../api/generated";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Divider } from "../../components/Divider";
+import { ScoreStats } from "../../components/progress/ScoreStats";
 import { Stat } from "../../components/Stat";
 import { SyncStateLabel } from "../../components/sync/SyncStateLabel";
 import { Text } from "../../components/Text";
-import { HIGH_PAIN_THRESHOLD } from "../../constants/scores";
 import { Spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useToday } from "../../hooks/useToday";
@@ -25,14 +25,12 @@ const STATUS_BADGES = {
 } as const;
 
 export function SessionSummaryCard({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation(["progress", "common"]);
+  const { t } = useTranslation("progress");
   const user = useCurrentUser();
   const today = useToday(user.timeZone);
   const { completedCount, pain, rpe } = summarizeOutcomes(session.logs);
-  const program = t("session.program", {
-    name: session.programName,
-    version: session.programVersion,
-  });
+  const { programName: name, programVersion: version } = session;
+  const program = user.role === "clinician" ? t("session.program", { name, version }) : name;
   const isUncounted =
     session.status !== "in_progress" && !isCountingSession({ ...session, completedCount });
 
@@ -58,12 +56,7 @@ export function SessionSummaryCard({ session }: { session: Session }): ReactElem
           })}
           label={t("session.completed")}
         />
-        <Stat
-          value={String(pain ?? t("common:noValue"))}
-          label={t("session.highestPain")}
-          color={pain !== null && pain >= HIGH_PAIN_THRESHOLD ? "danger" : "text"}
-        />
-        <Stat value={String(rpe ?? t("common:noValue"))} label={t("session.averageEffort")} />
+        <ScoreStats rpe={rpe} pain={pain} />
       </View>
       {isUncounted && <Text variant="secondary">{t("session.notCounted")}</Text>}
       <SyncStateLabel recordId={session.id} hideWhenSent={user.role === "clinician"} />

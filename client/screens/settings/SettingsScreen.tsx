@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,10 +19,15 @@ import { SignOutRow } from "./SignOutRow";
 
 export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation("settings");
+  const queryClient = useQueryClient();
   const { displayName, email, role } = useCurrentUser();
 
   return (
-    <Screen title={t("title")} leading="back">
+    <Screen
+      title={t("title")}
+      leading="back"
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+    >
       <RowGroup>
         <ListRow
           title={displayName}

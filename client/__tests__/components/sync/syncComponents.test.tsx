@@ -21,7 +21,15 @@ async function renderWithWrite(element, status = "pending") {
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("HighPainNotice", () => {
-  const notice = <HighPainNotice recordId={WRITE.id} />;
+  const notice = <HighPainNotice recordId={WRITE.id} pain={8} />;
+
+  it("names the score and opens the clinician's thread", async () => {
+    mockPatientRoutes();
+    const { getCurrentRoute } = await renderScreen(notice);
+    expect(await screen.findByRole("heading", { name: "Pain 8 out of 10" })).toBeOnTheScreen();
+    await pressButton("Message your clinician");
+    expect(getCurrentRoute().name).toBe("Thread");
+  });
 
   it("says sent only after the server confirms the alert", async () => {
     mockPatientRoutes();

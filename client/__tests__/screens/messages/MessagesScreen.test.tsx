@@ -27,6 +27,15 @@ test("a row has the unread count and the latest message, and opens its thread", 
   expect(getCurrentRoute()).toEqual({ name: "Thread", params: { conversationId: "link-1" } });
 });
 
+test.each([
+  ["active", "Write a message", "Thread"],
+  ["ended", "Link a clinician", "PatientTabs"],
+])("a patient whose link is %s is offered the next action", async (status, label, routeName) => {
+  const { getCurrentRoute } = await renderList([buildConversation({ status })]);
+  await pressButton(label);
+  expect(getCurrentRoute().name).toBe(routeName);
+});
+
 test("a deleted clinician is a former clinician", async () => {
   await renderList([
     buildConversation({ participantId: null, participantName: null, status: "ended" }),

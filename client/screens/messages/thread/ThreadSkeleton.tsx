@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Skeleton } from "../../../components/Skeleton";
-import { Radius } from "../../../constants/theme";
+import { Radius, Size, Spacing } from "../../../constants/theme";
 
 const BUBBLES = [
   { width: "64%", height: 64, alignSelf: "flex-start" },
@@ -12,10 +13,15 @@ const BUBBLES = [
 
 export function ThreadSkeleton(): ReactElement {
   return (
-    <>
+    <View style={styles.thread}>
       {BUBBLES.map(({ alignSelf, ...size }) => (
         <Skeleton key={size.width} {...size} radius={Radius.card} style={{ alignSelf }} />
       ))}
-    </>
+      <Skeleton height={Size.touchTarget} radius={Radius.pill} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  thread: { flexGrow: 1, justifyContent: "flex-end", gap: Spacing.md },
+});

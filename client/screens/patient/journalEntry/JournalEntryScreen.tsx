@@ -17,10 +17,15 @@ export function JournalEntryScreen({
   const { entries } = useJournal(useCurrentUser().id);
   // Read once, so that a deletion or a refetch does not change the form under the user.
   const [entry] = useState(() => entries?.find(({ id }) => id === route.params?.entryId));
-  const [highPainEntryId, setHighPainEntryId] = useState<string>();
+  const [highPain, setHighPain] = useState<{ recordId: string; pain: number }>();
 
-  if (highPainEntryId === undefined) {
-    return <JournalForm entry={entry} onHighPainSaved={setHighPainEntryId} />;
+  if (highPain === undefined) {
+    return (
+      <JournalForm
+        entry={entry}
+        onHighPainSaved={(recordId, pain) => setHighPain({ recordId, pain })}
+      />
+    );
   }
   return (
     <Screen
@@ -28,7 +33,7 @@ export function JournalEntryScreen({
       leading="close"
       footer={<Button label={t("common:actions.done")} onPress={() => navigation.goBack()} />}
     >
-      <HighPainNotice recordId={highPainEntryId} />
+      <HighPainNotice {...highPain} />
     </Screen>
   );
 }

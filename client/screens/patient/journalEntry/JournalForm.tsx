@@ -25,7 +25,7 @@ import { type JournalFormOutput, journalFormSchema } from "./journalFormSchema";
 interface JournalFormProps {
   /** Undefined for a new entry. */
   entry: JournalEntry | undefined;
-  onHighPainSaved: (entryId: string) => void;
+  onHighPainSaved: (entryId: string, pain: number) => void;
 }
 
 export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): ReactElement {
@@ -59,7 +59,7 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
     const id = editedEntry?.id ?? newEntryId;
     const onSuccess = (): void => {
       if (values.pain >= HIGH_PAIN_THRESHOLD && values.pain !== editedEntry?.pain)
-        return onHighPainSaved(id);
+        return onHighPainSaved(id, values.pain);
       showToast({ message: t("form.saved"), tone: "success" });
       leaveForm();
     };

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { BottomSheet } from "../../../components/BottomSheet";
+import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 
@@ -10,8 +11,9 @@ const TOPICS = ["streak", "adherence", "counting"] as const;
 
 /** Opens a sheet that explains how the streak and adherence are counted. */
 export function ExplanationButton(): ReactElement {
-  const { t } = useTranslation("progress");
+  const { t } = useTranslation(["progress", "common"]);
   const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
   return (
     <>
       <IconButton
@@ -19,7 +21,12 @@ export function ExplanationButton(): ReactElement {
         accessibilityLabel={t("explanation.open")}
         onPress={() => setIsOpen(true)}
       />
-      <BottomSheet visible={isOpen} title={t("explanation.open")} onClose={() => setIsOpen(false)}>
+      <BottomSheet
+        visible={isOpen}
+        title={t("explanation.open")}
+        onClose={closeSheet}
+        footer={<Button label={t("common:actions.done")} variant="tonal" onPress={closeSheet} />}
+      >
         {TOPICS.map((topic) => (
           <View key={topic}>
             <Text role="heading" variant="bodyStrong">

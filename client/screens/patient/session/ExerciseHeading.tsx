@@ -14,7 +14,12 @@ import { useIsCompact } from "../../../hooks/useIsCompact";
 /** Longer names take the smaller title, so that they leave room for the figure. */
 const MAX_TITLE_LENGTH = 22;
 
-export function ExerciseHeading(): ReactElement {
+interface ExerciseHeadingProps {
+  /** Shows "3 sets of 10" instead of "3 × 10". */
+  isDoseInWords?: boolean;
+}
+
+export function ExerciseHeading({ isDoseInWords = false }: ExerciseHeadingProps): ReactElement {
   const { t } = useTranslation("session");
   const navigation = useNavigation();
   const programId = useSession(({ program }) => program.id);
@@ -29,7 +34,7 @@ export function ExerciseHeading(): ReactElement {
           {name}
         </Text>
         <Text color="textSubtle" accessibilityLabel={describeDose(prescription)}>
-          {formatDoseDetails(prescription)}
+          {isDoseInWords ? describeDose(prescription) : formatDoseDetails(prescription)}
         </Text>
       </View>
       <IconButton

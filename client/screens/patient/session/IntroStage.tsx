@@ -1,20 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
 import { CueList } from "../../../components/CueList";
+import { IconButton } from "../../../components/IconButton";
 import { PrecautionsBanner } from "../../../components/program/PrecautionsBanner";
 import { SectionLabel } from "../../../components/SectionLabel";
+import { Size, Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
+import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { getPrescription } from "../../../lib/session/activeSession";
 import { getSavedOutcome } from "../../../lib/session/sessionMachine";
 import { DemoCard } from "./DemoCard";
 import { ExerciseHeading } from "./ExerciseHeading";
 import { SessionFrame, type StageProps } from "./SessionFrame";
-import { useIsCompact } from "../../../hooks/useIsCompact";
 
 export function IntroStage({ onExit }: StageProps): ReactElement {
   const { t } = useTranslation("session");
@@ -28,7 +32,7 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
 
   return (
     <SessionFrame onExit={onExit} footer={<IntroControls isLogged={outcome !== null} />}>
-      <ExerciseHeading />
+      <ExerciseHeading isDoseInWords />
       {outcome && (
         <Banner
           tone={outcome.completed ? "success" : "info"}
@@ -56,33 +60,59 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
 function IntroControls({ isLogged }: { isLogged: boolean }): ReactElement {
   const { t } = useTranslation("session");
   const { dispatch } = useSessionStore();
+  // A short screen needs the second row's height for the set-up cues.
+  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const isFirst = useSession(({ state }) => state.exerciseIndex === 0);
-  return (
-    <>
-      <Button
-        label={t(isLogged ? "intro.repeat" : "intro.start")}
-        icon={isLogged ? "rotate-ccw" : "play"}
-        variant="accent"
-        size="large"
-        onPress={() => dispatch({ type: "start" })}
-      />
-      <ButtonRow>
+  const startProps = {
+    label: t(isLogged ? "intro.repeat" : "intro.start"),
+    variant: "accent",
+    size: "large",
+    onPress: () => dispatch({ type: "start" }),
+  } as const;
+  const previousProps = {
+    accessibilityLabel: t("intro.previousLabel"),
+    onPress: () => dispatch({ type: "previous" }),
+  };
+  const nextButton = (
+    <Button
+      label={t(isLogged ? "intro.next" : "run.skip")}
+      variant="outline"
+      size="large"
+      onPress={() => dispatch({ type: isLogged ? "continue" : "skip" })}
+    />
+  );
+
+  if (isCompact && !hasLargeText) {
+    return (
+      <View style={styles.row}>
         {!isFirst && (
-          <Button
-            label={t("intro.previous")}
-            accessibilityLabel={t("intro.previousLabel")}
-            variant="outline"
-            size="large"
-            onPress={() => dispatch({ type: "previous" })}
+          <IconButton
+            {...previousProps}
+            icon="chevron-left"
+            variant="tonal"
+            size={Size.sessionTouchTarget}
           />
         )}
-        <Button
-          label={t(isLogged ? "intro.next" : "run.skip")}
-          variant="outline"
-          size="large"
-          onPress={() => dispatch({ type: isLogged ? "continue" : "skip" })}
-        />
+        <Button {...startProps} style={styles.start} />
+        {nextButton}
+      </View>
+    );
+  }
+  return (
+    <>
+      <Button {...startProps} icon={isLogged ? "rotate-ccw" : "play"} />
+      <ButtonRow>
+        {!isFirst && (
+          <Button {...previousProps} label={t("intro.previous")} variant="outline" size="large" />
+        )}
+        {nextButton}
       </ButtonRow>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: Spacing.sm },
+  start: { flex: 1, paddingHorizontal: Spacing.xs },
+});

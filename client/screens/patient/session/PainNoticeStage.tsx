@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
 import { HighPainNotice } from "../../../components/sync/HighPainNotice";
-import { Text } from "../../../components/Text";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { SaveError } from "../../../components/SaveError";
 import { SessionFrame, type StageProps } from "./SessionFrame";
@@ -13,6 +12,7 @@ export function PainNoticeStage({ onExit, onEnded }: StageProps): ReactElement {
   const { t } = useTranslation(["session", "common"]);
   const store = useSessionStore();
   const entry = useSession(({ state }) => state.entries[state.exerciseIndex]);
+  const pain = entry?.outcome?.pain;
   const isOpen = useSession(({ state }) => state.status === "in_progress");
   const end = useMutation({ mutationFn: () => store.endSession(), onSuccess: onEnded });
 
@@ -33,10 +33,7 @@ export function PainNoticeStage({ onExit, onEnded }: StageProps): ReactElement {
 
   return (
     <SessionFrame onExit={onExit} footer={footer}>
-      <Text variant="title" role="heading">
-        {t("painNotice.title", { pain: entry?.outcome?.pain })}
-      </Text>
-      {entry && <HighPainNotice recordId={entry.logId} />}
+      {entry && typeof pain === "number" && <HighPainNotice recordId={entry.logId} pain={pain} />}
     </SessionFrame>
   );
 }

@@ -22,20 +22,19 @@ export function RunControls(): ReactElement {
     const phase = getCurrentStep(session)?.phase;
     return phase === "rest" || phase === "changeSide";
   });
-  const actions =
-    isResting && !isPaused
-      ? ([
-          {
-            type: "addRest",
-            label: t("run.addRest"),
-            accessibilityLabel: t("run.addRestLabel", { seconds: EXTRA_REST_SECONDS }),
-          },
-          { type: "skipRest", label: t("run.skipRest") },
-        ] as const)
-      : ([
-          { type: "skip", label: t("run.skip") },
-          { type: "completeSet", label: t("run.setDone") },
-        ] as const);
+  const skipAction = { type: "skip", label: t("run.skip") } as const;
+  const addRestAction = {
+    type: "addRest",
+    label: t("run.addRest"),
+    accessibilityLabel: t("run.addRestLabel", { seconds: EXTRA_REST_SECONDS }),
+  } as const;
+  // "Set done" is not offered during a rest, where it would complete a set that has not begun.
+  const actions = isResting
+    ? ([
+        isPaused ? skipAction : addRestAction,
+        { type: "skipRest", label: t(isPaused ? "run.endRest" : "run.skipRest") },
+      ] as const)
+    : ([skipAction, { type: "completeSet", label: t("run.setDone") }] as const);
 
   const [firstButton, secondButton] = actions.map(({ type, ...labels }) => (
     <Button

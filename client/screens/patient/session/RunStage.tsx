@@ -81,7 +81,7 @@ function RunCaption({ step }: Pick<RunProps, "step">): ReactElement {
   const isMoving = phase === "move" || phase === "hold" || phase === "release";
 
   return (
-    <View style={[styles.caption, { minHeight: isCompact ? 44 : 52 }]}>
+    <View style={[styles.caption, isCompact && styles.compactCaption]}>
       <Text variant={isCompact ? "body" : "bodyLarge"} align="center">
         {isMoving ? cues[cueIndex] : t(`run.caption.${phase}`, { set })}
       </Text>
@@ -90,5 +90,7 @@ function RunCaption({ step }: Pick<RunProps, "step">): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: { justifyContent: "center", marginVertical: -6 },
+  // Two lines high, so that the figure keeps its size when the cue changes.
+  caption: { justifyContent: "center", minHeight: 52 },
+  compactCaption: { minHeight: 44, marginVertical: -6 },
 });

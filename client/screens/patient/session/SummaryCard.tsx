@@ -6,6 +6,7 @@ import { useProgressQuery } from "../../../api/progress";
 import { Badge } from "../../../components/Badge";
 import { Card } from "../../../components/Card";
 import { Divider } from "../../../components/Divider";
+import { ScoreStats } from "../../../components/progress/ScoreStats";
 import { Stat } from "../../../components/Stat";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
@@ -23,7 +24,7 @@ function getTitleKey(fraction: number, isCounting: boolean): "all" | "most" | "f
 }
 
 export function SummaryCard({ session }: { session: ActiveSession }): ReactElement {
-  const { t } = useTranslation(["session", "common"]);
+  const { t } = useTranslation("session");
   const user = useCurrentUser();
   const today = useToday(user.timeZone);
   const progress = useProgressQuery(user.id).data;
@@ -42,7 +43,6 @@ export function SummaryCard({ session }: { session: ActiveSession }): ReactEleme
     1,
     Math.round((session.state.updatedAt - session.state.startedAt) / 60_000),
   );
-  const formatScore = (score: number | null): string => String(score ?? t("common:noValue"));
 
   return (
     <Card variant="accent">
@@ -65,13 +65,8 @@ export function SummaryCard({ session }: { session: ActiveSession }): ReactEleme
       </View>
       <Divider />
       <View style={styles.stats}>
-        <Stat value={String(minutes)} label={t("summary.minutes")} />
-        <Stat value={formatScore(rpe)} label={t("summary.effort")} color="chartRpe" />
-        <Stat
-          value={formatScore(pain)}
-          label={t("summary.pain")}
-          color={hasHighPain ? "danger" : "warning"}
-        />
+        <Stat value={String(minutes)} label={t("summary.minutes")} align="center" />
+        <ScoreStats rpe={rpe} pain={pain} align="center" />
       </View>
     </Card>
   );

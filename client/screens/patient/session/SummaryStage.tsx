@@ -50,7 +50,7 @@ export function SummaryStage({ onExit, onEnded }: StageProps): ReactElement {
       </RowGroup>
       <Button
         label={t("summary.back")}
-        variant="ghost"
+        variant="outline"
         size="large"
         onPress={() => store.dispatch({ type: "previous" })}
       />

@@ -76,7 +76,11 @@ export function LinkClinician({
           returnKeyType="done"
           style={styles.code}
         />
-        <Banner icon="eye" message={t("link.consent")} />
+        {isCompact ? (
+          <Text variant="secondary">{t("link.consent")}</Text>
+        ) : (
+          <Banner icon="eye" message={t("link.consent")} />
+        )}
         <Button
           label={t("link.submit")}
           variant="accent"

@@ -32,10 +32,12 @@ export function ResumeCard(): ReactElement {
 
   return (
     <ProgramHero eyebrow={t("eyebrow.resume")} title={programName} subtitle={position}>
-      <ProgressBar
-        progress={done / entries.length}
-        accessibilityLabel={t("partlyDone", { done, total: entries.length })}
-      />
+      {done > 0 && (
+        <ProgressBar
+          progress={done / entries.length}
+          accessibilityLabel={t("partlyDone", { done, total: entries.length })}
+        />
+      )}
       <Button
         label={t("resume.action")}
         icon="play"

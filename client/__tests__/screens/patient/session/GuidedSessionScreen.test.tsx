@@ -141,6 +141,15 @@ describe("run", () => {
     expect(screen.getByLabelText("Set 2 of 3")).toBeOnTheScreen();
   });
 
+  it("does not offer to complete the next set while a rest is paused", async () => {
+    await startHold();
+    await pressButton("Set done");
+    await pressButton("Pause");
+    expect(screen.queryByRole("button", { name: "Set done" })).toBeNull();
+    await pressButton("End rest");
+    expect(screen.getByLabelText("Set 2 of 3")).toBeOnTheScreen();
+  });
+
   it("speaks the counts and cues of a repetition", async () => {
     await startHold();
     await advanceSeconds(32);
@@ -230,7 +239,7 @@ describe("ending", () => {
 
   it("does not praise a session with high pain", async () => {
     await renderSession([{}], [buildLogEvent({ pain: 8 }), { type: "continue" }]);
-    expect(screen.getByRole("heading", { name: "Session over" })).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Session finished" })).toBeOnTheScreen();
   });
 
   it("says that a session with everything skipped does not count", async () => {
