@@ -1,9 +1,9 @@
 import Constants from "expo-constants";
 import { z } from "zod";
 
+import { createDeviceServices } from "./deviceServices";
 import { registerApp } from "./registerApp";
 import { createCrashReporter } from "./services/crashReporter";
-import { createDeviceServices } from "./services/deviceServices";
 
 const apiUrlSchema = z
   .string("API_URL must be set when the app is built")

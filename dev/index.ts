@@ -2,9 +2,9 @@
 import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
 
+import { createDeviceServices } from "../client/deviceServices";
 import { registerApp } from "../client/registerApp";
 import { createCrashReporter } from "../client/services/crashReporter";
-import { createDeviceServices } from "../client/services/deviceServices";
 import { getDevApiUrl } from "./apiUrl";
 import { consoleCrashReporter } from "./standIns/crashReporter";
 

@@ -2,9 +2,9 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useAuth } from "../hooks/useAuth";
 import { useCurrentUser } from "../hooks/useCurrentUser";
+import { ApiError } from "../lib/apiError";
 import { getAuthorizationHeaders } from "../services/apiConnection";
 import { getDeviceTimeZone } from "../services/deviceTimeZone";
-import { ApiError } from "./apiError";
 import {
   type AuthSession,
   requestPasswordReset,

@@ -1,5 +1,5 @@
+import { ApiError } from "../lib/apiError";
 import { i18n } from "../locales/i18n";
-import { ApiError } from "./apiError";
 
 /**
  * The user's words for a failure. `fallback` covers failures that the user can only retry, such as

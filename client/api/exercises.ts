@@ -19,7 +19,7 @@ import {
 } from "./generated";
 import { createStoredResourceOptions } from "./storedResource";
 
-export const exerciseKeys = {
+const exerciseKeys = {
   list: ["exercises", "list"] as const,
   detail: (exerciseId: string) => ["exercises", "detail", exerciseId] as const,
 };

@@ -1,8 +1,8 @@
 import { isAxiosError, isCancel } from "axios";
 
+import { createNetworkError, parseErrorResponse } from "../lib/apiError";
 import { serializeRequest } from "../lib/requestJson";
 import { getAuthorizationHeaders, resolveApiUrl, setApiUrl } from "../services/apiConnection";
-import { createNetworkError, parseErrorResponse } from "./apiError";
 import { client } from "./generated/client.gen";
 
 const REQUEST_TIMEOUT_MS = 20_000;

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { hasErrorCode } from "./apiError";
+import { hasErrorCode } from "../lib/apiError";
 import { endLink, getLink, redeemInvite, type Link } from "./generated";
 
 export const linkKeys = { mine: ["link"] as const };

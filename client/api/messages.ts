@@ -11,8 +11,8 @@ import {
 } from "@tanstack/react-query";
 
 import { useServices } from "../hooks/useServices";
+import { isTransientError } from "../lib/apiError";
 import type { FileService } from "../services/types";
-import { isTransientError } from "./apiError";
 import {
   type Conversation,
   listConversations,

@@ -2,8 +2,8 @@ import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/r
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 
+import { hasErrorCode } from "../lib/apiError";
 import type { ProgramBase } from "../lib/programForm";
-import { hasErrorCode } from "./apiError";
 import {
   assignProgram,
   getProgram,

@@ -1,20 +1,22 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
+import { ApiError, isTransientError } from "../lib/apiError";
 import type { CrashReporter } from "../services/types";
-import { ApiError, isTransientError } from "./apiError";
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   // Screens show API failures. Anything else is a fault in the app or on the device.
-  const reportFault = (error: Error, operation: string): void => {
+  const reportUnexpectedError = (error: Error, operation: string): void => {
     if (!(error instanceof ApiError)) crashReporter.recordError(error, operation);
   };
 
   return new QueryClient({
-    queryCache: new QueryCache({ onError: (error) => reportFault(error, "query") }),
-    mutationCache: new MutationCache({ onError: (error) => reportFault(error, "mutation") }),
+    queryCache: new QueryCache({ onError: (error) => reportUnexpectedError(error, "query") }),
+    mutationCache: new MutationCache({
+      onError: (error) => reportUnexpectedError(error, "mutation"),
+    }),
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,

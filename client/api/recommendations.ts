@@ -16,7 +16,7 @@ import { invalidatePatientData } from "./patients";
 
 export type RecommendationDecision = "apply" | "dismiss";
 
-export const recommendationKeys = {
+const recommendationKeys = {
   pending: (patientId: string) => ["recommendations", patientId] as const,
 };
 

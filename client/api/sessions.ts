@@ -17,10 +17,10 @@ import {
 } from "./generated";
 import { listPageItems, mapPageItems, PAGING_OPTIONS } from "./paging";
 
-type HistoryData = InfiniteData<ListSessionsResponse>;
+type SessionPages = InfiniteData<ListSessionsResponse>;
 
 interface SessionHistory {
-  query: UseInfiniteQueryResult<HistoryData>;
+  query: UseInfiniteQueryResult<SessionPages>;
   /** Newest first, unsent sessions included. Undefined until there is something to show. */
   sessions: Session[] | undefined;
 }
@@ -50,7 +50,7 @@ function updateHistory(
   patientId: string,
   updatePage: (sessions: Session[], pageIndex: number) => Session[],
 ): Promise<void> {
-  return updateCachedData<HistoryData>(queryClient, sessionKeys.history(patientId), (data) =>
+  return updateCachedData<SessionPages>(queryClient, sessionKeys.history(patientId), (data) =>
     mapPageItems(data, updatePage),
   );
 }

@@ -1,10 +1,10 @@
 import { skipToken, useQuery, type QueryClient } from "@tanstack/react-query";
 
+import { ApiError } from "../lib/apiError";
 import { isHighPain } from "../lib/session/sessionMachine";
 import { mergeSessionSummaries } from "../lib/sessionMerge";
 import type { Write } from "../lib/writes";
 import type { QueueDependencies, SendOutcome } from "../services/queue/WriteQueue";
-import { ApiError } from "./apiError";
 import { updateCachedData } from "./cache";
 import {
   deleteJournalEntry,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Radius } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
-import { getInitials } from "../lib/initials";
+import { getInitials } from "../lib/names";
 import { CountBadge } from "./CountBadge";
 import { Text } from "./Text";
 

@@ -28,8 +28,6 @@ interface ScoreSliderProps {
   /** In 0..=10, or null until the user chooses a score. */
   value: number | null;
   onChange: (value: number) => void;
-  /** Omits the surrounding card. */
-  bare?: boolean;
 }
 
 function getScoreLevel(score: number): "lowest" | "low" | "middle" | "high" | "highest" {
@@ -39,12 +37,7 @@ function getScoreLevel(score: number): "lowest" | "low" | "middle" | "high" | "h
   return score < MAX_SCORE ? "high" : "highest";
 }
 
-export function ScoreSlider({
-  kind,
-  value,
-  onChange,
-  bare = false,
-}: ScoreSliderProps): ReactElement {
+export function ScoreSlider({ kind, value, onChange }: ScoreSliderProps): ReactElement {
   const { t } = useTranslation("common");
   const { colors } = useTheme();
   const styles = useStyles();
@@ -57,7 +50,6 @@ export function ScoreSlider({
     value === null ? t("scores.unset") : t(`scores.${kind}.levels.${getScoreLevel(value)}`);
   const color =
     kind === "pain" && score >= HIGH_PAIN_THRESHOLD ? "danger" : SCORE_COLOR_TOKENS[kind];
-  const Container = bare ? View : Card;
 
   function commitScore(nextScore: number): void {
     const clampedScore = Math.min(MAX_SCORE, Math.max(0, Math.round(nextScore)));
@@ -73,7 +65,7 @@ export function ScoreSlider({
   }
 
   return (
-    <Container style={styles.container}>
+    <Card style={styles.container}>
       <View style={isStacked ? styles.stackedHeader : styles.header}>
         <View style={isStacked ? styles.stackedTitles : styles.titles}>
           <Text variant="heading">{title}</Text>
@@ -154,7 +146,7 @@ export function ScoreSlider({
           {t("scores.endLabel", { value: MAX_SCORE, level: t(`scores.${kind}.levels.highest`) })}
         </Text>
       </View>
-    </Container>
+    </Card>
   );
 }
 

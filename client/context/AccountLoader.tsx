@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { useAuth } from "../hooks/useAuth";
 import { useServices } from "../hooks/useServices";
-import { createAccountRuntime } from "../services/accountRuntime";
 import type { Credentials } from "../services/credentialStore";
 import { AccountProviders } from "./AccountProviders";
+import { createAccountRuntime } from "./accountRuntime";
 
 interface AccountLoaderProps {
   /** Fixed for the life of the component; give it a key. */

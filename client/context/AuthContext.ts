@@ -1,8 +1,16 @@
 import { createContext } from "react";
 
 import type { User } from "../api/generated";
-import type { SignOutReason } from "../navigation/area";
 import type { Credentials } from "../services/credentialStore";
+import type { Services } from "../services/types";
+
+export type SignOutReason = "signOut" | "expired" | "deleted";
+
+export interface CleanUpContext {
+  userId: string;
+  reason: SignOutReason;
+  services: Services;
+}
 
 export type AuthState =
   | { status: "restoring" }

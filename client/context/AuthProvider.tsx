@@ -10,10 +10,14 @@ import {
 
 import type { User } from "../api/generated";
 import { useServices } from "../hooks/useServices";
-import type { CleanUpContext, SignOutReason } from "../navigation/area";
 import { setAuthToken } from "../services/apiConnection";
 import { type Credentials, readCredentials, writeCredentials } from "../services/credentialStore";
-import { AuthContext, type AuthState } from "./AuthContext";
+import {
+  AuthContext,
+  type AuthState,
+  type CleanUpContext,
+  type SignOutReason,
+} from "./AuthContext";
 
 interface AuthProviderProps {
   /** Removes an account's data from the phone. It must not reject. */
@@ -24,7 +28,7 @@ interface AuthProviderProps {
 export function AuthProvider({ cleanUp, children }: AuthProviderProps): ReactElement {
   const services = useServices();
   const [state, setState] = useState<AuthState>({ status: "restoring" });
-  const lastCleanUp = useRef(Promise.resolve());
+  const pendingCleanUp = useRef(Promise.resolve());
 
   useEffect(() => {
     readCredentials(services.tokenStorage).then(
@@ -44,14 +48,14 @@ export function AuthProvider({ cleanUp, children }: AuthProviderProps): ReactEle
     if (state.status !== "signedOut" || !state.previous) return;
     const { user, reason } = state.previous;
     setAuthToken(null);
-    lastCleanUp.current = lastCleanUp.current.then(() =>
+    pendingCleanUp.current = pendingCleanUp.current.then(() =>
       cleanUp({ userId: user.id, reason, services }),
     );
   }, [state, services, cleanUp]);
 
   const signIn = useCallback(
     async (credentials: Credentials) => {
-      await lastCleanUp.current;
+      await pendingCleanUp.current;
       await writeCredentials(services.tokenStorage, credentials);
       setAuthToken(credentials.token);
       setState({ status: "signedIn", credentials });

@@ -1,11 +1,11 @@
 import { onlineManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
-import { AppState } from "react-native";
 
 import { createWriteSender, refreshSyncedQueries } from "../api/sync";
+import { useAccount } from "../hooks/useAccount";
 import { useCurrentUser } from "../hooks/useCurrentUser";
-import { usePersistQueryCache } from "../hooks/usePersistQueryCache";
 import { useServices } from "../hooks/useServices";
+import { subscribeToForeground } from "../services/foreground";
 import { createQueueStorage } from "../services/queue/queueStorage";
 import { WriteQueue } from "../services/queue/WriteQueue";
 import { createSessionStorage } from "../services/session/sessionStorage";
@@ -17,15 +17,20 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const { id: userId } = useCurrentUser();
   const { crashReporter } = useServices();
   const queryClient = useQueryClient();
-  const persistQueryCache = usePersistQueryCache();
+  const { cacheStore } = useAccount();
 
   const [value] = useState((): SyncContextValue => {
     const reportError = (error: unknown): void => crashReporter.recordError(error, "syncRecords");
+    const { sendWrite, cacheConfirmedWrites } = createWriteSender(queryClient, userId);
     const queue = new WriteQueue({
       storage: createQueueStorage(userId),
-      ...createWriteSender(queryClient, userId),
+      sendWrite,
+      async cacheConfirmedWrites() {
+        await cacheConfirmedWrites();
+        // A process killed after the writes leave the queue must find their records on disk.
+        await cacheStore.save();
+      },
       onBatchConfirmed: () => {
-        persistQueryCache().catch(reportError);
         refreshSyncedQueries(queryClient).catch(reportError);
       },
       reportError,
@@ -45,11 +50,9 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
     const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => {
       if (isOnline) queue.flush();
     });
-    const appStateSubscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") queue.flush();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(queue.flush);
     return () => {
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
       unsubscribeFromNetwork();
       queue.stop();
     };

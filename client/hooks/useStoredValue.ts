@@ -3,14 +3,12 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { getAccountStorageKey } from "../services/storageKeys";
 import { useCurrentUser } from "./useCurrentUser";
-import { useServices } from "./useServices";
 
 /**
  * Returns the account's value `name` on this phone, and its setter. The value is undefined until
  * it has been read, and null when none is stored.
  */
 export function useStoredValue(name: string): [string | null | undefined, (value: string) => void] {
-  const { crashReporter } = useServices();
   const queryClient = useQueryClient();
   const storageKey = getAccountStorageKey(useCurrentUser().id, name);
   const queryKey = ["storedValue", storageKey];
@@ -24,7 +22,6 @@ export function useStoredValue(name: string): [string | null | undefined, (value
   const { mutate } = useMutation({
     mutationFn: (value: string) => AsyncStorage.setItem(storageKey, value),
     onMutate: (value) => queryClient.setQueryData(queryKey, value),
-    onError: (error) => crashReporter.recordError(error, "storeValue"),
   });
   return [data, mutate];
 }

@@ -6,7 +6,7 @@ import { i18n } from "../locales/i18n";
 export const MAX_NAME_LENGTH = 100;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
-export const RESET_CODE_LENGTH = 6;
+const RESET_CODE_LENGTH = 6;
 
 const t = i18n.getFixedT(null, "auth", "validation");
 

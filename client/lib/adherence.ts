@@ -61,7 +61,7 @@ export function isCountingSession(session: SessionFacts): boolean {
 }
 
 /** Finds the range that contains `date`, whether or not `date` is one of its weekdays. */
-export function findSchedule<Schedule extends ScheduleFacts>(
+function findSchedule<Schedule extends ScheduleFacts>(
   schedules: readonly Schedule[],
   date: CalendarDate,
 ): Schedule | undefined {

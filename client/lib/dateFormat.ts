@@ -91,8 +91,3 @@ export function formatRelativeTime(instant: Instant, now: Instant, timeZone: str
   }
   return formatRelativeDate(getDateInZone(instant, timeZone), getDateInZone(now, timeZone));
 }
-
-/** "New York" for the zone "America/New_York". */
-export function formatZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
-}

@@ -1,6 +1,10 @@
+import { z } from "zod";
+
+import type { BodySide } from "../api/generated";
+import { BODY_SIDES } from "../constants/exercises";
 import { i18n } from "../locales/i18n";
 
-export type BodySide = "left" | "right" | "each";
+export const bodySideSchema = z.enum(BODY_SIDES);
 
 /** How much of one exercise is prescribed. `holdSeconds` applies to each repetition. */
 export interface Dose {

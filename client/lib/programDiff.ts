@@ -1,5 +1,6 @@
+import type { BodySide } from "../api/generated";
 import { i18n } from "../locales/i18n";
-import { formatSide, type BodySide, type Dose } from "./dose";
+import { formatSide, type Dose } from "./dose";
 import { DEFAULT_REST_SECONDS } from "./exerciseTimeline";
 
 export interface KeyedDose extends Dose {

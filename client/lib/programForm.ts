@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import type { Exercise, ExerciseDose, Program, ProgramInput } from "../api/generated";
-import { BODY_SIDES } from "../constants/exercises";
 import { PROGRAM_LIMITS } from "../constants/programs";
 import type { CalendarDate } from "./dates";
+import { bodySideSchema } from "./dose";
 
 function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodNumber {
   return z.int().min(min).max(max);
@@ -16,7 +16,7 @@ const prescriptionSchema = z.object({
   sets: createRangeSchema(PROGRAM_LIMITS.sets),
   reps: createRangeSchema(PROGRAM_LIMITS.reps),
   holdSeconds: createRangeSchema(PROGRAM_LIMITS.holdSeconds),
-  bodySide: z.enum(BODY_SIDES).nullable(),
+  bodySide: bodySideSchema.nullable(),
   resistance: z.string(),
   restSeconds: createRangeSchema(PROGRAM_LIMITS.restSeconds).nullable(),
   note: z.string(),

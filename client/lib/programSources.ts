@@ -11,7 +11,7 @@ import {
 export type ProgramSource = Omit<ProgramFormValues, "startDate" | "precautions">;
 
 /** Left and right describe one patient's body; copying them risks prescribing the wrong side. */
-function clearOneSidedness(prescription: PrescriptionValues): PrescriptionValues {
+function clearSingleSide(prescription: PrescriptionValues): PrescriptionValues {
   return { ...prescription, bodySide: prescription.bodySide === "each" ? "each" : null };
 }
 
@@ -41,7 +41,7 @@ export function copyProgram(
     name,
     weekdays,
     sessionsPerDay,
-    prescriptions: program.patientId === patientId ? copies : copies.map(clearOneSidedness),
+    prescriptions: program.patientId === patientId ? copies : copies.map(clearSingleSide),
   };
 }
 
@@ -64,6 +64,6 @@ export function toSaveTemplateRequest(
     name,
     weekdays: values.weekdays,
     sessionsPerDay: values.sessionsPerDay,
-    items: values.prescriptions.map(clearOneSidedness).map(toExerciseDose),
+    items: values.prescriptions.map(clearSingleSide).map(toExerciseDose),
   };
 }

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { bodySideSchema } from "./dose";
+
 export const MAX_LOG_NOTE_LENGTH = 2000;
 
 export const SKIP_REASONS = [
@@ -14,7 +16,6 @@ export const SKIP_REASONS = [
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 export const sessionStatusSchema = z.enum(["in_progress", "partial", "completed"]);
-export const bodySideSchema = z.enum(["left", "right", "each"]);
 
 /** What the patient reports for one exercise. A score that was not given is null. */
 export const outcomeSchema = z.object({
@@ -106,8 +107,6 @@ export const writeSchema = z.discriminatedUnion("kind", [
 export type Outcome = z.infer<typeof outcomeSchema>;
 export type SessionWrite = z.infer<typeof sessionWriteSchema>;
 export type LogWrite = z.infer<typeof logWriteSchema>;
-export type JournalWrite = z.infer<typeof journalWriteSchema>;
-export type JournalDeletionWrite = z.infer<typeof journalDeletionWriteSchema>;
 export type Write = z.infer<typeof writeSchema>;
 
 export type SyncState = "sent" | "pending" | "refused";

@@ -2,7 +2,7 @@ import type { NativeStackNavigationOptions } from "@react-navigation/native-stac
 import type { ComponentType } from "react";
 
 import type { Role } from "../api/generated";
-import type { Services } from "../services/types";
+import type { CleanUpContext } from "../context/AuthContext";
 import type { RouteName, StackScreenProps, TabName } from "./routes";
 
 interface ScreenDefinition<Name extends RouteName> {
@@ -14,14 +14,6 @@ interface ScreenDefinition<Name extends RouteName> {
 }
 
 export type StackScreen = ScreenDefinition<RouteName>;
-
-export type SignOutReason = "signOut" | "expired" | "deleted";
-
-export interface CleanUpContext {
-  userId: string;
-  reason: SignOutReason;
-  services: Services;
-}
 
 /** What one part of the app contributes to the signed-in navigator. */
 export interface Area {

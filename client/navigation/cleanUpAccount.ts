@@ -1,6 +1,6 @@
+import type { CleanUpContext } from "../context/AuthContext";
 import { clearCredentials } from "../services/credentialStore";
 import { removeAccountStorage } from "../services/storageKeys";
-import type { CleanUpContext } from "./area";
 import { AREAS } from "./areas";
 
 /** Removes an account's data from the phone. A step that fails does not stop the others. */

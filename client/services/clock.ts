@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import { AppState } from "react-native";
+
+import { subscribeToForeground } from "./foreground";
 
 /**
  * Calls `listener` at the start of each minute and when the app returns to the foreground, since
@@ -17,11 +18,9 @@ export function subscribeToClock(listener: () => void): () => void {
   }
 
   scheduleTick();
-  const subscription = AppState.addEventListener("change", (state) => {
-    if (state === "active") listener();
-  });
+  const unsubscribeFromForeground = subscribeToForeground(listener);
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    unsubscribeFromForeground();
   };
 }

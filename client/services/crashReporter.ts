@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 
-import { ApiError } from "../api/apiError";
+import { ApiError } from "../lib/apiError";
 import type { CrashReporter } from "./types";
 
 function describeError(error: unknown): string {

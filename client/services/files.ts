@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { createNetworkError, parseErrorResponse } from "../api/apiError";
+import { createNetworkError, parseErrorResponse } from "../lib/apiError";
 import { getAuthorizationHeaders, resolveApiUrl } from "./apiConnection";
 import type { FileService, PickedMedia, UploadOptions } from "./types";
 

@@ -31,7 +31,7 @@ function toPermission({
   return canAskAgain ? "undetermined" : "denied";
 }
 
-async function post(
+async function postNotification(
   { identifier, title, body, target }: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
@@ -74,9 +74,9 @@ export function createNotificationService(): NotificationService {
       const { granted } = await Notifications.requestPermissionsAsync();
       return granted ? "granted" : "denied";
     },
-    present: (notification) => post(notification, { channelId: notification.target }),
+    present: (notification) => postNotification(notification, { channelId: notification.target }),
     schedule: (notification) =>
-      post(notification, {
+      postNotification(notification, {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: notification.date,
         channelId: notification.target,

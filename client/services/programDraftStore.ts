@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { programBaseSchema, programDraftSchema } from "../lib/programForm";
 import { parseStoredValue } from "../lib/storedValue";
-import { getAccountStorageKey } from "./storageKeys";
+import { getAccountStorageKey, listStorageKeys } from "./storageKeys";
 
 const KEY_PREFIX = "programDraft:";
 const STORAGE_VERSION = 1;
@@ -48,9 +48,8 @@ export async function removeProgramDrafts(
   keptPatientIds: string[] = [],
 ): Promise<void> {
   const prefix = getAccountStorageKey(userId, KEY_PREFIX);
-  const keys = (await AsyncStorage.getAllKeys()).filter(
-    (key) =>
-      key.startsWith(prefix) && !keptPatientIds.some((id) => key.startsWith(`${prefix}${id}:`)),
+  const keys = (await listStorageKeys(prefix)).filter(
+    (key) => !keptPatientIds.some((id) => key.startsWith(`${prefix}${id}:`)),
   );
   await AsyncStorage.multiRemove(keys);
 }

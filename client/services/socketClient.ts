@@ -1,9 +1,9 @@
 import type { ClientEvent, ServerEvent } from "../api/generated";
+import { computeBackoffMs } from "../lib/backoff";
 import { serializeRequest } from "../lib/requestJson";
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 10_000;
-const INITIAL_BACKOFF_MS = 1000;
 export const MAX_BACKOFF_MS = 30_000;
 const TOKEN_REJECTED_CLOSE_CODE = 4401;
 
@@ -81,7 +81,7 @@ export class SocketClient implements Socket {
   }
 
   private handleEvent(event: ServerEvent): void {
-    this.schedule(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
+    this.scheduleStep(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
     if (event.type === "ready") {
       this.failureCount = 0;
       this.setStatus("connected");
@@ -96,10 +96,8 @@ export class SocketClient implements Socket {
       this.options.onTokenRejected();
       return;
     }
-    // The jitter spreads the attempts of all phones after a server restart.
-    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
+    this.scheduleStep(() => this.connect(), computeBackoffMs(this.failureCount, MAX_BACKOFF_MS));
     this.failureCount += 1;
-    this.schedule(() => this.connect(), backoffMs * (0.5 + Math.random() / 2));
   }
 
   private sendHeartbeat(): void {
@@ -109,10 +107,10 @@ export class SocketClient implements Socket {
 
   /** A connection that lost its route stays open but silent, so silence counts as a close. */
   private expectResponse(): void {
-    this.schedule(() => this.handleClose(), RESPONSE_TIMEOUT_MS);
+    this.scheduleStep(() => this.handleClose(), RESPONSE_TIMEOUT_MS);
   }
 
-  private schedule(step: () => void, delayMs: number): void {
+  private scheduleStep(step: () => void, delayMs: number): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(step, delayMs);
   }

@@ -5,9 +5,12 @@ export function getAccountStorageKey(userId: string, name: string): string {
   return `account:${userId}:${name}`;
 }
 
+/** The keys in AsyncStorage that start with `keyPrefix`. */
+export async function listStorageKeys(keyPrefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+}
+
 /** Removes the account's values whose name starts with `namePrefix`; all of them by default. */
 export async function removeAccountStorage(userId: string, namePrefix = ""): Promise<void> {
-  const keyPrefix = getAccountStorageKey(userId, namePrefix);
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(keyPrefix)));
+  await AsyncStorage.multiRemove(await listStorageKeys(getAccountStorageKey(userId, namePrefix)));
 }

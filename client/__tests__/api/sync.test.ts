@@ -1,10 +1,10 @@
 import { act, waitFor } from "@testing-library/react-native";
 
-import { createNetworkError, parseErrorResponse } from "../../api/apiError";
-import { useProgressQuery } from "../../api/progress";
+import { progressKeys, useProgressQuery } from "../../api/progress";
 import { classifyFailure } from "../../api/sync";
 import { useQueue, useSyncState } from "../../hooks/useQueue";
 import { useUnsentRecordCount } from "../../hooks/useUnsentRecordCount";
+import { createNetworkError, parseErrorResponse } from "../../lib/apiError";
 import { buildLogWrite, buildSessionWrite } from "../../lib/session/sessionWrites";
 import { buildUser } from "../support/builders";
 import { mockApi } from "../support/mockApi";
@@ -73,5 +73,27 @@ it("counts a session with its logs as one unsent record, and uploads on reconnec
   mockApi.reset();
   mockRecordRoutes(user);
   await setOnline(true);
+  await waitFor(() => expect(result.current.count).toBe(0));
+});
+
+it("writes a confirmed record to the stored cache before it leaves the queue", async () => {
+  const diskWrite = Promise.withResolvers();
+  mockRecordRoutes(user);
+  const { result, services } = await renderHookWithProviders(
+    () => ({ queue: useQueue(), count: useUnsentRecordCount() }),
+    {
+      user,
+      prepareQueryClient: (client) =>
+        client.setQueryData(progressKeys.detail(user.id), EMPTY_PROGRESS),
+    },
+  );
+  services.files.writeText.mockReturnValueOnce(diskWrite.promise);
+
+  await act(() => result.current.queue.enqueue(SESSION_WRITE));
+  await waitFor(() => expect(services.files.writeText).toHaveBeenCalled());
+  expect(services.files.writeText.mock.lastCall[1]).toContain(SESSION_WRITE.id);
+  expect(result.current.count).toBe(1);
+
+  await act(async () => diskWrite.resolve());
   await waitFor(() => expect(result.current.count).toBe(0));
 });

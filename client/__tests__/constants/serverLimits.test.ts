@@ -6,9 +6,9 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from "../../lib/accountSchemas";
+import { MAX_JOURNAL_NOTES_LENGTH } from "../../lib/journalForm";
 import { MAX_MESSAGE_LENGTH } from "../../lib/messages";
 import { MAX_LOG_NOTE_LENGTH, SKIP_REASONS } from "../../lib/writes";
-import { MAX_JOURNAL_NOTES_LENGTH } from "../../screens/patient/journalEntry/journalFormSchema";
 
 const schemas: Record<string, any> = openApi.components.schemas;
 

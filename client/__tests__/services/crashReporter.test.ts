@@ -4,7 +4,7 @@ import { recordError } from "@react-native-firebase/crashlytics";
 import { AxiosError } from "axios";
 import Constants from "expo-constants";
 
-import { parseErrorResponse } from "../../api/apiError";
+import { parseErrorResponse } from "../../lib/apiError";
 import { createCrashReporter } from "../../services/crashReporter";
 
 jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));

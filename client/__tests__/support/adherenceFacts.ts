@@ -1,5 +1,5 @@
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-export const MON_WED_FRI = [1, 3, 5];
+const MON_WED_FRI = [1, 3, 5];
 
 /** By default, Monday, Wednesday and Friday from Monday 1 March 2027. */
 export function buildSchedule(overrides = {}) {

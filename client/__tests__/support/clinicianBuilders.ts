@@ -3,7 +3,7 @@ import { buildFacts } from "./adherenceFacts";
 
 /** Sunday of the first week of the default Monday, Wednesday and Friday schedule. */
 export const SUNDAY_NOON = "2027-03-07T12:00:00Z";
-export const FIRST_WEEK_DATES = ["2027-03-01", "2027-03-03", "2027-03-05"];
+const FIRST_WEEK_DATES = ["2027-03-01", "2027-03-03", "2027-03-05"];
 
 export function buildPatientOverview(
   overrides: Partial<PatientOverview> = {},

@@ -6,7 +6,7 @@ import { createSessionStorage } from "../../services/session/sessionStorage";
 import { buildExercise, buildPrescription, buildProgram } from "./exerciseBuilders";
 
 export const MONDAY = "2027-03-01";
-export const RATED_OUTCOME = { completed: true, rpe: 4, pain: 2, note: null, skipReason: null };
+const RATED_OUTCOME = { completed: true, rpe: 4, pain: 2, note: null, skipReason: null };
 
 const EXERCISE_NAMES = ["Heel Slide", "Glute Bridge", "Wall Slide", "Calf Raise"];
 

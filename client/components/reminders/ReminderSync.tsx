@@ -1,11 +1,11 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 
 import { useProgressQuery } from "../../api/progress";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useServices } from "../../hooks/useServices";
 import { findLastFinishedDate, listReminders } from "../../lib/reminders";
+import { subscribeToForeground } from "../../services/foreground";
 import { replaceReminders } from "../../services/reminderScheduler";
 
 /** Rebuilds the patient's pending reminders on foreground and whenever one of their inputs changes. */
@@ -25,10 +25,7 @@ export function ReminderSync(): null {
       ).catch((error: unknown) => crashReporter.recordError(error, "rebuildReminders"));
     };
     rebuildReminders();
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") rebuildReminders();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(rebuildReminders);
   }, [notifications, crashReporter, schedules, finishedDate, permission, reminderTime, timeZone]);
 
   return null;

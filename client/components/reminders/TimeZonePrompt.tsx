@@ -6,7 +6,7 @@ import { getErrorMessage } from "../../api/errorMessages";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useStoredValue } from "../../hooks/useStoredValue";
 import { useToast } from "../../hooks/useToast";
-import { formatZoneCity } from "../../lib/dateFormat";
+import { formatZoneCity } from "../../lib/timeZoneOptions";
 import { subscribeToClock } from "../../services/clock";
 import { getDeviceTimeZone } from "../../services/deviceTimeZone";
 import { PromptCard } from "./PromptCard";

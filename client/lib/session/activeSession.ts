@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import type { Exercise } from "../../api/generated";
 import { REGIONS } from "../../constants/regions";
+import { bodySideSchema } from "../dose";
 import { buildTimeline, type Step } from "../exerciseTimeline";
-import { bodySideSchema } from "../writes";
 import { reduceSession, type SessionEvent } from "./sessionMachine";
 import type { SessionState } from "./sessionState";
 

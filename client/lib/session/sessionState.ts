@@ -40,7 +40,6 @@ export const sessionStateSchema = z.object({
 
 export type SessionState = z.infer<typeof sessionStateSchema>;
 export type Stage = z.infer<typeof stageSchema>;
-export type SessionEntry = z.infer<typeof entrySchema>;
 
 const ABANDONMENT_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 

@@ -1,7 +1,7 @@
 import type { FieldPath, FieldValues, UseFormSetError } from "react-hook-form";
 
-import { ApiError, type ApiErrorCode } from "../../api/apiError";
 import { getErrorMessage } from "../../api/errorMessages";
+import { ApiError, type ApiErrorCode } from "../../lib/apiError";
 
 /** Shows a failed request beside the field that its code maps to, or else as the form's error. */
 export function showSubmitError<Values extends FieldValues>(

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "../../api/apiError";
 import { useConversationsQuery, useMessagesQuery } from "../../api/messages";
 import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { hasErrorCode } from "../../lib/apiError";
 import type { StackScreenProps } from "../../navigation/routes";
 import { Chat } from "./thread/Chat";
 import { ThreadSkeleton } from "./thread/ThreadSkeleton";

@@ -4,11 +4,11 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useChangePasswordMutation } from "../../api/account";
-import { hasErrorCode } from "../../api/apiError";
 import { getErrorMessage } from "../../api/errorMessages";
 import { Banner } from "../../components/Banner";
 import { FormTextField } from "../../components/FormTextField";
 import { changePasswordSchema } from "../../lib/accountSchemas";
+import { hasErrorCode } from "../../lib/apiError";
 import { CURRENT_PASSWORD_FIELD_PROPS, getNextFieldProps } from "../auth/fieldProps";
 import { NewPasswordField } from "../auth/NewPasswordField";
 import { SettingsForm } from "./SettingsForm";

@@ -1,8 +1,8 @@
+import { computeBackoffMs } from "../../lib/backoff";
 import type { Write } from "../../lib/writes";
 import { Store } from "../Store";
 import type { QueueItem, QueueStorage } from "./queueStorage";
 
-const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 60_000;
 
 /** A backlog of at least this many writes leaves the queue in batches, to save a render for each. */
@@ -154,10 +154,8 @@ export class WriteQueue extends Store<QueueSnapshot> {
   }
 
   private scheduleRetry(): void {
-    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
+    this.retryTimer = setTimeout(this.flush, computeBackoffMs(this.failureCount, MAX_BACKOFF_MS));
     this.failureCount += 1;
-    // Jitter spreads out the phones that reconnect after a server outage.
-    this.retryTimer = setTimeout(this.flush, backoffMs * (0.5 + Math.random() / 2));
   }
 
   private setStatus(

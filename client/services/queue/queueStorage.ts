@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { parseStoredValue } from "../../lib/storedValue";
 import { writeSchema } from "../../lib/writes";
-import { getAccountStorageKey } from "../storageKeys";
+import { getAccountStorageKey, listStorageKeys } from "../storageKeys";
 
 const SCHEMA_VERSION = 1;
 
@@ -38,7 +38,7 @@ export function createQueueStorage(userId: string): QueueStorage {
 
   return {
     async loadItems() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const keys = await listStorageKeys(prefix);
       const stored: StoredQueue = { items: [], readErrors: [], nextSequence: 0 };
       for (const [key, text] of await AsyncStorage.multiGet(keys)) {
         const sequence = Number(key.slice(prefix.length));

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { HighPainNotice } from "../../../components/sync/HighPainNotice";
 import { RefusedWritesBanner } from "../../../components/sync/RefusedWritesBanner";
 import { SyncStateLabel } from "../../../components/sync/SyncStateLabel";
 import { createQueueStorage } from "../../../services/queue/queueStorage";
 import { buildUser } from "../../support/builders";
+import { pressButton } from "../../support/formActions";
 import { buildErrorReply, mockApi } from "../../support/mockApi";
 import { renderScreen, setOnline } from "../../support/render";
 import { mockPatientRoutes, mockRecordRoutes } from "../../support/sessionRoutes";
@@ -17,8 +18,6 @@ async function renderWithWrite(element, status = "pending") {
   await createQueueStorage(user.id).saveItems([{ sequence: 0, status, write: WRITE }]);
   await renderScreen(element, { user });
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("HighPainNotice", () => {
   const notice = <HighPainNotice recordId={WRITE.id} pain={8} />;

@@ -1,10 +1,11 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { createNetworkError } from "../../../api/apiError";
+import { createNetworkError } from "../../../lib/apiError";
 import { ExerciseEditorScreen } from "../../../screens/clinician/exerciseEditor/ExerciseEditorScreen";
 import { buildUser } from "../../support/builders";
 import { buildCustomExercise, buildExercise } from "../../support/exerciseBuilders";
+import { pressControl } from "../../support/formActions";
 import { mockApi } from "../../support/mockApi";
 import { renderScreen } from "../../support/render";
 
@@ -16,7 +17,6 @@ const UPLOADED_VIDEO = {
   mediaType: "video",
 };
 
-const press = async (name: string) => userEvent.press(await screen.findByRole("button", { name }));
 const getSaveButton = () => screen.getByRole("button", { name: "Save exercise" });
 
 function renderEditor(params?: object) {
@@ -37,12 +37,12 @@ function pickVideo({ services }: Awaited<ReturnType<typeof renderEditor>>, byteC
     status: "picked",
     media: { uri: "file:///clip.mp4", mediaType: "video", mimeType: "video/mp4", byteCount },
   });
-  return press("Choose from camera roll");
+  return pressControl("Choose from camera roll");
 }
 
 async function saveExercise() {
   mockApi.onPut(/^\/exercises\//).reply(200, buildCustomExercise());
-  await press("Save exercise");
+  await pressControl("Save exercise");
   await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
   const [{ url, data }] = mockApi.history.put;
   return { url, body: JSON.parse(data) };
@@ -51,7 +51,7 @@ async function saveExercise() {
 describe("the form", () => {
   it("saves trimmed text without blank steps", async () => {
     await renderFilledForm();
-    await press("Add a step to Get ready");
+    await pressControl("Add a step to Get ready");
 
     expect((await saveExercise()).body).toEqual({
       name: "Doorway Stretch",
@@ -66,7 +66,7 @@ describe("the form", () => {
   it("names each missing part", async () => {
     await renderEditor();
 
-    await press("Save exercise");
+    await pressControl("Save exercise");
 
     expect(await screen.findByText("Give the exercise a name")).toBeOnTheScreen();
     expect(screen.getByText("Choose a body region")).toBeOnTheScreen();
@@ -77,7 +77,7 @@ describe("the form", () => {
     mockApi.onPut(/^\/exercises\//).networkError();
     await renderFilledForm();
 
-    await press("Save exercise");
+    await pressControl("Save exercise");
 
     expect(await screen.findByText("Couldn't save, retry")).toBeOnTheScreen();
     expect(screen.getByLabelText("Get ready, step 1")).toHaveDisplayValue("Stand in a doorway.");
@@ -152,7 +152,7 @@ describe("media", () => {
     expect(screen.getByText("Uploading, 40%")).toBeOnTheScreen();
     expect(getSaveButton()).toBeDisabled();
 
-    await press("Cancel upload");
+    await pressControl("Cancel upload");
     expect(signal.aborted).toBe(true);
     expect(getSaveButton()).toBeEnabled();
   });
@@ -164,7 +164,7 @@ describe("media", () => {
       .mockResolvedValueOnce(UPLOADED_VIDEO);
     await pickVideo(editor, MIB);
 
-    await press("Retry");
+    await pressControl("Retry");
 
     expect(await screen.findByRole("img", { name: "Your video" })).toBeOnTheScreen();
     expect(editor.services.mediaPicker.pick).toHaveBeenCalledTimes(1);
@@ -175,8 +175,8 @@ describe("media", () => {
     const { services } = await renderEditor();
     services.mediaPicker.pick.mockResolvedValue({ status: "denied" });
 
-    await press("Choose from camera roll");
-    await press("Open Settings");
+    await pressControl("Choose from camera roll");
+    await pressControl("Open Settings");
 
     expect(openSettings).toHaveBeenCalled();
   });

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Exercise } from "../../../api/generated";
 import { programKeys } from "../../../api/programs";
@@ -10,12 +10,10 @@ import {
   buildPrescription,
   buildProgram,
 } from "../../support/exerciseBuilders";
+import { pressControl } from "../../support/formActions";
 import { mockApi } from "../../support/mockApi";
 import { mockFigures } from "../../support/mockFigures";
 import { renderScreen, setOnline } from "../../support/render";
-
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(mockFigures);
 
@@ -70,7 +68,7 @@ describe("for a clinician", () => {
       user: buildUser({ role: "clinician" }),
       params: { exerciseId: exercise.id },
     });
-    await press("Exercise actions");
+    await pressControl("Exercise actions");
     return result;
   }
 
@@ -78,7 +76,7 @@ describe("for a clinician", () => {
     const { getCurrentRoute } = await openMenu(buildExercise());
     expect(screen.queryByRole("button", { name: "Edit exercise" })).toBeNull();
 
-    await press(/^Make a copy/);
+    await pressControl(/^Make a copy/);
 
     await waitFor(() =>
       expect(getCurrentRoute()).toEqual({
@@ -92,8 +90,8 @@ describe("for a clinician", () => {
     mockApi.onDelete("/exercises/doorway-stretch").reply(204);
     const { getCurrentRoute } = await openMenu(buildCustomExercise());
 
-    await press("Archive exercise");
-    await press("Archive");
+    await pressControl("Archive exercise");
+    await pressControl("Archive");
 
     await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
     expect(mockApi.history.delete).toHaveLength(1);

@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { journalKeys } from "../../../api/journal";
 import { JournalScreen } from "../../../screens/patient/journal/JournalScreen";
 import { JournalEntryScreen } from "../../../screens/patient/journalEntry/JournalEntryScreen";
+import { pressButton } from "../../support/formActions";
 import { buildJournalEntry, buildPage } from "../../support/historyBuilders";
 import { buildErrorReply, mockApi } from "../../support/mockApi";
 import { renderScreen, setOnline } from "../../support/render";
@@ -18,8 +19,6 @@ beforeEach(() => {
     return [200, { entry, clinicianNotified: entry.pain >= 7 }];
   });
 });
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 async function enterScores(pain = 1) {
   for (let step = 0; step < pain; step += 1) await pressButton("Increase pain");

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as fc from "fast-check";
 
-import { createNetworkError, parseErrorResponse } from "../../../api/apiError";
 import { classifyFailure } from "../../../api/sync";
+import { createNetworkError, parseErrorResponse } from "../../../lib/apiError";
 import { createQueueStorage } from "../../../services/queue/queueStorage";
 import { WriteQueue } from "../../../services/queue/WriteQueue";
 import { buildJournalWrite } from "../../support/writeBuilders";

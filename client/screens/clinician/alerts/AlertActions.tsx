@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAcknowledgeAlertMutation } from "../../../api/alerts";
-import { hasErrorCode } from "../../../api/apiError";
 import { getErrorMessage } from "../../../api/errorMessages";
 import type { Alert } from "../../../api/generated";
 import { usePatientsQuery } from "../../../api/patients";
@@ -12,6 +11,7 @@ import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { Spacing } from "../../../constants/theme";
 import { useToast } from "../../../hooks/useToast";
+import { hasErrorCode } from "../../../lib/apiError";
 
 interface AlertActionsProps {
   alert: Alert;

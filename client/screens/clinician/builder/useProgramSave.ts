@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "../../../api/apiError";
 import { useSaveProgramMutation } from "../../../api/programAssignment";
 import type { ConfirmSheetProps } from "../../../components/ConfirmSheet";
 import { useToast } from "../../../hooks/useToast";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
+import { hasErrorCode } from "../../../lib/apiError";
 import { resolveStartDate, toProgramInput, type ProgramBase } from "../../../lib/programForm";
 import type { Builder } from "./BuilderContext";
 
@@ -48,7 +48,7 @@ export function useProgramSave(builder: Builder): ProgramSaveState {
   });
   useEffect(() => navigation.addListener("beforeRemove", () => announceDraft()), [navigation]);
 
-  function submitOn(base: ProgramBase | null): void {
+  function submitWithBase(base: ProgramBase | null): void {
     void editor.form.handleSubmit((values) =>
       mutation.mutate({
         program: toProgramInput(values, resolveStartDate(values, base, today)),
@@ -63,7 +63,7 @@ export function useProgramSave(builder: Builder): ProgramSaveState {
     isPending: mutation.isPending || mutation.isSuccess,
     hasConflict,
     error: hasConflict ? null : mutation.error,
-    submit: () => submitOn(editor.base),
+    submit: () => submitWithBase(editor.base),
     overwrite() {
       const base =
         editor.base && activeProgram?.seriesId === editor.base.seriesId ? activeProgram : null;
@@ -72,7 +72,7 @@ export function useProgramSave(builder: Builder): ProgramSaveState {
         editor.form.setValue("startDate", null);
       }
       editor.setBase(base);
-      submitOn(base);
+      submitWithBase(base);
     },
     dismissConflict: mutation.reset,
     leaveSheetProps: guard.sheetProps,

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
-import { isTransientError } from "../../../api/apiError";
 import { getErrorMessage } from "../../../api/errorMessages";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { Text } from "../../../components/Text";
 import { MEDIA_LIMITS_MIB } from "../../../constants/exercises";
+import { isTransientError } from "../../../lib/apiError";
 import type { MediaUpload } from "./useMediaUpload";
 
 export function UploadStatus({ upload }: { upload: MediaUpload }): ReactElement | null {

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "../../../api/apiError";
 import { usePatientQuery } from "../../../api/patients";
 import { EmptyState } from "../../../components/EmptyState";
 import { QueryState } from "../../../components/QueryState";
 import { Screen } from "../../../components/Screen";
 import { Skeleton } from "../../../components/Skeleton";
 import { Radius, Size } from "../../../constants/theme";
+import { hasErrorCode } from "../../../lib/apiError";
 import type { StackScreenProps } from "../../../navigation/routes";
 import { PatientMenu } from "./PatientMenu";
 import { PatientRecordList } from "./PatientRecordList";

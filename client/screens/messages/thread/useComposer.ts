@@ -2,13 +2,13 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ApiError } from "../../../api/apiError";
 import { getErrorMessage } from "../../../api/errorMessages";
 import type { Message } from "../../../api/generated";
 import { useAccount } from "../../../hooks/useAccount";
 import { useServices } from "../../../hooks/useServices";
 import { useSocketEvent } from "../../../hooks/useSocketEvent";
 import { useSocketStatus } from "../../../hooks/useSocketStatus";
+import { ApiError } from "../../../lib/apiError";
 import { type Draft, MAX_MESSAGE_LENGTH, removeSentText } from "../../../lib/messages";
 import { readMessageDraft, writeMessageDraft } from "../../../services/messageDraftStore";
 

@@ -11,6 +11,7 @@ import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { FormTextField } from "../../../components/FormTextField";
+import { SaveError } from "../../../components/SaveError";
 import { ScoreSlider } from "../../../components/ScoreSlider";
 import { Screen } from "../../../components/Screen";
 import { HIGH_PAIN_THRESHOLD } from "../../../constants/scores";
@@ -18,9 +19,9 @@ import { useNow } from "../../../hooks/useNow";
 import { useToast } from "../../../hooks/useToast";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { isEntryEditable, JOURNAL_SCORE_KINDS } from "../../../lib/journal";
+import { type JournalFormOutput, journalFormSchema } from "../../../lib/journalForm";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { EditWindowNote } from "./EditWindowNote";
-import { type JournalFormOutput, journalFormSchema } from "./journalFormSchema";
 
 interface JournalFormProps {
   /** Undefined for a new entry. */
@@ -78,7 +79,7 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
           message={t("form.scoresMissing", { scores: missingScores.join(", ") })}
         />
       )}
-      {saveEntry.isError && <Banner tone="danger" message={t("common:saveFailed")} />}
+      <SaveError visible={saveEntry.isError} />
       <Button
         label={editedEntry ? t("form.saveChanges") : newEntryLabel}
         busy={saveEntry.isPending}

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
-import { hasErrorCode } from "../../../api/apiError";
 import { getErrorMessage } from "../../../api/errorMessages";
 import { useRedeemInviteMutation } from "../../../api/links";
 import { Banner } from "../../../components/Banner";
@@ -18,6 +17,7 @@ import { Text } from "../../../components/Text";
 import { Fonts, Spacing } from "../../../constants/theme";
 import { useToast } from "../../../hooks/useToast";
 import { useIsCompact } from "../../../hooks/useIsCompact";
+import { hasErrorCode } from "../../../lib/apiError";
 
 const CODE_LENGTH = 6;
 

@@ -2,11 +2,11 @@ import { fireEvent, screen, userEvent, within } from "@testing-library/react-nat
 
 import { addCalendarDays } from "../../../../lib/dates";
 import { getDateInZone } from "../../../../lib/timeZones";
+import { pressControl } from "../../../support/formActions";
 import {
   ACTIVE_PROGRAM,
   addExercises,
   listRowNames,
-  press,
   renderBuilder,
   SAVE_LABEL,
   saveProgram,
@@ -15,7 +15,7 @@ import {
 const getSaveButton = () => screen.getByRole("button", { name: SAVE_LABEL });
 
 async function setStartDate(dayOffset: number) {
-  await press("Starts today");
+  await pressControl("Starts today");
   const date = addCalendarDays(getDateInZone(Date.now(), "UTC"), dayOffset);
   await fireEvent.changeText(screen.getByLabelText("Start date"), date);
 }
@@ -30,7 +30,7 @@ describe("a new program", () => {
     expect(screen.getByText("To save, add a day.")).toBeOnTheScreen();
     expect(getSaveButton()).toBeDisabled();
 
-    await press("Monday", "checkbox");
+    await pressControl("Monday", "checkbox");
     expect(getSaveButton()).toBeEnabled();
   });
 
@@ -45,7 +45,7 @@ describe("a new program", () => {
   it("assigns the picked exercises in the order of selection, at their default doses", async () => {
     await renderBuilder("new", ACTIVE_PROGRAM);
     await userEvent.paste(screen.getByLabelText("Name"), " Knee ");
-    await press("Every day", "checkbox");
+    await pressControl("Every day", "checkbox");
     await addExercises("Heel Slide", "Glute Bridge");
 
     expect(await saveProgram()).toMatchObject({
@@ -86,15 +86,15 @@ describe("an existing program", () => {
   beforeEach(() => renderBuilder("edit", ACTIVE_PROGRAM));
 
   it("saves every field of a prescription as the next version, under the same key", async () => {
-    await press(/^Heel Slide, 3 × 10/);
-    await press("Increase Reps");
-    await press("Increase Hold seconds");
-    await press("Left", "checkbox");
-    await press("More options for Heel Slide");
+    await pressControl(/^Heel Slide, 3 × 10/);
+    await pressControl("Increase Reps");
+    await pressControl("Increase Hold seconds");
+    await pressControl("Left", "checkbox");
+    await pressControl("More options for Heel Slide");
     await userEvent.paste(screen.getByLabelText("Resistance"), "Red band");
-    await press("Increase Rest between sets (s)");
+    await pressControl("Increase Rest between sets (s)");
     await fireEvent(screen.getByLabelText("Progression suggestions"), "valueChange", false);
-    await press("Done");
+    await pressControl("Done");
 
     const { url, body } = await saveProgram();
 
@@ -119,11 +119,11 @@ describe("an existing program", () => {
   });
 
   it("saves sessions per day and precautions", async () => {
-    await press("Once a day");
-    await press("3 times a day", "radio");
-    await press(/^Precautions/);
+    await pressControl("Once a day");
+    await pressControl("3 times a day", "radio");
+    await pressControl(/^Precautions/);
     await userEvent.paste(screen.getByLabelText(/should avoid/), "No stairs");
-    await press("Done");
+    await pressControl("Done");
 
     expect((await saveProgram()).body.program).toMatchObject({
       sessionsPerDay: 3,
@@ -137,20 +137,20 @@ describe("an existing program", () => {
   });
 
   it("offers a chosen side for the exercises that have none", async () => {
-    await press(/^Heel Slide, 3 × 10/);
-    await press("Left", "checkbox");
+    await pressControl(/^Heel Slide, 3 × 10/);
+    await pressControl("Left", "checkbox");
 
-    await press("Use left");
+    await pressControl("Use left");
 
     expect(screen.getAllByRole("button", { name: /· left/ })).toHaveLength(3);
   });
 
   it("restores a removed exercise to its index on Undo", async () => {
-    await press(/^Glute Bridge, 3 × 10/);
-    await press("Remove Glute Bridge");
+    await pressControl(/^Glute Bridge, 3 × 10/);
+    await pressControl("Remove Glute Bridge");
     expect(listRowNames()).toEqual(["Heel Slide", "Bird Dog"]);
 
-    await press("Undo");
+    await pressControl("Undo");
 
     expect(listRowNames()).toEqual(["Heel Slide", "Glute Bridge", "Bird Dog"]);
   });
@@ -164,16 +164,16 @@ describe("an existing program", () => {
   });
 
   it("reorders with buttons", async () => {
-    await press("Reorder Heel Slide");
-    await press("Move down");
-    await press("Move down");
-    await press("Done");
+    await pressControl("Reorder Heel Slide");
+    await pressControl("Move down");
+    await pressControl("Move down");
+    await pressControl("Done");
 
     expect(listRowNames()).toEqual(["Glute Bridge", "Bird Dog", "Heel Slide"]);
   });
 
   it("previews the program as the patient sees it", async () => {
-    await press(/^Preview as Helen/);
+    await pressControl(/^Preview as Helen/);
 
     expect(screen.getByText("What Helen sees")).toBeOnTheScreen();
     const preview = within(screen.getByLabelText("Preview"));

@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Program } from "../../../../api/generated";
 import { ProgramBuilderScreen } from "../../../../screens/clinician/builder/ProgramBuilderScreen";
 import { buildUser } from "../../../support/builders";
 import { buildExercise, buildPrescription, buildProgram } from "../../../support/exerciseBuilders";
+import { pressControl } from "../../../support/formActions";
 import { mockApi } from "../../../support/mockApi";
 import { mockFigures } from "../../../support/mockFigures";
 import { buildPatientOverview } from "../../../support/clinicianBuilders";
@@ -22,13 +23,6 @@ export const ACTIVE_PROGRAM = buildProgram({
   precautions: "No kneeling",
   prescriptions: EXERCISES.map((exercise) => buildPrescription({ exercise, note: "Go gently" })),
 });
-
-export async function press(
-  name: string | RegExp,
-  role: "button" | "checkbox" | "radio" = "button",
-) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 export function mockActiveProgram(program: Program | null) {
   mockApi.onGet("/patients/patient-1/program").reply(200, { program });
@@ -56,9 +50,9 @@ export async function renderBuilder(
 }
 
 export async function addExercises(...names: string[]) {
-  await press("Add exercises");
-  for (const name of names) await press(name, "checkbox");
-  await press(/^Add \d+ exercises?$/);
+  await pressControl("Add exercises");
+  for (const name of names) await pressControl(name, "checkbox");
+  await pressControl(/^Add \d+ exercises?$/);
 }
 
 export function listRowNames() {
@@ -71,7 +65,7 @@ export function listRowNames() {
 export async function saveProgram(buttonName = SAVE_LABEL) {
   const requestCount = mockApi.history.post.length;
   mockApi.onPost().replyOnce(200, buildProgram({ id: "program-saved" }));
-  await press(buttonName);
+  await pressControl(buttonName);
   await waitFor(() => expect(screen.queryByRole("button", { name: SAVE_LABEL })).toBeNull());
   const { url, data } = mockApi.history.post[requestCount];
   return { url, body: JSON.parse(data) };

@@ -5,13 +5,13 @@ import { patientKeys } from "../../../../api/patients";
 import { programKeys } from "../../../../api/programs";
 import { buildPatientOverview } from "../../../support/clinicianBuilders";
 import { buildProgram } from "../../../support/exerciseBuilders";
+import { pressControl } from "../../../support/formActions";
 import { buildErrorReply, mockApi } from "../../../support/mockApi";
 import {
   ACTIVE_PROGRAM,
   addExercises,
   listRowNames,
   mockActiveProgram,
-  press,
   renderBuilder,
   SAVE_LABEL,
   saveProgram,
@@ -44,7 +44,7 @@ describe("a failed save", () => {
   async function failToSave() {
     await renderRenamedProgram();
     mockApi.onPost().networkErrorOnce();
-    await press(SAVE_LABEL);
+    await pressControl(SAVE_LABEL);
     await screen.findByText("Couldn't save, retry");
     return JSON.parse(mockApi.history.post[0].data);
   }
@@ -57,7 +57,7 @@ describe("a failed save", () => {
 
   it("gets a new request id once the program has changed", async () => {
     const failedBody = await failToSave();
-    await press("Sunday", "checkbox");
+    await pressControl("Sunday", "checkbox");
 
     expect((await saveProgram()).body.id).not.toBe(failedBody.id);
   });
@@ -76,7 +76,7 @@ describe("a version conflict", () => {
     await renderRenamedProgram();
     mockActiveProgram(activeProgram);
     mockApi.onPost().replyOnce(...buildErrorReply(409, "version_conflict"));
-    await press(SAVE_LABEL);
+    await pressControl(SAVE_LABEL);
     await screen.findByText("This program has changed");
   }
 
@@ -84,7 +84,7 @@ describe("a version conflict", () => {
     await causeConflict(NEXT_VERSION);
     expect(await screen.findByText("Reps 10 → 12")).toBeOnTheScreen();
 
-    await press("Keep editing");
+    await pressControl("Keep editing");
 
     expect(getNameField()).toHaveDisplayValue("Knee, phase 2");
   });
@@ -101,7 +101,7 @@ describe("a version conflict", () => {
   it("can be resolved by loading the latest version", async () => {
     await causeConflict(NEXT_VERSION);
 
-    await press("Edit the latest version instead");
+    await pressControl("Edit the latest version instead");
 
     expect((await saveProgram()).body).toMatchObject({
       baseVersion: 2,
@@ -147,7 +147,7 @@ describe("the draft", () => {
     await (await renderRenamedProgram()).unmount();
     await renderBuilder("edit", ACTIVE_PROGRAM);
 
-    await press("Discard draft");
+    await pressControl("Discard draft");
 
     expect(getNameField()).toHaveDisplayValue(ACTIVE_PROGRAM.name);
     expect(await listDraftKeys()).toEqual([]);
@@ -165,7 +165,7 @@ describe("the draft", () => {
   it("makes leaving ask first when it could not be stored", async () => {
     const { goBack } = await renderBuilder("new");
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("disk full"));
-    await press("Monday", "checkbox");
+    await pressControl("Monday", "checkbox");
     await screen.findByText(/couldn’t be kept on the phone/);
 
     await goBack();

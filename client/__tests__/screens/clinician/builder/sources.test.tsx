@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { pressControl } from "../../../support/formActions";
 import { mockApi } from "../../../support/mockApi";
 import { buildPatientOverview } from "../../../support/clinicianBuilders";
-import { ACTIVE_PROGRAM, listRowNames, press, renderBuilder, saveProgram } from "./renderBuilder";
+import { ACTIVE_PROGRAM, listRowNames, renderBuilder, saveProgram } from "./renderBuilder";
 
 const TEMPLATE = {
   id: "template-1",
@@ -17,13 +18,13 @@ const TEMPLATE = {
 async function openTemplates() {
   mockApi.onGet("/templates").reply(200, [TEMPLATE]);
   await renderBuilder("new");
-  await press(/^A template/);
+  await pressControl(/^A template/);
 }
 
 it("assigns a template without further input", async () => {
   await openTemplates();
 
-  await press(/^Knee: early mobility/);
+  await pressControl(/^Knee: early mobility/);
 
   expect((await saveProgram()).body.program).toMatchObject({
     name: TEMPLATE.name,
@@ -37,10 +38,10 @@ it("hides the templates of other regions until the filter is cleared", async () 
   await openTemplates();
   await screen.findByText(TEMPLATE.name);
 
-  await press("Neck");
+  await pressControl("Neck");
   expect(screen.queryByText(TEMPLATE.name)).not.toBeOnTheScreen();
 
-  await press("Show all templates");
+  await pressControl("Show all templates");
   expect(screen.getByText(TEMPLATE.name)).toBeOnTheScreen();
 });
 
@@ -48,8 +49,8 @@ it("deletes one's own template after confirmation", async () => {
   mockApi.onDelete("/templates/template-1").reply(204);
   await openTemplates();
 
-  await press("Delete template Knee: early mobility");
-  await press("Delete");
+  await pressControl("Delete template Knee: early mobility");
+  await pressControl("Delete");
 
   expect(await screen.findByText("No templates match")).toBeOnTheScreen();
 });
@@ -57,10 +58,10 @@ it("deletes one's own template after confirmation", async () => {
 it("starts from the current program, which can be undone", async () => {
   await renderBuilder("new", ACTIVE_PROGRAM);
 
-  await press(/^The current program/);
+  await pressControl(/^The current program/);
   expect(listRowNames()).toHaveLength(3);
 
-  await press("Undo");
+  await pressControl("Undo");
   expect(listRowNames()).toEqual([]);
 });
 
@@ -72,8 +73,8 @@ it("copies another patient's program without notes or precautions", async () => 
     .reply(200, [buildPatientOverview({ id: "patient-2", displayName: "Owen Price", program })]);
   await renderBuilder("new");
 
-  await press(/^Another patient’s program/);
-  await press(/^Owen Price/);
+  await pressControl(/^Another patient’s program/);
+  await pressControl(/^Owen Price/);
   await waitFor(() => expect(listRowNames()).toHaveLength(3));
 
   expect((await saveProgram()).body.program).toMatchObject({
@@ -86,9 +87,9 @@ it("saves the program as one's own template", async () => {
   mockApi.onPut(/^\/templates\//).reply(200, TEMPLATE);
   await renderBuilder("edit", ACTIVE_PROGRAM);
 
-  await press("Program actions");
-  await press("Save as a template");
-  await press("Save template");
+  await pressControl("Program actions");
+  await pressControl("Save as a template");
+  await pressControl("Save template");
 
   expect(await screen.findByText("Template saved")).toBeOnTheScreen();
   expect(JSON.parse(mockApi.history.put[0].data)).toMatchObject({

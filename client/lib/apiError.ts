@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { ErrorCode } from "./generated";
+import type { ErrorCode } from "../api/generated";
 
 /**
  * `network_error`: no response arrived. `unexpected_response`: the response lacks the API's error

@@ -4,11 +4,15 @@ import { listEssentialKeys } from "../api/essentialKeys";
 import type { User } from "../api/generated";
 import { subscribeToTokenRejection } from "../api/httpClient";
 import { createQueryClient } from "../api/queryClient";
-import { resolveApiUrl } from "./apiConnection";
-import type { Credentials } from "./credentialStore";
-import { createQueryCacheStore, isPersistedQuery, type QueryCacheStore } from "./queryCacheStore";
-import { type Socket, SocketClient } from "./socketClient";
-import type { Services } from "./types";
+import { resolveApiUrl } from "../services/apiConnection";
+import type { Credentials } from "../services/credentialStore";
+import {
+  createQueryCacheStore,
+  isPersistedQuery,
+  type QueryCacheStore,
+} from "../services/queryCacheStore";
+import { type Socket, SocketClient } from "../services/socketClient";
+import type { Services } from "../services/types";
 
 /** The cache and the socket of one sign-in. */
 export interface AccountRuntime {
@@ -36,20 +40,20 @@ export function createAccountRuntime(
     onTokenRejected: rejectToken,
   });
 
-  function followConnectivity(): void {
+  function syncSocketConnection(): void {
     if (onlineManager.isOnline()) socket.connect();
     else socket.disconnect();
   }
 
   function start(): () => void {
-    followConnectivity();
+    syncSocketConnection();
     const stopFunctions = [
       cacheStore.startSaving(),
       subscribeToTokenRejection(rejectToken),
-      onlineManager.subscribe(followConnectivity),
+      onlineManager.subscribe(syncSocketConnection),
       // The system may end a backgrounded app without notice.
       focusManager.subscribe((isFocused) =>
-        isFocused ? followConnectivity() : void cacheStore.save(),
+        isFocused ? syncSocketConnection() : void cacheStore.save(),
       ),
       socket.subscribeToEvents((event) => {
         if (event.type === "link:ended") refetchAll();

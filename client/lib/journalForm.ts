@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { i18n } from "../../../locales/i18n";
+import { i18n } from "../locales/i18n";
 
 export const MAX_JOURNAL_NOTES_LENGTH = 5000;
 
@@ -22,5 +22,4 @@ export const journalFormSchema = z.object({
     .transform((notes) => notes || null),
 });
 
-export type JournalFormInput = z.input<typeof journalFormSchema>;
 export type JournalFormOutput = z.output<typeof journalFormSchema>;

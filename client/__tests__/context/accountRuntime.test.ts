@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
-import { createAccountRuntime } from "../../services/accountRuntime";
+import { createAccountRuntime } from "../../context/accountRuntime";
 import { setApiUrl } from "../../services/apiConnection";
 import { buildUser } from "../support/builders";
 import { createFakeServices } from "../support/fakeServices";
