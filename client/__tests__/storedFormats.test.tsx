@@ -12,7 +12,7 @@ import { getCurrentStep } from "../lib/session/activeSession";
 import { TodayScreen } from "../screens/patient/today/TodayScreen";
 import { readCredentials } from "../services/credentialStore";
 import { readMessageDraft } from "../services/messageDraftStore";
-import { getDraftKey, readDraft } from "../services/programDrafts";
+import { getProgramDraftKey, readProgramDraft } from "../services/programDraftStore";
 import { createQueryCacheStore } from "../services/queryCacheStore";
 import { createQueueStorage } from "../services/queue/queueStorage";
 import { createSessionStorage } from "../services/session/sessionStorage";
@@ -90,7 +90,7 @@ describe("the storage of release 1.0.0", () => {
   });
 
   it("yields the builder draft", async () => {
-    const draft = await readDraft(getDraftKey(clinicianId, patientId, "edit"));
+    const draft = await readProgramDraft(getProgramDraftKey(clinicianId, patientId, "edit"));
 
     expect(draft).toMatchObject({
       values: { name: "Knee recovery, stage 2" },
