@@ -1,3 +1,4 @@
+const withBackupExclusion = require("./plugins/withBackupExclusion");
 const withFirebaseConfigure = require("./plugins/withFirebaseConfigure");
 const privacyManifest = require("./plugins/privacyManifest.json");
 const { version } = require("./package.json");
@@ -76,6 +77,7 @@ module.exports = {
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     "@react-native-community/datetimepicker",
     "expo-localization",
+    withBackupExclusion,
     ...firebasePlugins,
   ],
   extra: { apiUrl: API_URL, hasFirebase },
