@@ -1,7 +1,7 @@
 import { skipToken, useQuery, type QueryClient } from "@tanstack/react-query";
 
 import { ApiError } from "../lib/apiError";
-import { isHighPain } from "../lib/session/sessionMachine";
+import { isHighPain } from "../lib/pain";
 import { mergeSessionSummaries } from "../lib/sessionMerge";
 import type { Write } from "../lib/writes";
 import type { QueueDependencies, SendOutcome } from "../services/queue/WriteQueue";

@@ -1,15 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { HIGH_PAIN_THRESHOLD } from "../constants/scores";
+import { formatScores } from "../lib/outcomeFormat";
+import { isHighPain } from "../lib/pain";
 import { Badge } from "./Badge";
 
 export function PainBadge({ pain }: { pain: number }): ReactElement {
-  const { t } = useTranslation("common");
-  return (
-    <Badge
-      label={t("scores.namedValue", { name: t("scores.pain.name"), value: pain })}
-      tone={pain >= HIGH_PAIN_THRESHOLD ? "danger" : "neutral"}
-    />
-  );
+  return <Badge label={formatScores({ pain })} tone={isHighPain(pain) ? "danger" : "neutral"} />;
 }

@@ -3,15 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import {
-  HIGH_PAIN_THRESHOLD,
-  MAX_SCORE,
-  SCORE_COLOR_TOKENS,
-  type ScoreKind,
-} from "../constants/scores";
+import { MAX_SCORE, SCORE_COLOR_TOKENS, type ScoreKind } from "../constants/scores";
 import { Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useTheme } from "../hooks/useTheme";
+import { isHighPain } from "../lib/pain";
 import { playHaptic } from "../services/haptics";
 import { announceMessage } from "../services/screenReader";
 import { Card } from "./Card";
@@ -48,8 +44,7 @@ export function ScoreSlider({ kind, value, onChange }: ScoreSliderProps): ReactE
   const noun = t(`scores.${kind}.noun`);
   const level =
     value === null ? t("scores.unset") : t(`scores.${kind}.levels.${getScoreLevel(value)}`);
-  const color =
-    kind === "pain" && score >= HIGH_PAIN_THRESHOLD ? "danger" : SCORE_COLOR_TOKENS[kind];
+  const color = kind === "pain" && isHighPain(score) ? "danger" : SCORE_COLOR_TOKENS[kind];
 
   function commitScore(nextScore: number): void {
     const clampedScore = Math.min(MAX_SCORE, Math.max(0, Math.round(nextScore)));

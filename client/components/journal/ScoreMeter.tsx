@@ -2,16 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  HIGH_PAIN_THRESHOLD,
-  MAX_SCORE,
-  SCORE_COLOR_TOKENS,
-  type ScoreKind,
-} from "../../constants/scores";
+import { MAX_SCORE, SCORE_COLOR_TOKENS, type ScoreKind } from "../../constants/scores";
 import { Radius, Spacing } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/createThemedStyles";
 import { useFontScale } from "../../hooks/useFontScale";
 import { useTheme } from "../../hooks/useTheme";
+import { isHighPain } from "../../lib/pain";
 import { Text } from "../Text";
 
 const MIN_WIDTH = 72;
@@ -28,8 +24,8 @@ export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
   const fontScale = useFontScale();
   const styles = useStyles();
   const name = t(`common:scores.${kind}.name`);
-  const isHighPain = kind === "pain" && value >= HIGH_PAIN_THRESHOLD;
-  const barColor = colors[isHighPain ? "danger" : SCORE_COLOR_TOKENS[kind]];
+  const isAlertScore = kind === "pain" && isHighPain(value);
+  const barColor = colors[isAlertScore ? "danger" : SCORE_COLOR_TOKENS[kind]];
   return (
     <View
       accessible
@@ -39,7 +35,7 @@ export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
     >
       <View style={styles.labels}>
         <Text variant="secondary">{name}</Text>
-        <Text variant="number" color={isHighPain ? "danger" : "text"}>
+        <Text variant="number" color={isAlertScore ? "danger" : "text"}>
           {value}
         </Text>
       </View>

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { HIGH_PAIN_THRESHOLD } from "../../constants/scores";
+import { formatScore } from "../../lib/outcomeFormat";
+import { isHighPain } from "../../lib/pain";
 import { Stat } from "../Stat";
 
 interface ScoreStatsProps extends Pick<ComponentProps<typeof Stat>, "align"> {
@@ -11,20 +12,19 @@ interface ScoreStatsProps extends Pick<ComponentProps<typeof Stat>, "align"> {
 
 /** A session's average effort and highest pain, as two items of the parent's row. */
 export function ScoreStats({ rpe, pain, align }: ScoreStatsProps): ReactElement {
-  const { t } = useTranslation(["progress", "common"]);
-  const isHighPain = pain !== null && pain >= HIGH_PAIN_THRESHOLD;
+  const { t } = useTranslation("progress");
   return (
     <>
       <Stat
-        value={String(rpe ?? t("common:noValue"))}
+        value={formatScore(rpe)}
         label={t("session.averageEffort")}
         color="chartRpe"
         align={align}
       />
       <Stat
-        value={String(pain ?? t("common:noValue"))}
+        value={formatScore(pain)}
         label={t("session.highestPain")}
-        color={isHighPain ? "danger" : "warning"}
+        color={isHighPain(pain) ? "danger" : "warning"}
         align={align}
       />
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ScoreKind } from "../../constants/scores";
 import { formatDate } from "../../lib/dateFormat";
-import { formatScores } from "../../lib/session/outcomeFormat";
+import { formatScores } from "../../lib/outcomeFormat";
 import type { Write } from "../../lib/writes";
 import { ListRow } from "../ListRow";
 

@@ -1,5 +1,5 @@
-import { HIGH_PAIN_THRESHOLD } from "../../constants/scores";
 import type { Step } from "../exerciseTimeline";
+import { isHighPain } from "../pain";
 import type { Outcome } from "../writes";
 import { applyRunAction, startStep, type Run, type RunAction } from "./exerciseRun";
 import { isFullyLogged, type SessionState, type Stage } from "./sessionState";
@@ -16,10 +16,6 @@ const EMPTY_OUTCOME: Outcome = {
   note: null,
   skipReason: null,
 };
-
-export function isHighPain(pain: number | null | undefined): boolean {
-  return typeof pain === "number" && pain >= HIGH_PAIN_THRESHOLD;
-}
 
 /** The saved outcome of the current exercise, if the patient came back to it. */
 export function getSavedOutcome(state: SessionState): Outcome | null {

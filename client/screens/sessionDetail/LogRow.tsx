@@ -12,7 +12,7 @@ import { RowNote } from "../../components/RowNote";
 import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
 import { describeDose, formatDoseDetails } from "../../lib/dose";
-import { formatScores } from "../../lib/session/outcomeFormat";
+import { formatScores, formatSkip } from "../../lib/outcomeFormat";
 
 interface LogRowProps {
   log: ExerciseLog;
@@ -21,10 +21,8 @@ interface LogRowProps {
 }
 
 export function LogRow({ log, exercise }: LogRowProps): ReactElement {
-  const { t } = useTranslation(["progress", "session"]);
-  const skipLabel = log.skipReason
-    ? t("session.skippedWithReason", { reason: t(`session:skip.reasons.${log.skipReason}`) })
-    : t("session.skipped");
+  const { t } = useTranslation("progress");
+  const skipLabel = formatSkip(log.skipReason);
   const labelParts = [
     log.exerciseName,
     describeDose(log),

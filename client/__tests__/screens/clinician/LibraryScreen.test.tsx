@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { LibraryScreen } from "../../../screens/clinician/library/LibraryScreen";
 import { buildUser } from "../../support/builders";
 import { buildExercise } from "../../support/exerciseBuilders";
+import { pressControl } from "../../support/formActions";
 import { mockApi } from "../../support/mockApi";
 import { mockFigures } from "../../support/mockFigures";
 import { renderScreen } from "../../support/render";
@@ -14,8 +15,6 @@ const EXERCISES = [
 ];
 
 const user = buildUser({ role: "clinician" });
-const press = (name: string, role: "button" | "checkbox" = "button") =>
-  userEvent.press(screen.getByRole(role, { name }));
 
 function expectExercises(expectedNames: string[]) {
   return waitFor(() =>
@@ -40,7 +39,7 @@ it("moves a starred exercise to the top before the server answers", async () => 
   mockApi.onPut("/stars/wall-slide").reply(() => new Promise(() => undefined));
   await renderLibrary();
 
-  await press("Star Wall Slide", "checkbox");
+  await pressControl("Star Wall Slide", "checkbox");
 
   await expectExercises(["Wall Slide", "Bird Dog", "Heel Slide"]);
   expect(screen.getByRole("checkbox", { name: "Star Wall Slide" })).toBeChecked();
@@ -50,7 +49,7 @@ it("reverts a star that could not be saved, and says so", async () => {
   mockApi.onPut("/stars/wall-slide").networkError();
   await renderLibrary();
 
-  await press("Star Wall Slide", "checkbox");
+  await pressControl("Star Wall Slide", "checkbox");
 
   expect(await screen.findByText("Couldn't save, retry")).toBeOnTheScreen();
   await expectExercises(["Bird Dog", "Heel Slide", "Wall Slide"]);
@@ -60,7 +59,7 @@ it("combines the search with a region", async () => {
   await renderLibrary();
 
   await userEvent.type(screen.getByLabelText("Search exercises"), "slide");
-  await press("Knee");
+  await pressControl("Knee");
 
   await expectExercises(["Heel Slide"]);
 });
@@ -68,9 +67,9 @@ it("combines the search with a region", async () => {
 it("filters by position", async () => {
   await renderLibrary();
 
-  await press("Filters");
-  await press("Standing", "checkbox");
-  await press("Show 1 exercise");
+  await pressControl("Filters");
+  await pressControl("Standing", "checkbox");
+  await pressControl("Show 1 exercise");
 
   await expectExercises(["Wall Slide"]);
 });
@@ -79,7 +78,7 @@ it("offers to clear a search that matches nothing", async () => {
   await renderLibrary();
   await userEvent.type(screen.getByLabelText("Search exercises"), "zz");
 
-  await press("Clear search and filters");
+  await pressControl("Clear search and filters");
 
   await expectExercises(["Bird Dog", "Heel Slide", "Wall Slide"]);
 });
@@ -87,7 +86,7 @@ it("offers to clear a search that matches nothing", async () => {
 it("lists every region in the colour key", async () => {
   await renderLibrary();
 
-  await press("Colour key");
+  await pressControl("Colour key");
 
   expect(screen.getAllByRole("listitem")).toHaveLength(8);
 });
@@ -95,7 +94,7 @@ it("lists every region in the colour key", async () => {
 it("opens an exercise", async () => {
   const { getCurrentRoute } = await renderLibrary();
 
-  await press("Bird Dog, Back");
+  await pressControl("Bird Dog, Back");
 
   expect(getCurrentRoute()).toEqual({ name: "ExerciseDetail", params: { exerciseId: "bird-dog" } });
 });

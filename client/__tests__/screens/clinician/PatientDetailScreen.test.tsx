@@ -1,9 +1,12 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
+import { patientKeys } from "../../../api/patients";
+import { progressKeys } from "../../../api/progress";
 import { TAB_ROLE } from "../../../constants/accessibility";
 import { PatientDetailScreen } from "../../../screens/clinician/patientDetail/PatientDetailScreen";
 import { buildPatientOverview, buildRecommendation } from "../../support/clinicianBuilders";
+import { pressControl } from "../../support/formActions";
 import {
   buildLog,
   buildJournalEntry,
@@ -13,6 +16,7 @@ import {
 import { buildPrescription, buildProgram } from "../../support/exerciseBuilders";
 import { buildErrorReply, mockApi } from "../../support/mockApi";
 import { mockFigures } from "../../support/mockFigures";
+import { setOnline } from "../../support/render";
 import { renderClinicianScreen } from "../../support/renderClinicianScreen";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -55,14 +59,10 @@ function renderPatient({
   return renderClinicianScreen(PatientDetailScreen, ROUTE_OPTIONS);
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 test("the copied summary includes notes from every page inside its window", async () => {
   await renderPatient();
   await screen.findByText(/3 notes/);
-  await pressButton("Copy summary");
+  await pressControl("Copy summary");
   await screen.findByText("Summary copied");
   expect(setStringAsync).toHaveBeenCalledWith(
     expect.stringContaining("- 1 Mar, Heel Slide: From the second page"),
@@ -74,7 +74,7 @@ test.each([
   ["Assign program", "new", buildPatientOverview({ program: null })],
 ])("%s opens the builder in %s mode", async (name, mode, patient) => {
   const { getCurrentRoute } = await renderPatient({ patient });
-  await pressButton(name);
+  await pressControl(name);
   expect(getCurrentRoute()).toEqual({
     name: "ProgramBuilder",
     params: { patientId: "patient-1", mode },
@@ -114,7 +114,7 @@ test.each([
     return [204];
   });
   await renderPatient({ recommendations });
-  await pressButton(`${label} suggestion for Heel Slide`);
+  await pressControl(`${label} suggestion for Heel Slide`);
   await screen.findByText(expectedToast);
   await waitFor(() =>
     expect(screen.queryByText("Consider increasing reps to 12")).not.toBeOnTheScreen(),
@@ -136,8 +136,8 @@ test("retrying a failed PDF repeats the request with the same message id", async
   mockApi.onPost("/programs/program-1/pdf").networkErrorOnce();
   mockApi.onPost("/programs/program-1/pdf").reply(200, {});
   await renderPatient();
-  await pressButton("Share PDF");
-  await pressButton("Retry");
+  await pressControl("Share PDF");
+  await pressControl("Retry");
   await screen.findByText("PDF sent to Helen Brandt");
   const [firstBody, secondBody] = mockApi.history.post.map(({ data }) => JSON.parse(data));
   expect(firstBody).toEqual({ id: expect.any(String), paperSize: "letter" });
@@ -147,12 +147,12 @@ test("retrying a failed PDF repeats the request with the same message id", async
 test("End link asks first, then leaves the screen and removes the cached records", async () => {
   mockApi.onDelete("/links/link-1").reply(204);
   const { getCurrentRoute, queryClient } = await renderPatient();
-  await pressButton("More actions");
-  await pressButton("End link");
+  await pressControl("More actions");
+  await pressControl("End link");
   await screen.findByRole("heading", { name: "End your link with Helen Brandt?" });
   expect(mockApi.history.delete).toHaveLength(0);
   mockApi.onGet(/patient-1/).reply(...buildErrorReply(404, "not_found"));
-  await pressButton("End link");
+  await pressControl("End link");
   await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
   expect(queryClient.getQueryData(["journal", "patient-1"])).toBeUndefined();
 });
@@ -161,4 +161,20 @@ test("a patient whose link has ended shows no records", async () => {
   mockApi.onGet(PATIENT_PATH).reply(...buildErrorReply(404, "not_found"));
   await renderClinicianScreen(PatientDetailScreen, ROUTE_OPTIONS);
   expect(await screen.findByRole("heading", { name: "No longer linked" })).toBeOnTheScreen();
+});
+
+test("the cached calendar marks no day after its fetch as missed", async () => {
+  const patient = buildPatientOverview({}, ["2027-03-01"]);
+  await setOnline(false);
+  await renderClinicianScreen(PatientDetailScreen, {
+    ...ROUTE_OPTIONS,
+    prepareQueryClient(queryClient) {
+      queryClient.setQueryData(patientKeys.list, [patient]);
+      queryClient.setQueryData(progressKeys.detail(patient.id), patient.recentProgress, {
+        updatedAt: Date.parse("2027-03-02T09:00:00Z"),
+      });
+    },
+  });
+  expect(await screen.findByLabelText("Monday 1 March 2027: Done")).toBeOnTheScreen();
+  expect(screen.queryAllByLabelText(/: Missed$/)).toEqual([]);
 });

@@ -12,9 +12,9 @@ import { useListProps } from "../../../hooks/useListProps";
 import { type PrescriptionValues } from "../../../lib/programForm";
 import { formatProgramDetails } from "../../../lib/programFormat";
 import { useBuilder } from "./BuilderContext";
+import { EditablePrescriptionRow } from "./EditablePrescriptionRow";
 import { ExercisePicker } from "./ExercisePicker";
 import { InlineButton } from "./InlineButton";
-import { PrescriptionRow } from "./PrescriptionRow";
 import { PrescriptionSheet } from "./PrescriptionSheet";
 import { ProgramExtras } from "./ProgramExtras";
 import { StartingPoints } from "./StartingPoints";
@@ -80,7 +80,7 @@ export function PrescriptionList({ header }: { header: ReactNode }): ReactElemen
             onFocus={() => (focusedIndex.current = index)}
             onBlur={() => (focusedIndex.current = null)}
           >
-            <PrescriptionRow
+            <EditablePrescriptionRow
               prescription={item}
               index={index}
               count={count}

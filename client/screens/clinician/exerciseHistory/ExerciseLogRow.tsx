@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ExerciseLog } from "../../../api/generated";
@@ -10,6 +9,7 @@ import { RowNote } from "../../../components/RowNote";
 import { formatDateHeading } from "../../../lib/dateFormat";
 import type { CalendarDate } from "../../../lib/dates";
 import { formatDose } from "../../../lib/dose";
+import { formatScores, formatSkip } from "../../../lib/outcomeFormat";
 import { getDateInZone } from "../../../lib/timeZones";
 
 interface ExerciseLogRowProps {
@@ -19,27 +19,14 @@ interface ExerciseLogRowProps {
 }
 
 export function ExerciseLogRow({ log, timeZone, today }: ExerciseLogRowProps): ReactElement {
-  const { t } = useTranslation(["patients", "common", "session"]);
-  const skippedText = log.skipReason
-    ? t("exerciseHistory.skippedWithReason", {
-        reason: t(`session:skip.reasons.${log.skipReason}`),
-      })
-    : t("exerciseHistory.skipped");
   return (
     <View accessible>
       <ListRow
         title={formatDateHeading(getDateInZone(log.loggedAt, timeZone), today)}
-        subtitle={log.completed ? formatDose(log) : skippedText}
+        subtitle={log.completed ? formatDose(log) : formatSkip(log.skipReason)}
         badges={
           <>
-            {log.rpe !== null && (
-              <Badge
-                label={t("common:scores.namedValue", {
-                  name: t("common:scores.effort.name"),
-                  value: log.rpe,
-                })}
-              />
-            )}
+            {log.rpe !== null && <Badge label={formatScores({ effort: log.rpe })} />}
             {log.pain !== null && <PainBadge pain={log.pain} />}
           </>
         }

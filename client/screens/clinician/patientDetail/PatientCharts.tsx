@@ -16,6 +16,8 @@ interface PatientChartsProps {
   patient: PatientOverview;
   progress: Progress;
   today: CalendarDate;
+  /** The date on which `progress` was fetched. Later days are unknown, not missed. */
+  fetchedDate: CalendarDate;
   hasJournalTrend: boolean;
 }
 
@@ -23,6 +25,7 @@ export function PatientCharts({
   patient,
   progress,
   today,
+  fetchedDate,
   hasJournalTrend,
 }: PatientChartsProps): ReactElement {
   const { t } = useTranslation("patients");
@@ -31,10 +34,10 @@ export function PatientCharts({
       {progress.schedules.length > 0 && (
         <>
           <PainEffortCard progress={progress} today={today} />
-          <WeeklyAdherenceCard facts={progress} today={today} />
+          <WeeklyAdherenceCard facts={progress} today={fetchedDate} />
           <Card>
             <SectionLabel>{t("detail.calendar")}</SectionLabel>
-            <AdherenceCalendar facts={progress} today={today} />
+            <AdherenceCalendar facts={progress} today={fetchedDate} />
           </Card>
         </>
       )}

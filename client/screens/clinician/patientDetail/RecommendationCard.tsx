@@ -17,13 +17,14 @@ import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
 import { useToast } from "../../../hooks/useToast";
 import { formatDose } from "../../../lib/dose";
+import { formatScore } from "../../../lib/outcomeFormat";
 
 export function RecommendationCard({
   recommendation,
 }: {
   recommendation: Recommendation;
 }): ReactElement {
-  const { t } = useTranslation(["patients", "common"]);
+  const { t } = useTranslation("patients");
   const navigation = useNavigation();
   const showToast = useToast();
   const resolveRecommendation = useResolveRecommendationMutation(recommendation);
@@ -37,8 +38,8 @@ export function RecommendationCard({
   } = recommendation;
   const pendingDecision = resolveRecommendation.isPending ? resolveRecommendation.variables : null;
 
-  function formatScores(field: "pain" | "rpe"): string {
-    return scores.map((score) => score[field] ?? t("common:noValue")).join(", ");
+  function formatScoreList(field: "pain" | "rpe"): string {
+    return scores.map((score) => formatScore(score[field])).join(", ");
   }
 
   // Success unmounts the card, which would drop the callbacks of `mutate`.
@@ -70,8 +71,8 @@ export function RecommendationCard({
         </Text>
         <Text variant="secondaryStrong">
           {t("recommendation.scores", {
-            pain: formatScores("pain"),
-            effort: formatScores("rpe"),
+            pain: formatScoreList("pain"),
+            effort: formatScoreList("rpe"),
             dose: formatDose(currentDose),
           })}
         </Text>

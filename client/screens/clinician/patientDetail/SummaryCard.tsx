@@ -7,10 +7,11 @@ import { Card } from "../../../components/Card";
 import { IconButton } from "../../../components/IconButton";
 import { Stat } from "../../../components/Stat";
 import { Text } from "../../../components/Text";
-import { HIGH_PAIN_THRESHOLD } from "../../../constants/scores";
 import { Spacing } from "../../../constants/theme";
 import { useCopyText } from "../../../hooks/useCopyText";
 import type { CalendarDate } from "../../../lib/dates";
+import { formatScore } from "../../../lib/outcomeFormat";
+import { isHighPain } from "../../../lib/pain";
 import { formatPatientSummary } from "../../../lib/patientSummaryFormat";
 import { formatPercent } from "../../../lib/progressFormat";
 import { SummaryHighlights } from "./SummaryHighlights";
@@ -57,12 +58,12 @@ export function SummaryCard({ patient, progress, today }: SummaryCardProps): Rea
         </StatGroup>
         <StatGroup title={t("summary.latest")}>
           <Stat
-            value={String(latestPain?.pain ?? t("common:noValue"))}
+            value={formatScore(latestPain?.pain)}
             label={t("common:scores.pain.name")}
-            color={latestPain && latestPain.pain >= HIGH_PAIN_THRESHOLD ? "danger" : "text"}
+            color={isHighPain(latestPain?.pain) ? "danger" : "text"}
           />
           <Stat
-            value={String(summary.effortTrend?.last ?? t("common:noValue"))}
+            value={formatScore(summary.effortTrend?.last)}
             label={t("common:scores.effort.name")}
           />
         </StatGroup>

@@ -12,6 +12,7 @@ import { JournalRow } from "../../../components/journal/JournalRow";
 import type { QueryStateSource } from "../../../components/QueryState";
 import type { CalendarDate } from "../../../lib/dates";
 import { findPreviousVersion, listPrescribedExercises } from "../../../lib/programHistory";
+import { getDateInZone } from "../../../lib/timeZones";
 import { PatientCharts } from "./PatientCharts";
 import { PrescribedExerciseRow } from "./PrescribedExerciseRow";
 import { ProgramVersionRow } from "./ProgramVersionRow";
@@ -75,6 +76,7 @@ export function useRecordSection(
                   patient={patient}
                   progress={progress}
                   today={today}
+                  fetchedDate={getDateInZone(progressQuery.dataUpdatedAt, timeZone)}
                   hasJournalTrend={entries.length > 1}
                 />
               ),

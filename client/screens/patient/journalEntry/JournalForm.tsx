@@ -14,12 +14,12 @@ import { FormTextField } from "../../../components/FormTextField";
 import { SaveError } from "../../../components/SaveError";
 import { ScoreSlider } from "../../../components/ScoreSlider";
 import { Screen } from "../../../components/Screen";
-import { HIGH_PAIN_THRESHOLD } from "../../../constants/scores";
 import { useNow } from "../../../hooks/useNow";
 import { useToast } from "../../../hooks/useToast";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { isEntryEditable, JOURNAL_SCORE_KINDS } from "../../../lib/journal";
 import { type JournalFormOutput, journalFormSchema } from "../../../lib/journalForm";
+import { isHighPain } from "../../../lib/pain";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { EditWindowNote } from "./EditWindowNote";
 
@@ -59,7 +59,7 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
     if (editedEntry && !formState.isDirty) return leaveForm();
     const id = editedEntry?.id ?? newEntryId;
     const onSuccess = (): void => {
-      if (values.pain >= HIGH_PAIN_THRESHOLD && values.pain !== editedEntry?.pain)
+      if (isHighPain(values.pain) && values.pain !== editedEntry?.pain)
         return onHighPainSaved(id, values.pain);
       showToast({ message: t("form.saved"), tone: "success" });
       leaveForm();

@@ -16,8 +16,8 @@ import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { getPrescription } from "../../../lib/session/activeSession";
 import { getSavedOutcome } from "../../../lib/session/sessionMachine";
-import { DemoCard } from "./DemoCard";
 import { ExerciseHeading } from "./ExerciseHeading";
+import { SessionDemo } from "./SessionDemo";
 import { SessionFrame, type StageProps } from "./SessionFrame";
 
 export function IntroStage({ onExit }: StageProps): ReactElement {
@@ -42,7 +42,7 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
       )}
       <PrecautionsBanner precautions={precautions} />
       {note ? <Banner icon="message-circle" title={t("intro.note")} message={note} /> : null}
-      <DemoCard
+      <SessionDemo
         exercise={exercise}
         side={bodySide === "each" ? "left" : bodySide}
         minHeight={isCompact ? 150 : 200}

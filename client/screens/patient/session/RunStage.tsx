@@ -8,10 +8,10 @@ import { isBreak, type Phase, type Step } from "../../../lib/exerciseTimeline";
 import { getCurrentStep, getPrescription } from "../../../lib/session/activeSession";
 import type { Run } from "../../../lib/session/exerciseRun";
 import { getRun } from "../../../lib/session/sessionState";
-import { DemoCard } from "./DemoCard";
 import { ExerciseHeading } from "./ExerciseHeading";
 import { RunControls } from "./RunControls";
 import { RunTimer } from "./RunTimer";
+import { SessionDemo } from "./SessionDemo";
 import { SessionFrame, type StageProps } from "./SessionFrame";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useRunProgress } from "./useRunProgress";
@@ -60,7 +60,7 @@ function RunDemo({ run, step }: RunProps): ReactElement {
   const [from, to] = POSE_RANGES[step.phase];
   const progress = useRunProgress(run, from, to);
   return (
-    <DemoCard
+    <SessionDemo
       exercise={exercise}
       side={step.side}
       progress={progress}

@@ -10,11 +10,11 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SaveError } from "../../../components/SaveError";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
+import { formatScores } from "../../../lib/outcomeFormat";
 import type { SessionPrescription } from "../../../lib/session/activeSession";
-import { formatScores } from "../../../lib/session/outcomeFormat";
 import type { Outcome } from "../../../lib/writes";
+import { ResultCard } from "./ResultCard";
 import { SessionFrame, type StageProps } from "./SessionFrame";
-import { SummaryCard } from "./SummaryCard";
 
 export function SummaryStage({ onExit, onEnded }: StageProps): ReactElement {
   const { t } = useTranslation("session");
@@ -37,7 +37,7 @@ export function SummaryStage({ onExit, onEnded }: StageProps): ReactElement {
         </>
       }
     >
-      <SummaryCard session={session} />
+      <ResultCard session={session} />
       <SectionLabel>{t("summary.list")}</SectionLabel>
       <RowGroup>
         {session.program.prescriptions.map((prescription, index) => (

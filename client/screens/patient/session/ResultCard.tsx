@@ -13,8 +13,8 @@ import { Spacing } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { useToday } from "../../../hooks/useToday";
 import { computeStreak, isCountingSession } from "../../../lib/adherence";
+import { isHighPain } from "../../../lib/pain";
 import type { ActiveSession } from "../../../lib/session/activeSession";
-import { isHighPain } from "../../../lib/session/sessionMachine";
 import { summarizeSession } from "../../../lib/session/sessionWrites";
 import { RewardRing } from "./RewardRing";
 
@@ -23,7 +23,7 @@ function getTitleKey(fraction: number, isCounting: boolean): "all" | "most" | "f
   return fraction > 0 ? "few" : "none";
 }
 
-export function SummaryCard({ session }: { session: ActiveSession }): ReactElement {
+export function ResultCard({ session }: { session: ActiveSession }): ReactElement {
   const { t } = useTranslation("session");
   const user = useCurrentUser();
   const today = useToday(user.timeZone);

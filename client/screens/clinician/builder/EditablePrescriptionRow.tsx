@@ -19,7 +19,7 @@ import type { PrescriptionActions } from "./usePrescriptionActions";
 /** Longer than an ordinary tap, which opens the options instead. */
 const DRAG_DELAY_MS = 200;
 
-interface PrescriptionRowProps {
+interface EditablePrescriptionRowProps {
   prescription: PrescriptionValues;
   index: number;
   count: number;
@@ -29,7 +29,7 @@ interface PrescriptionRowProps {
   onOpenOptions: () => void;
 }
 
-export function PrescriptionRow({
+export function EditablePrescriptionRow({
   prescription,
   index,
   count,
@@ -37,7 +37,7 @@ export function PrescriptionRow({
   actions,
   onToggle,
   onOpenOptions,
-}: PrescriptionRowProps): ReactElement {
+}: EditablePrescriptionRowProps): ReactElement {
   const { t } = useTranslation(["builder", "common"]);
   const startDrag = useReorderableDrag();
   const { exercise, bodySide, restSeconds, note, progressionEnabled } = prescription;
