@@ -13,7 +13,7 @@ CREATE TABLE sessions (
     ended_at timestamptz
 );
 CREATE INDEX sessions_by_start_time ON sessions (patient_id, started_at, id);
-CREATE INDEX sessions_by_date ON sessions (patient_id, scheduled_date);
+CREATE INDEX sessions_by_date ON sessions (patient_id, scheduled_date) INCLUDE (id, program_id, status, started_at);
 CREATE INDEX sessions_by_program ON sessions (program_id);
 
 CREATE TABLE exercise_logs (
@@ -31,6 +31,8 @@ CREATE TABLE exercise_logs (
     UNIQUE (session_id, prescription_id)
 );
 CREATE INDEX exercise_logs_by_prescription ON exercise_logs (prescription_id, logged_at);
+-- With sessions_by_date, this reads a patient's progress from a few adjacent index pages.
+CREATE INDEX exercise_logs_by_patient ON exercise_logs (patient_id, session_id) INCLUDE (completed, rpe, pain, logged_at);
 CREATE INDEX exercise_logs_with_pain ON exercise_logs (patient_id, logged_at) WHERE pain IS NOT NULL;
 
 CREATE TABLE journal_entries (

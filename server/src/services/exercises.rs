@@ -3,9 +3,9 @@
 use chrono::{DateTime, Utc};
 use sea_orm::sea_query::{Expr, SelectStatement};
 use sea_orm::{
-    ActiveModelTrait, ColumnTrait, Condition, ConnectionTrait, EntityTrait, IntoActiveModel,
-    JoinType, PaginatorTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait, RelationTrait,
-    TransactionTrait,
+    ActiveModelTrait, ColumnTrait, Condition, ConnectionTrait, EntityTrait, ExprTrait,
+    IntoActiveModel, JoinType, PaginatorTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait,
+    RelationTrait, TransactionTrait,
 };
 use uuid::Uuid;
 
@@ -30,8 +30,9 @@ pub fn build_visibility_condition(user: CurrentUser) -> Condition {
 
 /// Matches built-in exercises and the clinician's own.
 pub fn build_library_condition(clinician_id: Uuid) -> Condition {
+    // A built-in exercise has no owner. Saying so lets both branches use the owner index.
     Condition::any()
-        .add(Column::IsBuiltIn.eq(true))
+        .add(Column::OwnerId.is_null().and(Column::IsBuiltIn.eq(true)))
         .add(Column::OwnerId.eq(clinician_id))
 }
 

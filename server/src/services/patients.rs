@@ -30,7 +30,8 @@ const OVERVIEWS: &str = "
             WHERE patient_id = u.id AND status = 'pending') AS pending_recommendation_count,
            (SELECT scheduled_date FROM sessions s
             WHERE patient_id = u.id
-              AND (SELECT bool_or(completed) FROM exercise_logs WHERE session_id = s.id)
+              AND (SELECT bool_or(completed) FROM exercise_logs
+                   WHERE patient_id = s.patient_id AND session_id = s.id)
             ORDER BY scheduled_date DESC LIMIT 1) AS last_session_date
     FROM links l
     JOIN users u ON u.id = l.patient_id

@@ -25,7 +25,9 @@ const EXERCISE_PREFIX: &str = "e_";
 
 static ACTIVE_PROGRAM: LazyLock<AuthenticatedQuery> = LazyLock::new(|| {
     let patient_id = AuthenticatedQuery::build_placeholder(0);
-    let select = select_prescriptions().filter(is_active_program_of(patient_id));
+    let select = select_prescriptions()
+        .filter(is_active_program_of(patient_id))
+        .order_by_asc(prescriptions::Column::SortOrder);
     AuthenticatedQuery::new(select.into_query())
 });
 
@@ -82,7 +84,12 @@ async fn load_programs(
     db: &impl ConnectionTrait,
     condition: impl IntoCondition,
 ) -> ApiResult<Vec<Program>> {
-    let select = select_prescriptions().filter(condition).into_query();
+    let select = select_prescriptions()
+        .filter(condition)
+        .order_by_desc(programs::Column::CreatedAt)
+        .order_by_desc(programs::Column::Id)
+        .order_by_asc(prescriptions::Column::SortOrder)
+        .into_query();
     Ok(decode_programs(&db.query_all(&select).await?)?)
 }
 
@@ -92,15 +99,12 @@ fn select_prescriptions() -> Select<prescriptions::Entity> {
         .column_as(users::Column::DisplayName, "clinician_name")
         .join(JoinType::InnerJoin, prescriptions::Relation::Program.def())
         .join(JoinType::InnerJoin, prescriptions::Relation::Exercise.def())
-        .join(JoinType::LeftJoin, programs::Relation::Clinician.def())
-        .order_by_desc(programs::Column::CreatedAt)
-        .order_by_desc(programs::Column::Id)
-        .order_by_asc(prescriptions::Column::SortOrder);
+        .join(JoinType::LeftJoin, programs::Relation::Clinician.def());
     let select = programs::Model::select_cols_nested(select, Some(PROGRAM_PREFIX), None);
     exercises::Model::select_cols_nested(select, Some(EXERCISE_PREFIX), None)
 }
 
-/// Reads the rows of [`select_prescriptions`], and each program's columns only once.
+/// Reads rows of [`select_prescriptions`] that are grouped by program, and each program only once.
 fn decode_programs(rows: &[QueryResult]) -> Result<Vec<Program>, DbErr> {
     let mut programs: Vec<Program> = Vec::new();
     for row in rows {

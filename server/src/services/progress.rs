@@ -24,7 +24,7 @@ const SESSION_SUMMARIES: &str = "
     FROM sessions s, LATERAL (
         SELECT (count(*) FILTER (WHERE completed))::smallint AS completed_count,
                max(pain) AS pain, round(avg(rpe), 1)::float8 AS rpe, max(logged_at) AS last_logged_at
-        FROM exercise_logs WHERE session_id = s.id
+        FROM exercise_logs WHERE patient_id = s.patient_id AND session_id = s.id
     ) logs
     WHERE s.patient_id = ANY($1) AND s.scheduled_date >= $2
     ORDER BY s.scheduled_date, s.started_at";

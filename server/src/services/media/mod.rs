@@ -4,10 +4,9 @@ mod upload;
 
 use chrono::{DateTime, Utc};
 use object_store::path::Path;
-use sea_orm::sea_query::SelectStatement;
+use sea_orm::sea_query::{Expr, ExprTrait};
 use sea_orm::{
-    ColumnTrait, Condition, ConnectionTrait, DbErr, EntityTrait, QueryFilter, QuerySelect,
-    QueryTrait,
+    ColumnTrait, Condition, ConnectionTrait, DbErr, EntityTrait, QueryFilter, QueryTrait,
 };
 use uuid::Uuid;
 
@@ -25,12 +24,11 @@ pub async fn get_readable_media(
     user: CurrentUser,
     media_id: Uuid,
 ) -> ApiResult<Model> {
-    let readable_ids = select_exercise_media_ids(build_visibility_condition(user));
     Entity::find_by_id(media_id)
         .filter(
             Condition::any()
                 .add(Column::OwnerId.eq(user.id))
-                .add(Column::Id.in_subquery(readable_ids)),
+                .add(is_shown_by_exercise(build_visibility_condition(user))),
         )
         .one(db)
         .await?
@@ -83,14 +81,17 @@ fn list_file_keys(media: &Model) -> Vec<Path> {
 
 /// Matches media that no exercise shows.
 fn build_unused_condition() -> Condition {
-    let has_media = Condition::all().add(exercises::Column::MediaId.is_not_null());
-    Condition::all().add(Column::Id.not_in_subquery(select_exercise_media_ids(has_media)))
+    Condition::all().add(is_shown_by_exercise(Condition::all()).not())
 }
 
-fn select_exercise_media_ids(condition: Condition) -> SelectStatement {
-    exercises::Entity::find()
-        .select_only()
-        .column(exercises::Column::MediaId)
-        .filter(condition)
-        .into_query()
+/// Matches media that an exercise shows which meets `condition`.
+fn is_shown_by_exercise(condition: Condition) -> Expr {
+    let select = exercises::Entity::find()
+        .filter(
+            exercises::Column::MediaId
+                .into_expr()
+                .eq(Column::Id.into_expr()),
+        )
+        .filter(condition);
+    Expr::exists(select.into_query())
 }
