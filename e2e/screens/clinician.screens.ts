@@ -62,6 +62,7 @@ test("an invite fails, and then is redeemed", async ({ api, openApp, capture }) 
   const code = await page.getByRole("group", { name: "Invite code" }).textContent();
   await (await api.createPatient()).post("/me/link", { code });
   await expect(page.getByRole("button", { name: "Back to patients" })).toBeVisible();
+  await expect(page.getByText("Couldn’t create an invite, retry").first()).toBeHidden();
   await capture(page, "invite-redeemed");
 });
 

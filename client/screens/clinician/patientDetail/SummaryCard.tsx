@@ -9,6 +9,7 @@ import { Stat } from "../../../components/Stat";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
 import { useCopyText } from "../../../hooks/useCopyText";
+import { useIsNarrow } from "../../../hooks/useIsNarrow";
 import type { CalendarDate } from "../../../lib/dates";
 import { formatScore } from "../../../lib/outcomeFormat";
 import { isHighPain } from "../../../lib/pain";
@@ -74,10 +75,11 @@ export function SummaryCard({ patient, progress, today }: SummaryCardProps): Rea
 }
 
 function StatGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.statGroup}>
       <Text variant="caption">{title}</Text>
-      <View style={styles.stats}>{children}</View>
+      <View style={[styles.stats, isNarrow && styles.narrowStats]}>{children}</View>
     </View>
   );
 }
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
   copyButton: { margin: -Spacing.md },
   statGroups: { flexDirection: "row", flexWrap: "wrap", gap: Spacing.md },
   statGroup: { flexGrow: 1 },
-  stats: { flexDirection: "row", gap: Spacing.lg },
+  stats: { flexDirection: "row", gap: Spacing.xxl },
+  narrowStats: { gap: Spacing.lg },
 });
