@@ -37,6 +37,16 @@ async function freezeTimeAfter(page, elapsedMs) {
   await page.clock.fastForward(elapsedMs);
 }
 
+/** Stops the animation clock for good, so that the timer's ring matches its frozen number. */
+function freezeAnimations(page) {
+  return page.evaluate(() => {
+    const frozenTime = performance.now();
+    const requestFrame = window.requestAnimationFrame.bind(window);
+    performance.now = () => frozenTime;
+    window.requestAnimationFrame = (callback) => requestFrame(() => callback(frozenTime));
+  });
+}
+
 test("today with history", async ({ api, openApp, capture }) => {
   const page = await openApp(await api.signInDemo("Helen Brandt"));
   await waitForHeading(page, "Your exercises");
@@ -123,13 +133,22 @@ test("today and session with hard data", async ({ api, openApp, capture }) => {
   await capture(page, "session-run-hard-data");
 });
 
+test("session hold", async ({ api, openApp, capture }) => {
+  const page = await openApp(await createPatient(api));
+  await pressButton(page, "Start session");
+  await pressButton(page, "Start exercise");
+  await expect(page.getByRole("img", { name: "Demonstration of Glute Bridge" })).toBeVisible();
+  await freezeAnimations(page);
+  await freezeTimeAfter(page, 39_000);
+  await capture(page, "session-hold");
+});
+
 test("session run", async ({ api, openApp, capture }) => {
   const page = await openApp(await createPatient(api));
   await pressButton(page, "Start session");
   await capture(page, "session-intro");
   await pressButton(page, "Start exercise");
   await freezeTimeAfter(page, 39_000);
-  await capture(page, "session-hold");
   await pressButton(page, "Set done");
   await capture(page, "session-rest");
   await pressButton(page, "Pause");
@@ -168,7 +187,9 @@ test("error boundary", async ({ api, openApp, capture }) => {
     before: (newPage) =>
       newPage.route(/\/program$/, async (route) => {
         const response = await route.fetch();
-        await route.fulfill({ response, json: { ...(await response.json()), name: null } });
+        const { program } = await response.json();
+        // Today cannot render a program without a name.
+        await route.fulfill({ response, json: { program: { ...program, name: null } } });
       }),
   });
   await waitForHeading(page, "Something went wrong");

@@ -48,9 +48,10 @@ async function checkAccessibility(page: Page, screenName: string) {
 }
 
 async function resizePage(page: Page, viewport: ViewportSize) {
-  if (page.viewportSize()?.width === viewport.width) return;
   await page.setViewportSize(viewport);
   await page.waitForTimeout(SETTLE_TIME_MS);
+  // The discarded screenshot waits for a frame, which a new or resized canvas is slow to draw.
+  await page.screenshot();
 }
 
 /** Saves the page in both themes at both sizes, and checks each theme with axe. */
@@ -67,7 +68,7 @@ async function captureScreen(page: Page, name: string) {
       if (viewport === REGULAR_VIEWPORT) await checkAccessibility(page, `${name} (${colorScheme})`);
     }
   }
-  await resizePage(page, REGULAR_VIEWPORT);
+  await page.setViewportSize(REGULAR_VIEWPORT);
 }
 
 export const test = base.extend<{ capture: typeof captureScreen }>({

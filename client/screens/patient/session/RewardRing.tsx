@@ -13,7 +13,7 @@ import Animated, {
 import { Icon } from "../../../components/Icon";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { REGION_COLORS } from "../../../constants/regions";
-import { Radius } from "../../../constants/theme";
+import { Radius, Spacing } from "../../../constants/theme";
 import { playHaptic } from "../../../services/haptics";
 
 const RING_SIZE = 104;
@@ -77,6 +77,11 @@ function Spark({ index, color, burst }: SparkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "center", justifyContent: "center", height: RING_SIZE + 56 },
+  container: {
+    alignItems: "center",
+    justifyContent: "center",
+    height: RING_SIZE + 56,
+    marginBottom: Spacing.sm,
+  },
   spark: { position: "absolute", width: 5, borderRadius: Radius.pill },
 });
