@@ -28,11 +28,7 @@ export function mockActiveProgram(program: Program | null) {
   mockApi.onGet("/patients/patient-1/program").reply(200, { program });
 }
 
-export async function renderBuilder(
-  mode: "new" | "edit",
-  activeProgram: Program | null = null,
-  options = {},
-) {
+export async function renderBuilder(mode: "new" | "edit", activeProgram: Program | null = null) {
   mockFigures();
   mockActiveProgram(activeProgram);
   mockApi
@@ -43,7 +39,6 @@ export async function renderBuilder(
   const result = await renderScreen(ProgramBuilderScreen, {
     user: buildUser({ role: "clinician" }),
     params: { patientId: "patient-1", mode },
-    ...options,
   });
   await screen.findByRole("button", { name: SAVE_LABEL });
   return result;

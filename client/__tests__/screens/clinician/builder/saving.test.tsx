@@ -1,12 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { patientKeys } from "../../../../api/patients";
 import { programKeys } from "../../../../api/programs";
+import { ProgramBuilderScreen } from "../../../../screens/clinician/builder/ProgramBuilderScreen";
+import { buildUser } from "../../../support/builders";
 import { buildPatientOverview } from "../../../support/clinicianBuilders";
 import { buildProgram } from "../../../support/exerciseBuilders";
 import { pressControl } from "../../../support/formActions";
 import { buildErrorReply, mockApi } from "../../../support/mockApi";
+import { mockFigures } from "../../../support/mockFigures";
+import { renderScreen } from "../../../support/render";
 import {
   ACTIVE_PROGRAM,
   addExercises,
@@ -26,16 +30,21 @@ async function renderRenamedProgram() {
 }
 
 it("edits the latest version when the cached one was replaced, as by a recommendation", async () => {
-  await renderBuilder(
-    "edit",
-    { ...ACTIVE_PROGRAM, id: "program-2", version: 2 },
-    {
-      prepareQueryClient(queryClient) {
-        queryClient.setQueryData(patientKeys.list, [buildPatientOverview()]);
-        queryClient.setQueryData(programKeys.active("patient-1"), ACTIVE_PROGRAM, { updatedAt: 1 });
-      },
+  const programResponse = Promise.withResolvers();
+  mockFigures();
+  mockApi.onGet("/patients/patient-1/program").reply(() => programResponse.promise);
+  const { queryClient } = await renderScreen(ProgramBuilderScreen, {
+    user: buildUser({ role: "clinician" }),
+    params: { patientId: "patient-1", mode: "edit" },
+    prepareQueryClient(client) {
+      client.setQueryData(patientKeys.list, [buildPatientOverview()]);
+      client.setQueryData(programKeys.active("patient-1"), ACTIVE_PROGRAM, { updatedAt: 1 });
     },
-  );
+  });
+  // The program is the last request still in flight.
+  await waitFor(() => expect(queryClient.isFetching()).toBe(1));
+
+  programResponse.resolve([200, { program: { ...ACTIVE_PROGRAM, id: "program-2", version: 2 } }]);
 
   expect((await saveProgram()).body.baseVersion).toBe(2);
 });
