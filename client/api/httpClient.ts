@@ -1,6 +1,6 @@
-import { isAxiosError, isCancel } from "axios";
+import { type AxiosResponse, isAxiosError, isCancel } from "axios";
 
-import { createNetworkError, parseErrorResponse } from "../lib/apiError";
+import { ApiError, createNetworkError, parseErrorResponse } from "../lib/apiError";
 import { serializeRequest } from "../lib/requestJson";
 import { getAuthorizationHeaders, resolveApiUrl, setApiUrl } from "../services/apiConnection";
 import { client } from "./generated/client.gen";
@@ -15,6 +15,17 @@ export function subscribeToTokenRejection(listener: () => void): () => void {
   return () => tokenRejectionListeners.delete(listener);
 }
 
+function usesCurrentToken({ config }: AxiosResponse): boolean {
+  return config.headers.Authorization === getAuthorizationHeaders().Authorization;
+}
+
+/** A read that ends after sign-out must not put that account's data back on the phone. */
+function rejectLateRead(response: AxiosResponse): AxiosResponse {
+  if (response.config.method !== "get" || usesCurrentToken(response)) return response;
+  const message = "The request's account has signed out";
+  throw new ApiError({ code: "unauthenticated", status: 401, message });
+}
+
 function rejectWithApiError(error: unknown): never {
   if (!isAxiosError(error) || isCancel(error)) throw error;
   const { response } = error;
@@ -26,9 +37,7 @@ function rejectWithApiError(error: unknown): never {
     response.headers["retry-after"],
   );
   // A late response to an earlier account's request must not sign the current account out.
-  const usedCurrentToken =
-    response.config.headers.Authorization === getAuthorizationHeaders().Authorization;
-  if (apiError.code === "unauthenticated" && usedCurrentToken) {
+  if (apiError.code === "unauthenticated" && usesCurrentToken(response)) {
     tokenRejectionListeners.forEach((listener) => listener());
   }
   throw apiError;
@@ -45,7 +54,7 @@ httpClient.interceptors.request.use(
   null,
   { synchronous: true },
 );
-httpClient.interceptors.response.use(null, rejectWithApiError);
+httpClient.interceptors.response.use(rejectLateRead, rejectWithApiError);
 
 export function configureHttpClient(apiUrl: string): void {
   setApiUrl(apiUrl);

@@ -27,8 +27,9 @@ export function useClinicianNotified(recordId: string): boolean | undefined {
 }
 
 export function classifyFailure(error: ApiError): SendOutcome {
-  if (error.status === 401) return "pause";
-  return error.isTransient ? "retry" : "refused";
+  if (error.code === "unauthenticated") return "pause";
+  // Any other 401 comes from a proxy or a Wi-Fi portal, and no sign-in would follow a pause.
+  return error.isTransient || error.status === 401 ? "retry" : "refused";
 }
 
 type CacheUpdate = () => Promise<void>;

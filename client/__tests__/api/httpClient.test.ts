@@ -73,6 +73,14 @@ test("a late 401 for an earlier token does not reject the current one", async ()
   expect(onTokenRejected).not.toHaveBeenCalled();
 });
 
+test("a read that ends after sign-out yields no data", async () => {
+  const result = await getFailure(() => {
+    setAuthToken(null);
+    return [200, { displayName: "Helen" }];
+  });
+  expect(result).toMatchObject({ code: "unauthenticated" });
+});
+
 test.each([
   ["half an emoji", "Sore 😖😖".slice(0, -1), "Sore 😖"],
   ["a NUL character", "Sore\0 knee", "Sore knee"],

@@ -22,11 +22,19 @@ it.each([
   [408, "retry"],
   [429, "retry"],
   [503, "retry"],
-  [401, "pause"],
   [404, "refused"],
   [422, "refused"],
 ])("classifies status %i as %s", (status, expected) => {
   expect(classifyFailure(parseErrorResponse(status))).toBe(expected);
+});
+
+it("pauses when the server refuses the token", () => {
+  const error = parseErrorResponse(401, { code: "unauthenticated", message: "expired" });
+  expect(classifyFailure(error)).toBe("pause");
+});
+
+it("retries a 401 that does not come from the server", () => {
+  expect(classifyFailure(parseErrorResponse(401, "<html>"))).toBe("retry");
 });
 
 it("retries a request that got no response", () => {

@@ -33,8 +33,9 @@ function createServer(pendingFaults) {
     if (fault === "none" || fault === "lostResponse") arrivals.push(describeWrite(write));
     await new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
     if (fault === "none") return "confirmed";
+    const body = { code: fault === 401 ? "unauthenticated" : "service_unavailable", message: "" };
     return classifyFailure(
-      typeof fault === "number" ? parseErrorResponse(fault) : createNetworkError(),
+      typeof fault === "number" ? parseErrorResponse(fault, body) : createNetworkError(),
     );
   }
   // A replay repeats the write just before it, with the same id and revision.
