@@ -10,6 +10,15 @@ export interface PathSink {
   close(): unknown;
 }
 
+/**
+ * Maps one repetition (0 is the start pose, 1 the end pose, 2 the start pose again) to the frames'
+ * 0..1. A cyclic movement, such as a circle, plays once through and never backwards.
+ */
+export function getFrameProgress(repetitionProgress: number, isCyclic: boolean): number {
+  "worklet";
+  return isCyclic ? repetitionProgress / 2 : 1 - Math.abs(1 - repetitionProgress);
+}
+
 /** Blends the two frames around `progress`, which is clamped to 0..1. Frames are equally spaced. */
 export function interpolateFrame(frames: Frame[], progress: number): Frame {
   "worklet";

@@ -1,10 +1,23 @@
-import { interpolateFrame, traceShape } from "../../lib/figureFrames";
+import { getFrameProgress, interpolateFrame, traceShape } from "../../lib/figureFrames";
 
 const FRAMES = [
   { coordinates: [0, 0], drawOrder: [0, 1] },
   { coordinates: [10, 100], drawOrder: [1, 0] },
   { coordinates: [30, 100], drawOrder: [1, 0] },
 ];
+
+describe("getFrameProgress", () => {
+  const REPETITION = [0, 0.5, 1, 1.5, 2];
+
+  it("plays a reversing movement forwards and then backwards", () => {
+    expect(REPETITION.map((value) => getFrameProgress(value, false))).toEqual([0, 0.5, 1, 0.5, 0]);
+  });
+
+  it("plays a cyclic movement once through in each repetition", () => {
+    const expected = [0, 0.25, 0.5, 0.75, 1];
+    expect(REPETITION.map((value) => getFrameProgress(value, true))).toEqual(expected);
+  });
+});
 
 describe("interpolateFrame", () => {
   it.each([

@@ -1,7 +1,7 @@
 import { Canvas, ClipOp, createPicture, Picture, Skia } from "@shopify/react-native-skia";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDerivedValue, type SharedValue } from "react-native-reanimated";
+import { useDerivedValue, type DerivedValue } from "react-native-reanimated";
 
 import type { Animation } from "../../api/generated";
 import type { Region } from "../../constants/regions";
@@ -13,7 +13,7 @@ interface FigureCanvasProps {
   animation: Animation;
   region: Region;
   /** 0 is the first frame and 1 the last. */
-  progress: SharedValue<number>;
+  progress: DerivedValue<number>;
 }
 
 /** Draws the animation at `progress` on the UI thread, centred and scaled to fit its parent. */

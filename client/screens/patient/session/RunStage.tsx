@@ -16,12 +16,12 @@ import { SessionFrame, type StageProps } from "./SessionFrame";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useRunProgress } from "./useRunProgress";
 
-/** The figure's position at the start and end of a phase: 0 is the start pose, 1 the end pose. */
+/** The figure's position at the start and end of a phase: 0 and 2 are the start pose, 1 the end pose. */
 const POSE_RANGES: Record<Phase, [number, number]> = {
   getReady: [0, 0],
   move: [0, 1],
   hold: [1, 1],
-  release: [1, 0],
+  release: [1, 2],
   rest: [0, 0],
   changeSide: [0, 0],
 };
