@@ -18,15 +18,26 @@ interface BadgeProps {
   label: string;
   tone?: keyof typeof TONE_COLORS;
   icon?: IconName;
+  accessibilityLabel?: string;
 }
 
-export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = "neutral",
+  icon,
+  accessibilityLabel,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={12} color={content} />}
-      <Text variant="captionStrong" color={content} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={content}
+        accessibilityLabel={accessibilityLabel}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

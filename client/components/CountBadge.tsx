@@ -9,15 +9,26 @@ const MAX_COUNT = 99;
 
 interface CountBadgeProps {
   count: number | string;
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function CountBadge({ count, style }: CountBadgeProps): ReactElement {
+export function formatBadgeCount(count: number | string): string {
+  return typeof count === "number" && count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
+}
+
+export function CountBadge({ count, accessibilityLabel, style }: CountBadgeProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="captionStrong" color="onBadge" align="center" maxFontSizeMultiplier={1.3}>
-        {typeof count === "number" && count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+      <Text
+        variant="captionStrong"
+        color="onBadge"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        accessibilityLabel={accessibilityLabel}
+      >
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

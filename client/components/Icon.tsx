@@ -10,10 +10,20 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorToken;
+  /** For an icon that states something which no text beside it does. */
+  accessibilityLabel?: string;
 }
 
-/** Hidden from screen readers; the surrounding control carries the label. */
-export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
+/** Hidden from screen readers unless it has an `accessibilityLabel`. */
+export function Icon({
+  name,
+  size = 20,
+  color = "text",
+  accessibilityLabel,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
+  const accessibilityProps = accessibilityLabel
+    ? ({ role: "img", accessibilityLabel } as const)
+    : { "aria-hidden": true };
+  return <Feather {...accessibilityProps} name={name} size={size} color={colors[color]} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { isValidElement, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Size, Spacing } from "../constants/theme";
@@ -22,6 +22,8 @@ export interface ListRowProps {
   showChevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
+  selected?: boolean;
+  /** Omit it with `onPress`: the row's name is then its content. */
   accessibilityLabel?: string;
   titleLines?: number;
 }
@@ -38,6 +40,7 @@ export function ListRow({
   showChevron = onPress !== undefined,
   destructive = false,
   disabled,
+  selected,
   accessibilityLabel,
   titleLines,
 }: ListRowProps): ReactElement {
@@ -82,12 +85,12 @@ export function ListRow({
       </View>
     );
   }
+  const hasElements = [leading, subtitle, badges, trailing].some(isValidElement);
+  const joinedTexts = hasElements ? undefined : [title, subtitle, value].filter(Boolean).join(", ");
   return (
     <PressableScale
-      accessibilityLabel={
-        accessibilityLabel ??
-        [title, subtitle, value].filter((part) => typeof part === "string").join(", ")
-      }
+      accessibilityLabel={accessibilityLabel ?? joinedTexts}
+      accessibilityState={{ selected }}
       pressedScale={0.985}
       haptic="none"
       disabled={disabled}

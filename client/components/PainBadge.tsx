@@ -4,6 +4,17 @@ import { formatScores } from "../lib/outcomeFormat";
 import { isHighPain } from "../lib/pain";
 import { Badge } from "./Badge";
 
-export function PainBadge({ pain }: { pain: number }): ReactElement {
-  return <Badge label={formatScores({ pain })} tone={isHighPain(pain) ? "danger" : "neutral"} />;
+interface PainBadgeProps {
+  pain: number;
+  accessibilityLabel?: string;
+}
+
+export function PainBadge({ pain, accessibilityLabel }: PainBadgeProps): ReactElement {
+  return (
+    <Badge
+      label={formatScores({ pain })}
+      tone={isHighPain(pain) ? "danger" : "neutral"}
+      accessibilityLabel={accessibilityLabel}
+    />
+  );
 }

@@ -11,7 +11,11 @@ const PRESS_SPRING = { mass: 0.4, stiffness: 420, damping: 24 };
 const PRESSED_OPACITY_LOSS = 0.25;
 
 export interface PressableScaleProps extends Omit<PressableProps, "style" | "children"> {
-  accessibilityLabel: string;
+  /**
+   * Must contain the visible texts in order, so that voice control finds the control (WCAG 2.5.3).
+   * Pass `undefined` for a row or card: the platform then reads its texts and their own labels.
+   */
+  accessibilityLabel: string | undefined;
   haptic?: HapticKind | "none";
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;

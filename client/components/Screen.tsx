@@ -14,7 +14,7 @@ import { Header, type HeaderProps } from "./Header";
 import { OfflineBanner } from "./OfflineBanner";
 import { ToastHost } from "./ToastHost";
 
-interface ScreenProps extends HeaderProps {
+export interface ScreenProps extends HeaderProps {
   /** Fixed under the header. */
   toolbar?: ReactNode;
   /** Pinned to the bottom; rises with the keyboard. */
@@ -22,17 +22,32 @@ interface ScreenProps extends HeaderProps {
   /** Pass false when `children` scroll by themselves; they then fill the screen without padding. */
   scroll?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** A `ScreenOverlay` while one is open. The screen under it is hidden from screen readers. */
+  overlay?: ReactNode;
   children?: ReactNode;
 }
 
-export function Screen({
+export function Screen({ overlay, ...layoutProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      {/* Hiding a collapsed view would reparent its native children and lose their scroll position. */}
+      <View collapsable={false} aria-hidden={Boolean(overlay)} style={styles.fill}>
+        <ScreenLayout {...layoutProps} />
+      </View>
+      {overlay}
+    </>
+  );
+}
+
+function ScreenLayout({
   toolbar,
   footer,
   scroll = true,
   onRefresh,
   children,
   ...headerProps
-}: ScreenProps): ReactElement {
+}: Omit<ScreenProps, "overlay">): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

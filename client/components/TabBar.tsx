@@ -12,7 +12,7 @@ import { TAB_ROLE } from "../constants/accessibility";
 import { Radius, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useTheme } from "../hooks/useTheme";
-import { CountBadge } from "./CountBadge";
+import { CountBadge, formatBadgeCount } from "./CountBadge";
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
 import { Text } from "./Text";
@@ -83,7 +83,9 @@ function Tab({ options, focused, onPress }: TabProps): ReactElement {
     <PressableScale
       role={TAB_ROLE}
       aria-selected={focused}
-      accessibilityLabel={badge ? t("controls.tabWithBadge", { title, badge }) : title}
+      accessibilityLabel={
+        badge ? t("controls.tabWithBadge", { title, badge: formatBadgeCount(badge) }) : title
+      }
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       haptic="selection"
@@ -93,7 +95,6 @@ function Tab({ options, focused, onPress }: TabProps): ReactElement {
     >
       <View style={[styles.pill, focused && styles.focusedPill]}>
         {renderIcon?.({ focused, size: ICON_SIZE, color: colors.text })}
-        {badge ? <CountBadge count={badge} style={styles.badge} /> : null}
       </View>
       <Text
         variant={focused ? "captionStrong" : "caption"}
@@ -102,6 +103,7 @@ function Tab({ options, focused, onPress }: TabProps): ReactElement {
       >
         {title}
       </Text>
+      {badge ? <CountBadge count={badge} style={styles.badge} /> : null}
     </PressableScale>
   );
 }
@@ -126,5 +128,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: Radius.pill,
   },
   focusedPill: { backgroundColor: colors.controlFill },
-  badge: { position: "absolute", top: -3, left: 31 },
+  badge: { position: "absolute", top: Spacing.sm - 3, left: "50%", marginLeft: Spacing.xs },
 }));

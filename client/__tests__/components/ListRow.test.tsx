@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
+import { CountBadge } from "../../components/CountBadge";
 import { ListRow } from "../../components/ListRow";
 import { renderScreen } from "../support/render";
 
@@ -21,4 +22,19 @@ test("at 200% the value stands under the whole title", async () => {
   const title = screen.getByText("Reminder time");
   expect(title.props.numberOfLines).toBeUndefined();
   expect(title.parent).toContainElement(screen.getByText("18:00"));
+});
+
+test("a row of plain texts is labelled with them in order", async () => {
+  await renderScreen(
+    <ListRow title="Reminder" subtitle="Daily" value="18:00" onPress={jest.fn()} />,
+  );
+  expect(screen.getByRole("button", { name: "Reminder, Daily, 18:00" })).toBeOnTheScreen();
+});
+
+test("a row with a badge takes its name from its content, including the badge's label", async () => {
+  const badge = <CountBadge count={2} accessibilityLabel="2 unread" />;
+  await renderScreen(
+    <ListRow title="Ana" badges={badge} showChevron={false} onPress={jest.fn()} />,
+  );
+  expect(screen.getByRole("button", { name: "Ana 2 unread" })).toBeOnTheScreen();
 });
