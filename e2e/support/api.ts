@@ -11,6 +11,9 @@ import { getDateInZone } from "../../client/lib/timeZones";
 import demoAccounts from "../../dev/accounts.json";
 import { createJsonClient } from "./jsonClient";
 
+/** 60 characters. */
+export const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre";
+
 type AccountOptions = Partial<Pick<SignUpRequest, "displayName" | "timeZone">>;
 
 interface ProgramOptions {

@@ -1,7 +1,21 @@
-import { expect, type Page, type Route } from "@playwright/test";
+import { expect, type Locator, type Page, type Route } from "@playwright/test";
 
 import type { LocalNotification } from "../../client/services/types";
 import { PREVIEW_STORAGE_KEYS } from "../../dev/previewStorage";
+
+/** A string must be the button's whole name. */
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+export async function waitForHeading(page: Page, name: string | RegExp) {
+  await expect(page.getByRole("heading", { name })).toBeVisible();
+}
+
+/** Scrolls `locator` to the top of its scroll view. */
+export function scrollToTop(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
 
 export async function openTab(page: Page, title: string) {
   await page.getByRole("tab", { name: title }).click();
@@ -41,6 +55,21 @@ export function failRequests(page: Page, urlPattern: RegExp) {
       json: { code: "internal_error", message: "injected fault", fields: [] },
     }),
   );
+}
+
+/** Each state of a screen whose request has no result, with the function that causes it. */
+export const REQUEST_STATES = [
+  ["loading", stallRequests],
+  ["error", failRequests],
+] as const;
+
+/** Waits for the skeleton or the Retry button. */
+export async function waitForRequestState(page: Page, state: "loading" | "error") {
+  const indicator =
+    state === "loading"
+      ? page.getByRole("progressbar", { name: "Loading" })
+      : page.getByRole("button", { name: "Retry" });
+  await expect(indicator.first()).toBeVisible();
 }
 
 /** The local notifications that the app has shown, or has scheduled for later. */

@@ -1,10 +1,10 @@
 import path from "node:path";
 
-import { AxeBuilder } from "@axe-core/playwright";
 import type { Page, ViewportSize } from "@playwright/test";
 
 import { expect, test as base } from "./fixtures";
 import { REPOSITORY_ROOT } from "./paths";
+import { findAxeFaults, findHorizontalOverflows, findSmallTargets } from "./screenChecks";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "artifacts/screens");
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -13,14 +13,6 @@ const REGULAR_VIEWPORT = { width: 390, height: 844 };
 /** Layout, theme and sheet animations run in JavaScript and signal no end. */
 const SETTLE_TIME_MS = 500;
 
-async function checkAccessibility(page: Page, screenName: string) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const faults = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`));
-  expect.soft(faults, `accessibility faults in ${screenName}`).toEqual([]);
-}
-
 async function resizePage(page: Page, viewport: ViewportSize) {
   await page.setViewportSize(viewport);
   await page.waitForTimeout(SETTLE_TIME_MS);
@@ -28,8 +20,9 @@ async function resizePage(page: Page, viewport: ViewportSize) {
   await page.screenshot();
 }
 
-/** Saves the page in both themes at both sizes, and checks each theme with axe. */
+/** Saves the page in both themes at both sizes, and checks its accessibility and layout. */
 async function captureScreen(page: Page, name: string) {
+  const faults: string[] = [];
   // A canvas redraws late after a resize, so the size changes as seldom as possible.
   for (const viewport of [REGULAR_VIEWPORT, SMALL_VIEWPORT]) {
     await resizePage(page, viewport);
@@ -39,9 +32,11 @@ async function captureScreen(page: Page, name: string) {
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.${viewport.width}.png`),
       });
-      if (viewport === REGULAR_VIEWPORT) await checkAccessibility(page, `${name} (${colorScheme})`);
+      if (viewport === REGULAR_VIEWPORT) faults.push(...(await findAxeFaults(page)));
     }
+    faults.push(...(await findSmallTargets(page)), ...(await findHorizontalOverflows(page)));
   }
+  expect.soft([...new Set(faults)], `faults in ${name}`).toEqual([]);
   await page.setViewportSize(REGULAR_VIEWPORT);
 }
 

@@ -1,13 +1,13 @@
 import { expect, type Page } from "@playwright/test";
 
+import { pressButton, waitForHeading } from "./app";
+
+export { pressButton };
+
 interface Scores {
   effort?: number;
   pain?: number;
   note?: string;
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 /** Sets an unset score with the step buttons. */
@@ -42,5 +42,5 @@ export async function completeSession(page: Page, ratings: Scores[]) {
   await pressButton(page, "Start session");
   for (const scores of ratings) await completeExercise(page, scores);
   await pressButton(page, "Finish");
-  await expect(page.getByRole("heading", { name: "Your exercises" })).toBeVisible();
+  await waitForHeading(page, "Your exercises");
 }
