@@ -1,8 +1,12 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { LinearGradient } from "expo-linear-gradient";
-import { use, useState, type ReactElement, type ReactNode } from "react";
+import { use, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Spacing } from "../constants/theme";
@@ -22,6 +26,8 @@ export interface ScreenProps extends HeaderProps {
   /** Pass false when `children` scroll by themselves; they then fill the screen without padding. */
   scroll?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** The scroll view, when `scroll` is true. */
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** A `ScreenOverlay` while one is open. The screen under it is hidden from screen readers. */
   overlay?: ReactNode;
   children?: ReactNode;
@@ -45,6 +51,7 @@ function ScreenLayout({
   footer,
   scroll = true,
   onRefresh,
+  scrollRef,
   children,
   ...headerProps
 }: Omit<ScreenProps, "overlay">): ReactElement {
@@ -73,6 +80,7 @@ function ScreenLayout({
           <ScrollingContent
             keyboardOffset={footer ? footerHeight - bottomInset : 0}
             onRefresh={onRefresh}
+            scrollRef={scrollRef}
           >
             {children}
           </ScrollingContent>
@@ -95,7 +103,7 @@ function ScreenLayout({
   );
 }
 
-interface ScrollingContentProps extends Pick<ScreenProps, "onRefresh" | "children"> {
+interface ScrollingContentProps extends Pick<ScreenProps, "onRefresh" | "scrollRef" | "children"> {
   /** Height that stays covered above the open keyboard. */
   keyboardOffset: number;
 }
@@ -103,6 +111,7 @@ interface ScrollingContentProps extends Pick<ScreenProps, "onRefresh" | "childre
 function ScrollingContent({
   keyboardOffset,
   onRefresh,
+  scrollRef,
   children,
 }: ScrollingContentProps): ReactElement {
   const styles = useStyles();
@@ -110,6 +119,7 @@ function ScrollingContent({
   return (
     <KeyboardAwareScrollView
       {...listProps}
+      ref={scrollRef}
       // This view scrolls clear of the keyboard, which can therefore stay open.
       onScrollBeginDrag={undefined}
       bottomOffset={keyboardOffset + Spacing.xxl}
