@@ -16,7 +16,6 @@ interface IconButtonProps {
   iconSize?: number;
   color?: ColorToken;
   disabled?: boolean;
-  hitSlop?: number;
   style?: StyleProp<ViewStyle>;
 }
 

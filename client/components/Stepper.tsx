@@ -11,9 +11,8 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
 
-const BUTTON_WIDTH = 36;
-/** Fits three digits at the default text size. */
-const INPUT_WIDTH = 33;
+/** Fits three digits. */
+const DIGITS_WIDTH = 36;
 
 interface StepperProps {
   label: string;
@@ -26,7 +25,7 @@ interface StepperProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** An integer in `min..=max`, changed with two buttons or typed. Typed values are clamped. */
+/** A row with an integer in `min..=max`, stepped or typed. Typed values are clamped. */
 export function Stepper({
   label,
   value,
@@ -39,7 +38,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation("common");
   const styles = useStyles();
-  const inputWidth = INPUT_WIDTH * useFontScale();
+  const inputWidth = DIGITS_WIDTH * useFontScale() + Spacing.lg;
   // Holds incomplete input, such as an empty field, until the field loses focus.
   const [draftText, setDraftText] = useState<string | null>(null);
 
@@ -50,6 +49,7 @@ export function Stepper({
 
   function stepValue(difference: number): void {
     commitValue(value + difference);
+    // Focus stays on the button, which has no value for the screen reader to read.
     announceMessage(String(clamp(value + difference, min, max)));
   }
 
@@ -61,18 +61,14 @@ export function Stepper({
 
   return (
     <View style={[styles.stepper, style]}>
-      <Text variant="secondary" align="center">
-        {label}
-      </Text>
+      <Text style={styles.label}>{label}</Text>
       <View style={styles.control}>
         <IconButton
           icon="minus"
-          iconSize={18}
+          iconSize={20}
           accessibilityLabel={t("controls.decrease", { label: accessibilityLabel })}
           disabled={value <= min}
           onPress={() => stepValue(-step)}
-          hitSlop={Spacing.xs}
-          style={styles.button}
         />
         <TextInput
           accessibilityLabel={accessibilityLabel}
@@ -87,12 +83,10 @@ export function Stepper({
         />
         <IconButton
           icon="plus"
-          iconSize={18}
+          iconSize={20}
           accessibilityLabel={t("controls.increase", { label: accessibilityLabel })}
           disabled={value >= max}
           onPress={() => stepValue(step)}
-          hitSlop={Spacing.xs}
-          style={styles.button}
         />
       </View>
     </View>
@@ -100,14 +94,14 @@ export function Stepper({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stepper: { gap: 2 },
+  stepper: { width: "100%", flexDirection: "row", alignItems: "center", gap: Spacing.md },
+  label: { flex: 1 },
   control: {
     flexDirection: "row",
     alignItems: "center",
     borderRadius: Radius.md,
     backgroundColor: colors.surfaceRecessed,
   },
-  button: { width: BUTTON_WIDTH },
   input: {
     minHeight: Size.touchTarget,
     fontFamily: Fonts.mono,
