@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { i18n } from "../locales/i18n";
 import type { Services } from "../services/types";
+import { MotionProvider } from "./MotionContext";
 import { ServicesContext } from "./ServicesContext";
 import { ThemeProvider } from "./ThemeContext";
 import { ToastProvider } from "./ToastContext";
@@ -24,7 +25,9 @@ export function RootProviders({ services, children }: RootProvidersProps): React
           <ServicesContext value={services}>
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
-                <ToastProvider>{children}</ToastProvider>
+                <MotionProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </MotionProvider>
               </ThemeProvider>
             </I18nextProvider>
           </ServicesContext>
