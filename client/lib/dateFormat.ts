@@ -1,6 +1,7 @@
 import { differenceInMinutes, format } from "date-fns";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
 
+import { getTimePattern } from "../locales/clockFormat";
 import { i18n } from "../locales/i18n";
 import {
   addCalendarDays,
@@ -13,7 +14,8 @@ import {
 } from "./dates";
 import { getDateInZone, getTimeInZone, type Instant } from "./timeZones";
 
-const REFERENCE_SUNDAY = "2023-01-01";
+/** No zone changes its clocks on this date, so every time of day exists on it. */
+const REFERENCE_SUNDAY = "2023-01-15";
 const WEEKDAY_PATTERNS = { narrow: "EEEEE", short: "EEE", long: "EEEE" } as const;
 
 function formatWithOptionalYear(date: CalendarDate, pattern: string, today: CalendarDate): string {
@@ -68,9 +70,14 @@ export function formatDateHeading(date: CalendarDate, today: CalendarDate): stri
   return key ? i18n.t(`progress:dates.heading.${key}`) : formatDate(date, today);
 }
 
-/** "18:05". */
+/** Shows `time`, given as `HH:mm`, as "18:05", or as "6:05 pm" on a phone with a 12-hour clock. */
+export function formatTimeOfDay(time: string): string {
+  return format(new Date(`${REFERENCE_SUNDAY}T${time}:00`), getTimePattern());
+}
+
+/** The wall time in `timeZone`, as `formatTimeOfDay` shows it. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return getTimeInZone(instant, timeZone);
+  return formatTimeOfDay(getTimeInZone(instant, timeZone));
 }
 
 /** "Today, 18:05" or "Wed 13 Jan, 18:05". */

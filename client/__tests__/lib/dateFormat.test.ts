@@ -1,11 +1,18 @@
+import { getCalendars } from "expo-localization";
+
 import {
   formatDate,
   formatDateTime,
   formatLongDate,
   formatRelativeDate,
   formatRelativeTime,
+  formatTimeOfDay,
   formatWeekdays,
 } from "../../lib/dateFormat";
+
+jest.mock("expo-localization", () => ({
+  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+}));
 
 const TODAY = "2027-01-15";
 
@@ -50,4 +57,14 @@ test.each([
   ["2027-01-14T12:00:00Z", "yesterday"],
 ])("formats %s relative to noon as %s", (instant, expected) => {
   expect(formatRelativeTime(instant, "2027-01-15T12:00:00Z", "UTC")).toBe(expected);
+});
+
+test.each([
+  ["18:05", true, "18:05"],
+  ["18:05", null, "18:05"],
+  ["18:05", false, "6:05\u00a0pm"],
+  ["00:30", false, "12:30\u00a0am"],
+])("shows %s with uses24hourClock %s as %s", (time, uses24hourClock, expected) => {
+  getCalendars.mockReturnValueOnce([{ uses24hourClock }]);
+  expect(formatTimeOfDay(time)).toBe(expected);
 });
