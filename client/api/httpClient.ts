@@ -1,4 +1,4 @@
-import { type AxiosResponse, isAxiosError, isCancel } from "axios";
+import { type AxiosResponse, HttpStatusCode, isAxiosError, isCancel } from "axios";
 
 import { ApiError, createNetworkError, parseErrorResponse } from "../lib/apiError";
 import { serializeRequest } from "../lib/requestJson";
@@ -6,6 +6,7 @@ import { getAuthorizationHeaders, resolveApiUrl, setApiUrl } from "../services/a
 import { client } from "./generated/client.gen";
 
 const REQUEST_TIMEOUT_MS = 20_000;
+const BODILESS_STATUSES = [HttpStatusCode.NoContent, HttpStatusCode.NotModified];
 
 const tokenRejectionListeners = new Set<() => void>();
 
@@ -24,6 +25,18 @@ function rejectLateRead(response: AxiosResponse): AxiosResponse {
   if (response.config.method !== "get" || usesCurrentToken(response)) return response;
   const message = "The request's account has signed out";
   throw new ApiError({ code: "unauthenticated", status: 401, message });
+}
+
+/**
+ * A proxy's maintenance page can come with status 200. Accepting it would confirm a write that the
+ * server never saw, or put text in the cache where a record belongs.
+ */
+function rejectNonJsonResponse(response: AxiosResponse): AxiosResponse {
+  const { status, data } = response;
+  // axios leaves a body that is not JSON as a string.
+  if (typeof data !== "string" || BODILESS_STATUSES.includes(status)) return response;
+  const message = `The response with status ${status} is not JSON`;
+  throw new ApiError({ code: "unexpected_response", status, message });
 }
 
 function rejectWithApiError(error: unknown): never {
@@ -55,6 +68,7 @@ httpClient.interceptors.request.use(
   { synchronous: true },
 );
 httpClient.interceptors.response.use(rejectLateRead, rejectWithApiError);
+httpClient.interceptors.response.use(rejectNonJsonResponse);
 
 export function configureHttpClient(apiUrl: string): void {
   setApiUrl(apiUrl);

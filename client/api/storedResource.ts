@@ -1,11 +1,9 @@
 import { queryOptions, type QueryKey, type UseQueryOptions } from "@tanstack/react-query";
-import type { AxiosResponse } from "axios";
+import { type AxiosResponse, HttpStatusCode } from "axios";
 import { z } from "zod";
 
 import { parseStoredValue } from "../lib/storedValue";
 import type { Services } from "../services/types";
-
-const NOT_MODIFIED = 304;
 
 /** Raise this when the shape of a stored response changes incompatibly. */
 const STORAGE_VERSION = 1;
@@ -51,9 +49,9 @@ export function createStoredResourceOptions<Data>(
 
       const response = await request({
         headers: stored?.etag ? { "If-None-Match": stored.etag } : {},
-        validateStatus: (status) => status < 300 || status === NOT_MODIFIED,
+        validateStatus: (status) => status < 300 || status === HttpStatusCode.NotModified,
       });
-      if (stored && response.status === NOT_MODIFIED) {
+      if (stored && response.status === HttpStatusCode.NotModified) {
         return stored.data as Data;
       }
 

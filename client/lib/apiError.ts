@@ -3,8 +3,8 @@ import { z } from "zod";
 import type { ErrorCode } from "../api/generated";
 
 /**
- * `network_error`: no response arrived. `unexpected_response`: the response lacks the API's error
- * shape, as a proxy's error page does.
+ * `network_error`: no response arrived. `unexpected_response`: the response is not in the API's
+ * format, such as a proxy's error or maintenance page.
  */
 export type ApiErrorCode = ErrorCode | "network_error" | "unexpected_response";
 
@@ -37,7 +37,7 @@ export class ApiError extends Error {
   /** Whether the same request may succeed later. */
   get isTransient(): boolean {
     const { status } = this;
-    return status === null || status === 408 || status === 429 || status >= 500;
+    return status === null || status < 400 || status === 408 || status === 429 || status >= 500;
   }
 }
 

@@ -46,6 +46,20 @@ test("a proxy's error page is transient", async () => {
   });
 });
 
+test.each(["<h1>Back soon</h1>", ""])(
+  "a 200 with the body %j is no answer of the API",
+  async (body) => {
+    expect(await getFailure(200, body)).toMatchObject({
+      code: "unexpected_response",
+      isTransient: true,
+    });
+  },
+);
+
+test("a 204 needs no body", async () => {
+  expect(await getFailure(204, "")).toMatchObject({ status: 204 });
+});
+
 test("a rate limit says how long to wait", async () => {
   const error = await getFailure(...buildErrorReply(429, "rate_limited"), { "retry-after": "610" });
   expect(getErrorMessage(error)).toBe("Too many attempts. Try again in 11 minutes.");

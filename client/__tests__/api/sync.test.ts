@@ -1,7 +1,8 @@
+import { QueryClient } from "@tanstack/react-query";
 import { act, waitFor } from "@testing-library/react-native";
 
 import { progressKeys, useProgressQuery } from "../../api/progress";
-import { classifyFailure } from "../../api/sync";
+import { classifyFailure, createWriteSender } from "../../api/sync";
 import { useQueue, useSyncState } from "../../hooks/useQueue";
 import { useUnsentRecordCount } from "../../hooks/useUnsentRecordCount";
 import { createNetworkError, parseErrorResponse } from "../../lib/apiError";
@@ -39,6 +40,17 @@ it("retries a 401 that does not come from the server", () => {
 
 it("retries a request that got no response", () => {
   expect(classifyFailure(createNetworkError())).toBe("retry");
+});
+
+it.each([
+  ["session", SESSION_WRITE],
+  ["log", buildLogWrite(session, 0)],
+  ["journal entry", buildJournalWrite("entry-1")],
+  ["deletion", { kind: "journalDeletion", id: "entry-1", deletedAt: "2027-03-01T09:00:00Z" }],
+])("retries a %s that a maintenance page answers with 200", async (_name, write) => {
+  mockApi.onAny().reply(200, "<h1>Back soon</h1>");
+  const { sendWrite } = createWriteSender(new QueryClient(), user.id);
+  expect(await sendWrite(write, new AbortController().signal)).toBe("retry");
 });
 
 it("keeps a session in every render, though a fetch older than its upload is in flight", async () => {
