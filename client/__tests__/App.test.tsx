@@ -3,7 +3,7 @@ import { act, render, screen } from "@testing-library/react-native";
 
 import { App } from "../App";
 import { TAB_ROLE } from "../constants/accessibility";
-import { writeCredentials } from "../services/credentialStore";
+import { writeCredentials, writeStoredUser } from "../services/credentialStore";
 import { getAccountStorageKey } from "../services/storageKeys";
 import { buildUser } from "./support/builders";
 import { createFakeServices } from "./support/fakeServices";
@@ -61,6 +61,16 @@ test.each([
 test("a token left in the keychain by an earlier install is ignored", async () => {
   await launchApp(undefined, (services) => services.tokenStorage.read.mockResolvedValue("old"));
   expect(await screen.findByRole("button", { name: "Create account" })).toBeOnTheScreen();
+});
+
+test("a lost token leads to sign-in, clears files and reminders, and keeps unsent records", async () => {
+  await writeStoredUser(user);
+  const services = await launchApp();
+
+  expect(await screen.findByLabelText("Email")).toHaveDisplayValue(user.email);
+  expect(services.files.clear).toHaveBeenCalled();
+  expect(services.notifications.clear).toHaveBeenCalled();
+  expect(await AsyncStorage.getItem(UNSENT_KEY)).toBe("record");
 });
 
 test("a refused token leads to sign-in and keeps unsent records", async () => {

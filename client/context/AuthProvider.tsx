@@ -12,6 +12,7 @@ import type { User } from "../api/generated";
 import { useServices } from "../hooks/useServices";
 import { setAuthToken } from "../services/apiConnection";
 import { type Credentials, readCredentials, writeCredentials } from "../services/credentialStore";
+import type { TokenStorage } from "../services/types";
 import {
   AuthContext,
   type AuthState,
@@ -25,22 +26,25 @@ interface AuthProviderProps {
   children: ReactNode;
 }
 
+async function restoreAuthState(tokenStorage: TokenStorage): Promise<AuthState> {
+  const stored = await readCredentials(tokenStorage);
+  if (!stored) return { status: "signedOut" };
+  const { token, user } = stored;
+  if (token === null) return { status: "signedOut", previous: { user, reason: "expired" } };
+  setAuthToken(token);
+  return { status: "signedIn", credentials: { token, user } };
+}
+
 export function AuthProvider({ cleanUp, children }: AuthProviderProps): ReactElement {
   const services = useServices();
   const [state, setState] = useState<AuthState>({ status: "restoring" });
   const pendingCleanUp = useRef(Promise.resolve());
 
   useEffect(() => {
-    readCredentials(services.tokenStorage).then(
-      (credentials) => {
-        setAuthToken(credentials?.token ?? null);
-        setState(credentials ? { status: "signedIn", credentials } : { status: "signedOut" });
-      },
-      (error: unknown) => {
-        services.crashReporter.recordError(error, "readCredentials");
-        setState({ status: "signedOut" });
-      },
-    );
+    restoreAuthState(services.tokenStorage).then(setState, (error: unknown) => {
+      services.crashReporter.recordError(error, "readCredentials");
+      setState({ status: "signedOut" });
+    });
   }, [services]);
 
   // In an effect, so that the signed-in tree has unmounted and can write nothing more.

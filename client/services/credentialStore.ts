@@ -21,14 +21,17 @@ const storedUserSchema: z.ZodType<User> = z.object({
 
 /**
  * Needs no network, so the app starts offline. A token without a profile is ignored: the iOS
- * keychain outlives an uninstall.
+ * keychain outlives an uninstall. `token` is null when Android has lost the key that encrypts it,
+ * as after a transfer to a new phone.
  */
-export async function readCredentials(tokenStorage: TokenStorage): Promise<Credentials | null> {
+export async function readCredentials(
+  tokenStorage: TokenStorage,
+): Promise<{ token: string | null; user: User } | null> {
   const [token, userJson] = await Promise.all([
     tokenStorage.read(),
     AsyncStorage.getItem(STORED_USER_KEY),
   ]);
-  if (token === null || userJson === null) return null;
+  if (userJson === null) return null;
   return { token, user: storedUserSchema.parse(JSON.parse(userJson)) };
 }
 
