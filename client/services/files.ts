@@ -6,6 +6,9 @@ import { createNetworkError, parseErrorResponse } from "../lib/apiError";
 import { getAuthorizationHeaders, resolveApiUrl } from "./apiConnection";
 import type { FileService, PickedMedia, UploadOptions } from "./types";
 
+/** Identifies a write that began before a sign-out, whose file the next account must not get. */
+let clearCount = 0;
+
 /** Under the document directory, since the system may empty the cache while the user is offline. */
 function getDirectory(): Directory {
   const directory = new Directory(Paths.document, "account");
@@ -22,12 +25,20 @@ async function replaceFile(
   fileName: string,
   writeTemporaryFile: (file: File) => Promise<unknown>,
 ): Promise<string> {
-  // Resolved first: after a sign-out the directory is gone and the move fails, as it should.
-  const destination = getFile(fileName);
+  const initialClearCount = clearCount;
   const temporaryFile = new File(Paths.cache, randomUUID());
-  await writeTemporaryFile(temporaryFile);
-  temporaryFile.moveSync(destination, { overwrite: true });
-  return destination.uri;
+  try {
+    await writeTemporaryFile(temporaryFile);
+    if (clearCount !== initialClearCount) {
+      throw new Error("The directory was cleared while the file was being written");
+    }
+    const destination = getFile(fileName);
+    temporaryFile.moveSync(destination, { overwrite: true });
+    return destination.uri;
+  } catch (error) {
+    if (temporaryFile.exists) temporaryFile.delete();
+    throw error;
+  }
 }
 
 function rejectAsNetworkError(cause: unknown): never {
@@ -86,6 +97,7 @@ export const fileService: FileService = {
     if (file.exists) file.delete();
   },
   async clear() {
+    clearCount += 1;
     getDirectory().delete();
   },
   share: (fileName, { mimeType }) => shareAsync(getFile(fileName).uri, { mimeType }),

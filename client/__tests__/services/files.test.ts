@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { setApiUrl, setAuthToken } from "../../services/apiConnection";
@@ -13,7 +13,7 @@ const MEDIA = { uri: "file:///clip.mp4", mimeType: "video/mp4" };
 function mockDownload(finish = () => undefined) {
   return jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_url, file) => {
     await file.write("content");
-    finish();
+    await finish();
     return file;
   });
 }
@@ -60,6 +60,24 @@ test("an interrupted download leaves no file", async () => {
     code: "network_error",
   });
   expect(await fileService.findUri("program.pdf")).toBeNull();
+});
+
+test("an interrupted download leaves nothing in the cache directory", async () => {
+  mockDownload(() => {
+    throw new Error("connection lost");
+  });
+  await expect(fileService.download("/pdfs/1", "program.pdf")).rejects.toThrow();
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test("a download that ends after a sign-out is kept nowhere", async () => {
+  mockDownload(async () => {
+    await fileService.clear();
+    await fileService.writeText("next-account.json", "{}");
+  });
+  await expect(fileService.download("/pdfs/1", "program.pdf")).rejects.toThrow("cleared");
+  expect(await fileService.listNames()).toEqual(["next-account.json"]);
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 test("shares a stored file by its URI", async () => {
