@@ -38,7 +38,7 @@ function describeVideo(asset: ImagePicker.ImagePickerAsset): PickedMedia {
 
 export const mediaPicker: MediaPicker = {
   async pick() {
-    // Android's photo picker needs no permission. iOS needs one to hand over an original video.
+    // Android's photo picker has no permission to ask for.
     if (Platform.OS === "ios") {
       const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
       if (!granted) return { status: "denied" };
@@ -48,6 +48,9 @@ export const mediaPicker: MediaPicker = {
       mediaTypes: ["images", "videos"],
       preferredAssetRepresentationMode:
         ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      // Without a preset iOS returns the original whatever the mode. That is usually HEVC, which
+      // some Android phones cannot play.
+      videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
     });
     const asset = assets?.[0];
     if (!asset) return { status: "cancelled" };

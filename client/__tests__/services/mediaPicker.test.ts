@@ -11,6 +11,7 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 jest.mock("expo-image-picker", () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: "compatible" },
+  VideoExportPreset: { H264_1280x720: "H.264 at 720p" },
   launchImageLibraryAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
@@ -63,6 +64,13 @@ test("reports a video's size without reading it", async () => {
   });
   expect(media).toMatchObject({ uri: "file:///clip.mov", mediaType: "video", byteCount: fileSize });
   expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+});
+
+test("asks iOS for an H.264 copy of a video", async () => {
+  await pickAsset(null);
+  expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
+    videoExportPreset: "H.264 at 720p",
+  });
 });
 
 test("reports a cancelled picker", async () => {
