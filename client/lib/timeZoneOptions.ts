@@ -31,8 +31,7 @@ export function listTimeZoneOptions(): TimeZoneOption[] {
     .sort((first, second) => (first.city < second.city ? -1 : 1));
 }
 
-/** An old phone lacks zones that were added or renamed after its last update. */
-export function isTimeZoneSupported(timeZone: string): boolean {
+function isZoneNameKnown(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone });
     return true;
@@ -42,11 +41,15 @@ export function isTimeZoneSupported(timeZone: string): boolean {
 }
 
 /**
- * Returns `timeZone` if this phone has it. Otherwise returns a zone with the same rules, such as
- * Europe/Kiev for Europe/Kyiv, and failing that UTC: a user's zone can come from a newer phone.
+ * Finds a name under which this phone has the rules of `timeZone`. An old phone lacks recent
+ * names, and Hermes on iOS accepts only those that Apple lists, such as Asia/Calcutta for
+ * Asia/Kolkata.
  */
-export function resolveSupportedZone(timeZone: string): string {
-  if (isTimeZoneSupported(timeZone)) return timeZone;
-  const aliases = rawTimeZones.find(({ group }) => group.includes(timeZone))?.group ?? [];
-  return aliases.find(isTimeZoneSupported) ?? "UTC";
+export function findSupportedZoneName(timeZone: string): string | undefined {
+  if (isZoneNameKnown(timeZone)) return timeZone;
+  return rawTimeZones.find(({ group }) => group.includes(timeZone))?.group.find(isZoneNameKnown);
+}
+
+export function isTimeZoneSupported(timeZone: string): boolean {
+  return findSupportedZoneName(timeZone) !== undefined;
 }

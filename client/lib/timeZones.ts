@@ -1,7 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import type { CalendarDate } from "./dates";
-import { resolveSupportedZone } from "./timeZoneOptions";
+import { findSupportedZoneName } from "./timeZoneOptions";
 
 /** A point in time: a Date, an ISO 8601 string with an offset, or epoch milliseconds. */
 export type Instant = Date | string | number;
@@ -14,7 +14,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone: resolveSupportedZone(timeZone),
+      // The user may have chosen the zone on a newer phone.
+      timeZone: findSupportedZoneName(timeZone) ?? "UTC",
       hour12: false,
       year: "numeric",
       month: "numeric",

@@ -1,3 +1,4 @@
+import { isTimeZoneSupported } from "../../lib/timeZoneOptions";
 import { getDateInZone, getInstantInZone, getTimeInZone } from "../../lib/timeZones";
 
 test.each([
@@ -37,6 +38,13 @@ describe("on a phone whose zone data is older than the user's zone", () => {
 
   test("a renamed zone uses its earlier name", () => {
     expect(getTimeInZone("2027-03-01T09:00:00Z", "Europe/Kyiv")).toBe("11:00");
+  });
+
+  test.each([
+    ["Europe/Kyiv", true],
+    ["America/Ciudad_Juarez", false],
+  ])("%s can be chosen: %s", (timeZone, expected) => {
+    expect(isTimeZoneSupported(timeZone)).toBe(expected);
   });
 
   test("a zone with no other name uses UTC", () => {
