@@ -30,7 +30,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
         // A process killed after the writes leave the queue must find their records on disk.
         await cacheStore.save();
       },
-      onBatchConfirmed: () => {
+      onSendingStopped: () => {
         refreshSyncedQueries(queryClient).catch(reportError);
       },
       reportError,

@@ -45,7 +45,7 @@ export interface PickedMedia {
   byteCount: number;
 }
 
-export type MediaPickResult =
+type MediaPickResult =
   { status: "picked"; media: PickedMedia } | { status: "cancelled" } | { status: "denied" };
 
 export interface MediaPicker {

@@ -5,8 +5,8 @@ import type { QueueItem, QueueStorage } from "./queueStorage";
 
 const MAX_BACKOFF_MS = 60_000;
 
-/** A backlog of at least this many writes leaves the queue in batches, to save a render for each. */
-const BATCH_SIZE = 50;
+/** Confirmed writes leave the queue together, since each removal renders and saves the cache. */
+const MAX_BATCH_SIZE = 50;
 
 /** `retry` keeps the write at the head, `pause` stops the queue, `refused` sets the write aside. */
 export type SendOutcome = "confirmed" | "retry" | "pause" | "refused";
@@ -24,7 +24,7 @@ export interface QueueDependencies {
   /** Puts the records confirmed so far in the cache. Their writes leave the queue afterwards. */
   cacheConfirmedWrites(): Promise<void>;
   /** Called when sending stops, if the server confirmed at least one write. */
-  onBatchConfirmed(): void;
+  onSendingStopped(): void;
   reportError(error: unknown): void;
 }
 
@@ -106,7 +106,7 @@ export class WriteQueue extends Store<QueueSnapshot> {
     this.isSending = false;
 
     if (!signal.aborted) {
-      if (this.hasConfirmed) this.dependencies.onBatchConfirmed();
+      if (this.hasConfirmed) this.dependencies.onSendingStopped();
       if (outcome === "pause") this.stop();
       if (outcome === "retry") this.scheduleRetry();
     }
@@ -120,7 +120,7 @@ export class WriteQueue extends Store<QueueSnapshot> {
   private async sendNextBatch(signal: AbortSignal): Promise<SendOutcome | undefined> {
     await this.updateItems(async (items) => items);
     const pendingItems = this.snapshot.items.filter(({ status }) => status === "pending");
-    const batch = pendingItems.slice(0, pendingItems.length >= BATCH_SIZE ? BATCH_SIZE : 1);
+    const batch = pendingItems.slice(0, MAX_BATCH_SIZE);
     const confirmedItems: QueueItem[] = [];
     let outcome: SendOutcome | undefined;
 

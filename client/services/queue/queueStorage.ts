@@ -18,7 +18,7 @@ export interface QueueItem extends Omit<z.infer<typeof storedItemSchema>, "versi
   sequence: number;
 }
 
-export interface StoredQueue {
+interface StoredQueue {
   items: QueueItem[];
   /** One error for each value that fails the schema. Such a value stays in storage. */
   readErrors: Error[];

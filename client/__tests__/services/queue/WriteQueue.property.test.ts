@@ -27,10 +27,17 @@ const describeWrite = ({ id, body }) => `${id} revision ${body.revision}`;
 
 /** A server behind a network that applies the next of `pendingFaults` to each request. */
 function createServer(pendingFaults) {
-  const arrivals = [];
+  const applied = [];
+  const revisions = new Map();
+  // As on the real server, a replay changes nothing. A restart replays the unfinished batch.
+  function applyWrite(write) {
+    if (write.body.revision <= (revisions.get(write.id) ?? 0)) return;
+    revisions.set(write.id, write.body.revision);
+    applied.push(describeWrite(write));
+  }
   async function sendWrite(write) {
     const fault = pendingFaults.shift() ?? "none";
-    if (fault === "none" || fault === "lostResponse") arrivals.push(describeWrite(write));
+    if (fault === "none" || fault === "lostResponse") applyWrite(write);
     await new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
     if (fault === "none") return "confirmed";
     const body = { code: fault === 401 ? "unauthenticated" : "service_unavailable", message: "" };
@@ -38,9 +45,7 @@ function createServer(pendingFaults) {
       typeof fault === "number" ? parseErrorResponse(fault, body) : createNetworkError(),
     );
   }
-  // A replay repeats the write just before it, with the same id and revision.
-  const listApplied = () => arrivals.filter((arrival, index) => arrival !== arrivals[index - 1]);
-  return { sendWrite, listApplied };
+  return { sendWrite, applied };
 }
 
 it("loses, duplicates and reorders nothing through faults and restarts", async () => {
@@ -59,7 +64,7 @@ it("loses, duplicates and reorders nothing through faults and restarts", async (
         storage: createQueueStorage("user-1"),
         sendWrite: server.sendWrite,
         cacheConfirmedWrites: async () => undefined,
-        onBatchConfirmed: () => undefined,
+        onSendingStopped: () => undefined,
         reportError,
       });
       queue.start();
@@ -84,7 +89,7 @@ it("loses, duplicates and reorders nothing through faults and restarts", async (
       await jest.runAllTimersAsync();
     }
 
-    expect(server.listApplied()).toEqual(expected);
+    expect(server.applied).toEqual(expected);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(reportError).not.toHaveBeenCalled();
   });

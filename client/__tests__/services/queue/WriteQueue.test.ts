@@ -9,7 +9,7 @@ const [FIRST, SECOND] = [buildJournalWrite("first"), buildJournalWrite("second")
 function createQueue({ userId = "user-1", outcomes = [] } = {}) {
   const sendWrite = jest.fn(async () => outcomes.shift() ?? "confirmed");
   const reportError = jest.fn();
-  const onBatchConfirmed = jest.fn();
+  const onSendingStopped = jest.fn();
   const cacheConfirmedWrites = jest.fn();
   const storage = createQueueStorage(userId);
   const queue = new WriteQueue({
@@ -17,14 +17,14 @@ function createQueue({ userId = "user-1", outcomes = [] } = {}) {
     sendWrite,
     cacheConfirmedWrites,
     reportError,
-    onBatchConfirmed,
+    onSendingStopped,
   });
   return {
     queue,
     sendWrite,
     cacheConfirmedWrites,
     reportError,
-    onBatchConfirmed,
+    onSendingStopped,
     listSentIds: () => sendWrite.mock.calls.map(([write]) => write.id),
     listItems: () => queue.getSnapshot().items.map(({ write, status }) => `${write.id} ${status}`),
   };
@@ -57,9 +57,9 @@ it("rejects and queues nothing when storage fails", async () => {
 it("replays 1,000 stored writes in order with one cache refresh", async () => {
   const writes = Array.from({ length: 1000 }, (_, index) => buildJournalWrite(`entry-${index}`));
   await createQueue().queue.enqueue(...writes);
-  const { listSentIds, onBatchConfirmed } = await runQueue([]);
+  const { listSentIds, onSendingStopped } = await runQueue([]);
   expect(listSentIds()).toEqual(writes.map(({ id }) => id));
-  expect(onBatchConfirmed).toHaveBeenCalledTimes(1);
+  expect(onSendingStopped).toHaveBeenCalledTimes(1);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
@@ -139,11 +139,16 @@ describe("a backlog", () => {
     expect(listItems()).toEqual([]);
   });
 
+  it("updates the cache once for the few writes of one offline session", async () => {
+    const { cacheConfirmedWrites } = await runQueue(writes.slice(0, 8));
+    expect(cacheConfirmedWrites).toHaveBeenCalledTimes(1);
+  });
+
   it("removes only the confirmed writes of a batch that fails", async () => {
     const outcomes = ["confirmed", "confirmed", "retry"];
-    const { listItems, onBatchConfirmed } = await runQueue(writes, { outcomes });
+    const { listItems, onSendingStopped } = await runQueue(writes, { outcomes });
     expect(listItems()).toEqual(writes.slice(2).map(({ id }) => `${id} pending`));
-    expect(onBatchConfirmed).toHaveBeenCalledTimes(1);
+    expect(onSendingStopped).toHaveBeenCalledTimes(1);
   });
 
   it("continues past a refused write", async () => {
