@@ -20,6 +20,7 @@ import { ExerciseTrend } from "./ExerciseTrend";
 import { LatestDoseCard } from "./LatestDoseCard";
 
 export function ExerciseHistoryScreen({
+  navigation,
   route,
 }: StackScreenProps<"ExerciseHistory">): ReactElement {
   const { t } = useTranslation("patients");
@@ -48,7 +49,14 @@ export function ExerciseHistoryScreen({
             keyExtractor={(log) => log.id}
             renderItem={({ item, index }) => (
               <GroupedRow index={index} count={logs.length}>
-                <ExerciseLogRow log={item} timeZone={timeZone} today={today} />
+                <ExerciseLogRow
+                  log={item}
+                  timeZone={timeZone}
+                  today={today}
+                  onPress={() =>
+                    navigation.navigate("SessionDetail", { patientId, sessionId: item.sessionId })
+                  }
+                />
               </GroupedRow>
             )}
             onEndReached={() => loadNextPage(query)}

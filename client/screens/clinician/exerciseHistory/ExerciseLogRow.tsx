@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import type { ExerciseLog } from "../../../api/generated";
-import { Badge } from "../../../components/Badge";
 import { ListRow } from "../../../components/ListRow";
 import { PainBadge } from "../../../components/PainBadge";
 import { RowNote } from "../../../components/RowNote";
 import { formatDateHeading } from "../../../lib/dateFormat";
 import type { CalendarDate } from "../../../lib/dates";
-import { formatDose } from "../../../lib/dose";
+import { formatDoseDetails } from "../../../lib/dose";
 import { formatScores, formatSkip } from "../../../lib/outcomeFormat";
 import { getDateInZone } from "../../../lib/timeZones";
 
@@ -16,22 +14,29 @@ interface ExerciseLogRowProps {
   log: ExerciseLog;
   timeZone: string;
   today: CalendarDate;
+  onPress: () => void;
 }
 
-export function ExerciseLogRow({ log, timeZone, today }: ExerciseLogRowProps): ReactElement {
+export function ExerciseLogRow({
+  log,
+  timeZone,
+  today,
+  onPress,
+}: ExerciseLogRowProps): ReactElement {
+  const { completed, skipReason, rpe: effort, pain } = log;
+  const title = formatDateHeading(getDateInZone(log.loggedAt, timeZone), today);
+  const outcome = completed ? formatDoseDetails(log) : formatSkip(skipReason);
+  const subtitle = [outcome, formatScores({ effort })].filter(Boolean).join(" · ");
+
   return (
-    <View accessible>
+    <>
       <ListRow
-        title={formatDateHeading(getDateInZone(log.loggedAt, timeZone), today)}
-        subtitle={log.completed ? formatDose(log) : formatSkip(log.skipReason)}
-        badges={
-          <>
-            {log.rpe !== null && <Badge label={formatScores({ effort: log.rpe })} />}
-            {log.pain !== null && <PainBadge pain={log.pain} />}
-          </>
-        }
+        title={title}
+        subtitle={subtitle}
+        badges={pain !== null && <PainBadge pain={pain} />}
+        onPress={onPress}
       />
       <RowNote text={log.note} />
-    </View>
+    </>
   );
 }
