@@ -1,18 +1,23 @@
+import type { OpenAlertScore } from "../api/generated";
 import { i18n } from "../locales/i18n";
 import { formatRelativeDate, formatRelativeTime } from "./dateFormat";
 import { getDateInZone } from "./timeZones";
 import type { TriagedPatient } from "./triage";
 
+/** "Pain 8 on Mini Squat · 12 min ago". */
+export function formatAlertScore(score: OpenAlertScore, now: number, timeZone: string): string {
+  const { pain, exerciseName, loggedAt } = score;
+  const time = formatRelativeTime(loggedAt, now, timeZone);
+  return exerciseName === null
+    ? i18n.t("patients:reasons.journalAlert", { pain, time })
+    : i18n.t("patients:reasons.exerciseAlert", { pain, exerciseName, time });
+}
+
 function formatReason({ patient, reason }: TriagedPatient, now: number): string {
   const today = getDateInZone(now, patient.timeZone);
   switch (reason.kind) {
-    case "alert": {
-      const { pain, exerciseName, loggedAt } = reason.score;
-      const time = formatRelativeTime(loggedAt, now, patient.timeZone);
-      return exerciseName === null
-        ? i18n.t("patients:reasons.journalAlert", { pain, time })
-        : i18n.t("patients:reasons.exerciseAlert", { pain, exerciseName, time });
-    }
+    case "alert":
+      return formatAlertScore(reason.score, now, patient.timeZone);
     case "stopped":
       return i18n.t(
         patient.lastSessionDate ? "patients:reasons.stopped" : "patients:reasons.neverStarted",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { alertKeys } from "../../api/alerts";
 import { removePatientData } from "../../api/formerPatients";
+import type { Alert } from "../../api/generated";
 import { inviteKeys } from "../../api/invites";
 import { invalidatePatientData, patientKeys } from "../../api/patients";
 import { useServices } from "../../hooks/useServices";
@@ -18,12 +19,23 @@ export function ClinicianEventListener(): null {
     void queryClient.invalidateQueries({ queryKey: alertKeys.all });
   }
 
+  // The event names only the alert, so its patient is known once the alerts have been refetched.
+  async function refreshAfterAlert(alertId: string): Promise<void> {
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: alertKeys.all }),
+      queryClient.invalidateQueries({ queryKey: patientKeys.list }),
+    ]);
+    const alert = queryClient
+      .getQueryData<Alert[]>(alertKeys.open)
+      ?.find(({ id }) => id === alertId);
+    if (alert) await invalidatePatientData(queryClient, alert.patientId);
+  }
+
   // Covers an alert created between the first fetch and the first connection.
   useSocketEvent("ready", invalidateAlerts);
 
   useSocketEvent("alert:new", ({ alertId }) => {
-    invalidateAlerts();
-    void queryClient.invalidateQueries({ queryKey: patientKeys.list });
+    void refreshAfterAlert(alertId);
     // The lock screen shows this text, so it carries no name, score or note.
     notifications
       .present({

@@ -1,11 +1,17 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import type { ComponentProps } from "react";
 
 import { patientKeys } from "../../../api/patients";
 import { progressKeys } from "../../../api/progress";
 import { TAB_ROLE } from "../../../constants/accessibility";
+import { ClinicianEventListener } from "../../../screens/clinician/ClinicianEventListener";
 import { PatientDetailScreen } from "../../../screens/clinician/patientDetail/PatientDetailScreen";
-import { buildPatientOverview, buildRecommendation } from "../../support/clinicianBuilders";
+import {
+  buildAlert,
+  buildPatientOverview,
+  buildRecommendation,
+} from "../../support/clinicianBuilders";
 import { pressControl } from "../../support/formActions";
 import {
   buildLog,
@@ -32,9 +38,19 @@ const PROGRAMS = [
   buildProgram({ status: "archived", prescriptions: [buildPrescription()] }),
 ];
 
+function ScreenWithListener(props: ComponentProps<typeof PatientDetailScreen>) {
+  return (
+    <>
+      <ClinicianEventListener />
+      <PatientDetailScreen {...props} />
+    </>
+  );
+}
+
 function renderPatient({
   patient = buildPatientOverview(),
   recommendations = [] as object[],
+  alertsStatus = 200,
 } = {}) {
   mockFigures();
   mockApi.onGet(PATIENT_PATH).reply(200, patient);
@@ -55,8 +71,8 @@ function renderPatient({
             "page-2",
           ),
     ]);
-  mockApi.onGet("/alerts").reply(200, []);
-  return renderClinicianScreen(PatientDetailScreen, ROUTE_OPTIONS);
+  mockApi.onGet("/alerts").reply(alertsStatus, []);
+  return renderClinicianScreen(ScreenWithListener, ROUTE_OPTIONS);
 }
 
 test("the copied summary includes notes from every page inside its window", async () => {
@@ -90,6 +106,29 @@ test.each([
   await renderPatient();
   await userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("an open alert is shown even when the list of alerts fails to load", async () => {
+  const openAlert = { pain: 8, exerciseName: "Mini Squat", loggedAt: "2027-03-07T11:48:00Z" };
+  await renderPatient({ patient: buildPatientOverview({ openAlert }), alertsStatus: 503 });
+
+  await screen.findByRole("button", { name: "Retry" });
+
+  expect(screen.getByText("Pain 8 on Mini Squat · 12 min ago")).toBeOnTheScreen();
+});
+
+test("alert:new updates the latest pain on the open screen", async () => {
+  const { socket } = await renderPatient();
+  await screen.findByLabelText("Pain: 2");
+  const alert = buildAlert();
+  mockApi.onGet("/alerts").reply(200, [alert]);
+  mockApi
+    .onGet(PATIENT_PATH)
+    .reply(200, buildPatientOverview({ latestPain: { pain: 8, loggedAt: alert.loggedAt } }));
+
+  await socket.emit({ type: "alert:new", alertId: alert.id });
+
+  expect(await screen.findByLabelText("Pain: 8")).toBeOnTheScreen();
 });
 
 test("a recommendation shows its rule, scores and basis", async () => {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { useOpenAlertsQuery } from "../../../api/alerts";
+import { alertKeys } from "../../../api/alerts";
 import type { PatientOverview } from "../../../api/generated";
 import { loadNextPage } from "../../../api/paging";
 import { invalidatePatientData } from "../../../api/patients";
@@ -18,8 +18,8 @@ import { Radius, Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
 import { useToday } from "../../../hooks/useToday";
 import { getDateInZone } from "../../../lib/timeZones";
-import { AlertCard } from "../alerts/AlertCard";
 import { PatientActions } from "./PatientActions";
+import { PatientAlerts } from "./PatientAlerts";
 import { RecommendationList } from "./RecommendationList";
 import { SummaryCard } from "./SummaryCard";
 import { RECORD_SECTIONS, useRecordSection, type RecordSection } from "./useRecordSection";
@@ -40,15 +40,17 @@ export function PatientRecordList({ patient }: { patient: PatientOverview }): Re
   const [section, setSection] = useState<RecordSection>("charts");
   const { rows, query, pagedQuery } = useRecordSection(section, patient, today);
   const progressQuery = useProgressQuery(patient.id);
-  const alertsQuery = useOpenAlertsQuery();
-  const openAlerts = alertsQuery.data?.filter(({ patientId }) => patientId === patient.id);
   const listProps = useListProps(() =>
-    Promise.all([invalidatePatientData(queryClient, patient.id), alertsQuery.refetch()]),
+    Promise.all([
+      invalidatePatientData(queryClient, patient.id),
+      queryClient.invalidateQueries({ queryKey: alertKeys.open }),
+    ]),
   );
 
   const header = (
     <View style={styles.header}>
       <PatientActions patient={patient} />
+      <PatientAlerts patient={patient} />
       <RefreshFailedBanner query={progressQuery} />
       {progressQuery.data && (
         <SummaryCard
@@ -59,9 +61,6 @@ export function PatientRecordList({ patient }: { patient: PatientOverview }): Re
         />
       )}
       {progressQuery.isLoading && <Skeleton height={180} radius={Radius.card} />}
-      {openAlerts?.map((alert) => (
-        <AlertCard key={alert.id} alert={alert} isOnPatientScreen />
-      ))}
       <RecommendationList patientId={patient.id} />
       <SectionTabs
         accessibilityLabel={t("detail.sectionsLabel")}
