@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
@@ -21,7 +22,7 @@ import { createStoredResourceOptions } from "./storedResource";
 
 const exerciseKeys = {
   list: ["exercises", "list"] as const,
-  detail: (exerciseId: string) => ["exercises", "detail", exerciseId] as const,
+  detail: (exerciseId: string | undefined) => ["exercises", "detail", exerciseId] as const,
 };
 
 const BUILT_IN_STALE_TIME_MS = hoursToMilliseconds(12);
@@ -38,11 +39,13 @@ export function useExercisesQuery(): UseQueryResult<Exercise[]> {
   );
 }
 
-export function useExerciseQuery(exerciseId: string): UseQueryResult<Exercise> {
+export function useExerciseQuery(exerciseId: string | undefined): UseQueryResult<Exercise> {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: exerciseKeys.detail(exerciseId),
-    queryFn: async ({ signal }) => (await getExercise({ path: { id: exerciseId }, signal })).data,
+    queryFn: exerciseId
+      ? async ({ signal }) => (await getExercise({ path: { id: exerciseId }, signal })).data
+      : skipToken,
     initialData: () =>
       queryClient.getQueryData<Exercise[]>(exerciseKeys.list)?.find(({ id }) => id === exerciseId),
     initialDataUpdatedAt: () => queryClient.getQueryState(exerciseKeys.list)?.dataUpdatedAt,

@@ -105,6 +105,32 @@ export function createPrescriptionValues(
   };
 }
 
+export function findPrescription(
+  values: ProgramFormValues,
+  exerciseId: string | undefined,
+): PrescriptionValues | undefined {
+  return values.prescriptions.find(({ exercise }) => exercise.id === exerciseId);
+}
+
+/** Appends `exercise`, unless the program already has it or is full. */
+export function includeExercise(
+  values: ProgramFormValues,
+  exercise: Exercise,
+  prescriptionKey: string,
+): ProgramFormValues {
+  const { prescriptions } = values;
+  if (
+    findPrescription(values, exercise.id) ||
+    prescriptions.length >= PROGRAM_LIMITS.prescriptionCount
+  ) {
+    return values;
+  }
+  return {
+    ...values,
+    prescriptions: [...prescriptions, createPrescriptionValues(exercise, prescriptionKey)],
+  };
+}
+
 /** The values for editing `program`. Prescriptions keep their keys, and with them their history. */
 export function toProgramFormValues(program: Program): ProgramFormValues {
   return {
@@ -141,4 +167,19 @@ export function toProgramInput(values: ProgramFormValues, startDate: CalendarDat
       progressionEnabled: item.progressionEnabled,
     })),
   };
+}
+
+/** Whether both would assign the same program on `today`. Weekday order and padding are ignored. */
+export function isSameProgram(
+  first: ProgramFormValues,
+  second: ProgramFormValues,
+  today: CalendarDate,
+): boolean {
+  const serializeValues = (values: ProgramFormValues): string =>
+    JSON.stringify({
+      ...toProgramInput(values, values.startDate ?? today),
+      name: values.name.trim(),
+      weekdays: [...values.weekdays].sort(),
+    });
+  return serializeValues(first) === serializeValues(second);
 }

@@ -37,7 +37,7 @@ export type RootStackParamList = {
   PatientDetail: { patientId: string };
   ExerciseHistory: { patientId: string; prescriptionKey: string; exerciseName: string };
 
-  ProgramBuilder: { patientId: string; mode: "new" | "edit" };
+  ProgramBuilder: { patientId: string; mode: "new" | "edit"; addedExerciseId?: string };
   ExerciseEditor: { exerciseId?: string; sourceExerciseId?: string } | undefined;
 
   // Both roles

@@ -1,12 +1,24 @@
 import type { Page } from "@playwright/test";
 
 import type { PatientOverview } from "../../client/api/generated";
-import { failRequests, openTab, setOffline, stallRequests } from "../support/app";
+import { addCalendarDays } from "../../client/lib/dates";
+import { getDateInZone } from "../../client/lib/timeZones";
+import { LONG_NAME } from "../support/api";
+import {
+  failRequests,
+  openTab,
+  pressButton,
+  REQUEST_STATES,
+  scrollToTop,
+  setOffline,
+  stallRequests,
+  waitForHeading,
+  waitForRequestState,
+} from "../support/app";
+import { recordSession } from "../support/history";
 import { expect, test } from "../support/screens";
-import { pressButton } from "../support/session";
 
 const CLINICIAN_NAME = "Dana Okafor";
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre";
 
 async function openPatient(page: Page, name: string) {
   await page.getByRole("searchbox").fill(name);
@@ -16,10 +28,6 @@ async function openPatient(page: Page, name: string) {
 async function openFirstExercise(page: Page) {
   await openTab(page, "Exercises");
   await page.getByRole("button", { name: /×/ }).first().click();
-}
-
-function scrollToTop(page: Page, role: "tab" | "heading", name: string) {
-  return page.getByRole(role, { name }).evaluate((element) => element.scrollIntoView());
 }
 
 test("patients", async ({ api, openApp, capture }) => {
@@ -66,6 +74,14 @@ test("an invite fails, and then is redeemed", async ({ api, openApp, capture }) 
   await capture(page, "invite-redeemed");
 });
 
+test("an invite that is being created", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.createClinician());
+  await waitForHeading(page, "Invite your first patient");
+  await stallRequests(page, /\/invites$/);
+  await pressButton(page, "Invite patient");
+  await capture(page, "invite-loading");
+});
+
 test("a new clinician invites a patient", async ({ api, openApp, capture }) => {
   const page = await openApp(await api.createClinician(), {
     notificationPermission: "undetermined",
@@ -85,28 +101,19 @@ test("a new clinician invites a patient", async ({ api, openApp, capture }) => {
   await pressButton(page, "Cancel");
   await openTab(page, "Alerts");
   await capture(page, "alerts-empty");
+  await openTab(page, "Acknowledged");
+  await capture(page, "alerts-acknowledged-empty");
 });
 
-for (const [state, interceptRequests] of [
-  ["loading", stallRequests],
-  ["error", failRequests],
-] as const) {
-  async function waitForState(page: Page) {
-    const element =
-      state === "error"
-        ? page.getByRole("heading", { name: "Couldn’t load this" })
-        : page.getByRole("progressbar");
-    await expect(element.first()).toBeVisible();
-  }
-
+for (const [state, interceptRequests] of REQUEST_STATES) {
   test(`patients and alerts, ${state}`, async ({ api, openApp, capture }) => {
     const page = await openApp(await api.signInDemo(CLINICIAN_NAME), {
       before: (newPage) => interceptRequests(newPage, /\/(patients|alerts)/),
     });
-    await waitForState(page);
+    await waitForRequestState(page, state);
     await capture(page, `patients-${state}`);
     await openTab(page, "Alerts");
-    await waitForState(page);
+    await waitForRequestState(page, state);
     await capture(page, `alerts-${state}`);
   });
 
@@ -115,7 +122,7 @@ for (const [state, interceptRequests] of [
       before: (newPage) => interceptRequests(newPage, /\/patients\/.+/),
     });
     await openPatient(page, "Helen Brandt");
-    await waitForState(page);
+    await waitForRequestState(page, state);
     await capture(page, `patient-detail-${state}`);
   });
 
@@ -125,7 +132,7 @@ for (const [state, interceptRequests] of [
     });
     await openPatient(page, "Helen Brandt");
     await openFirstExercise(page);
-    await waitForState(page);
+    await waitForRequestState(page, state);
     await capture(page, `exercise-history-${state}`);
   });
 }
@@ -135,9 +142,11 @@ test("patient detail", async ({ api, openApp, capture }) => {
   await openPatient(page, "Helen Brandt");
   await expect(page.getByRole("button", { name: "Copy summary" })).toBeVisible();
   await capture(page, "patient-detail-full");
+  await scrollToTop(page.getByText(/^Suggestion · /).first());
+  await capture(page, "patient-detail-suggestion");
   for (const section of ["Charts", "Sessions", "Journal", "Versions", "Exercises"]) {
     await openTab(page, section);
-    await scrollToTop(page, "tab", section);
+    await scrollToTop(page.getByRole("tab", { name: section }));
     await capture(page, `patient-detail-${section.toLowerCase()}`);
   }
 });
@@ -193,7 +202,7 @@ test("patient detail with an open alert", async ({ api, openApp, capture }) => {
 
 test("patient detail with no program and a long name", async ({ api, openApp, capture }) => {
   const clinician = await api.createClinician();
-  await api.link(clinician, await api.createPatient({ displayName: LONG_NAME }));
+  const link = await api.link(clinician, await api.createPatient({ displayName: LONG_NAME }));
   const page = await openApp(clinician);
   await openPatient(page, LONG_NAME);
   await expect(page.getByText("Nothing to chart yet")).toBeVisible();
@@ -202,6 +211,30 @@ test("patient detail with no program and a long name", async ({ api, openApp, ca
   await pressButton(page, "End link");
   await expect(page.getByRole("dialog", { name: "End your link" })).toBeVisible();
   await capture(page, "patient-detail-end-link");
+  await pressButton(page, "Cancel");
+
+  await clinician.delete(`/links/${link.id}`);
+  await waitForHeading(page, "No longer linked");
+  await capture(page, "patient-detail-unlinked");
+});
+
+test("an alert with several scores and a long name", async ({ api, openApp, capture }) => {
+  const clinician = await api.createClinician();
+  const patient = await api.createPatient({ displayName: LONG_NAME });
+  await api.link(clinician, patient);
+  const startDate = addCalendarDays(getDateInZone(Date.now(), patient.user.timeZone), -1);
+  const program = await api.assignProgram(clinician, patient, {
+    startDate,
+    prescriptions: [{ exercise: "Straight Leg Raise" }, { exercise: "Heel Slide" }],
+  });
+  await recordSession(patient, program, startDate, [
+    { pain: 7, rpe: 8, note: "It caught at the top of every lift, and still ached an hour later." },
+    { pain: 10, completed: false, skipReason: "pain" },
+  ]);
+  const page = await openApp(clinician);
+  await openTab(page, "Alerts");
+  await expect(page.getByText("Pain 10", { exact: true }).last()).toBeVisible();
+  await capture(page, "alerts-long");
 });
 
 test("alerts", async ({ api, openApp, capture }) => {

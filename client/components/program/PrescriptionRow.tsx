@@ -37,7 +37,6 @@ export function PrescriptionRow({
   return (
     <ListRow
       title={exercise.name}
-      accessibilityLabel={[exercise.name, details, ...badges, note].filter(Boolean).join(", ")}
       leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
       subtitle={
         <>

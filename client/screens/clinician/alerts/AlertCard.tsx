@@ -44,7 +44,7 @@ export function AlertCard({ alert, isOnPatientScreen = false }: AlertCardProps):
       ) : (
         <>
           <PressableScale
-            accessibilityLabel={`${patientName}, ${headline}`}
+            accessibilityLabel={undefined}
             pressedScale={0.985}
             onPress={() => navigation.navigate("PatientDetail", { patientId })}
             style={styles.patient}

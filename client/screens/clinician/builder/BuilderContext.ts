@@ -28,6 +28,9 @@ export interface Builder {
   today: CalendarDate;
   overlay: OverlayName | null;
   setOverlay: (overlay: OverlayName | null) => void;
+  /** The `prescriptionKey` of the row that shows its dose controls. */
+  openKey: string | null;
+  setOpenKey: (prescriptionKey: string | null) => void;
   discardDraft: () => void;
 }
 

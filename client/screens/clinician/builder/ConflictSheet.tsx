@@ -5,12 +5,11 @@ import type { Program } from "../../../api/generated";
 import { useProgramQuery } from "../../../api/programs";
 import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
-import { ListRow } from "../../../components/ListRow";
-import { RowGroup } from "../../../components/RowGroup";
+import { Card } from "../../../components/Card";
+import { VersionChanges } from "../../../components/program/VersionChanges";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Text } from "../../../components/Text";
 import { useToast } from "../../../hooks/useToast";
-import { describeChange, diffPrescriptions } from "../../../lib/programDiff";
 import { useBuilder } from "./BuilderContext";
 import type { ProgramSaveState } from "./useProgramSave";
 
@@ -76,27 +75,10 @@ function Changes({ baseId, latest }: { baseId: string; latest: Program }): React
     return null;
   }
 
-  const { added, removed, changed } = diffPrescriptions(base.prescriptions, latest.prescriptions);
-  const rows = [
-    ...changed.map(({ prescription, changes }) => ({
-      prescription,
-      text: changes.map(describeChange).join(" · "),
-    })),
-    ...added.map((prescription) => ({ prescription, text: t("conflict.added") })),
-    ...removed.map((prescription) => ({ prescription, text: t("conflict.removed") })),
-  ];
-  if (rows.length === 0) {
-    return null;
-  }
-
   return (
-    <>
+    <Card>
       <SectionLabel>{t("conflict.changes")}</SectionLabel>
-      <RowGroup>
-        {rows.map(({ prescription, text }) => (
-          <ListRow key={prescription.id} title={prescription.exercise.name} subtitle={text} />
-        ))}
-      </RowGroup>
-    </>
+      <VersionChanges program={latest} previous={base} />
+    </Card>
   );
 }

@@ -29,20 +29,18 @@ export function DoseControls({
 
   return (
     <View style={styles.controls}>
-      <View style={styles.row}>
+      <View style={styles.steppers}>
         <Stepper
           {...PROGRAM_LIMITS.sets}
           label={t("row.sets")}
           value={sets}
           onChange={(value) => onChange({ sets: value })}
-          style={styles.stepper}
         />
         <Stepper
           {...PROGRAM_LIMITS.reps}
           label={t("row.reps")}
           value={reps}
           onChange={(value) => onChange({ reps: value })}
-          style={styles.stepper}
         />
         <Stepper
           {...PROGRAM_LIMITS.holdSeconds}
@@ -51,7 +49,6 @@ export function DoseControls({
           step={HOLD_STEP_SECONDS}
           value={holdSeconds}
           onChange={(value) => onChange({ holdSeconds: value })}
-          style={styles.stepper}
         />
       </View>
       <View style={styles.row}>
@@ -78,5 +75,5 @@ export function DoseControls({
 const styles = StyleSheet.create({
   controls: { gap: Spacing.md, paddingHorizontal: Spacing.md, paddingBottom: Spacing.md },
   row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-  stepper: { flexGrow: 1 },
+  steppers: { gap: 6 },
 });

@@ -9,29 +9,23 @@ import { NoMatchingExercises } from "../../../components/exercises/NoMatchingExe
 import { FieldError } from "../../../components/FieldError";
 import { GroupedRow } from "../../../components/GroupedRow";
 import { QueryState } from "../../../components/QueryState";
+import { ScreenOverlay } from "../../../components/ScreenOverlay";
 import { SkeletonRows } from "../../../components/Skeleton";
 import { PROGRAM_LIMITS } from "../../../constants/programs";
 import { useExerciseSearch } from "../../../hooks/useExerciseSearch";
 import { useListProps } from "../../../hooks/useListProps";
 import { toggleItem } from "../../../lib/toggleItem";
+import { useBuilder } from "./BuilderContext";
 import { ExerciseSheet, useExerciseSheet } from "./ExerciseSheet";
-import { FullScreenModal } from "./FullScreenModal";
 import { PickerRow } from "./PickerRow";
+import { usePrescriptionActions } from "./usePrescriptionActions";
 
-interface ExercisePickerProps {
-  /** One id for each prescription that the program already has. */
-  prescribedIds: string[];
-  /** Receives the exercises in the order of selection. */
-  onAdd: (exercises: Exercise[]) => void;
-  onClose: () => void;
-}
-
-export function ExercisePicker({
-  prescribedIds,
-  onAdd,
-  onClose,
-}: ExercisePickerProps): ReactElement {
+/** Appends the chosen exercises to the program, in the order of selection. */
+export function ExercisePicker({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation("builder");
+  const { editor, setOpenKey } = useBuilder();
+  const actions = usePrescriptionActions(editor.form);
+  const prescribedIds = editor.values.prescriptions.map(({ exercise }) => exercise.id);
   const listRef = useRef<FlatList>(null);
   const search = useExerciseSearch(listRef);
   const listProps = useListProps(search.refresh);
@@ -44,11 +38,17 @@ export function ExercisePicker({
 
   const count = selectedIds.length;
   const isOverLimit = prescribedIds.length + count > PROGRAM_LIMITS.prescriptionCount;
-  const addSelectedExercises = (): void =>
-    onAdd(selectedIds.flatMap((id) => search.query.data?.find((item) => item.id === id) ?? []));
+
+  function addSelectedExercises(): void {
+    const exercises = selectedIds.flatMap(
+      (id) => search.query.data?.find((item) => item.id === id) ?? [],
+    );
+    setOpenKey(actions.add(exercises));
+    onClose();
+  }
 
   return (
-    <FullScreenModal
+    <ScreenOverlay
       title={t("exercises.add")}
       onClose={onClose}
       scroll={false}
@@ -94,6 +94,6 @@ export function ExercisePicker({
         )}
       </QueryState>
       <ExerciseSheet {...exerciseSheet.props} />
-    </FullScreenModal>
+    </ScreenOverlay>
   );
 }

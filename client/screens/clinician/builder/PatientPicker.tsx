@@ -11,12 +11,12 @@ import { EmptyState } from "../../../components/EmptyState";
 import { GroupedRow } from "../../../components/GroupedRow";
 import { ListRow } from "../../../components/ListRow";
 import { QueryState } from "../../../components/QueryState";
+import { ScreenOverlay } from "../../../components/ScreenOverlay";
 import { SearchField } from "../../../components/SearchField";
 import { SkeletonRows } from "../../../components/Skeleton";
 import { useListProps } from "../../../hooks/useListProps";
 import { matchesSearch } from "../../../lib/search";
 import { useBuilder } from "./BuilderContext";
-import { FullScreenModal } from "./FullScreenModal";
 import { useProgramSources } from "./useProgramSources";
 
 /** Lists the other patients who have a program, and copies the one that is chosen. */
@@ -51,7 +51,7 @@ export function PatientPicker({ onClose }: { onClose: () => void }): ReactElemen
   );
 
   return (
-    <FullScreenModal
+    <ScreenOverlay
       title={t("patients.title")}
       onClose={onClose}
       scroll={false}
@@ -92,6 +92,6 @@ export function PatientPicker({ onClose }: { onClose: () => void }): ReactElemen
           />
         )}
       </QueryState>
-    </FullScreenModal>
+    </ScreenOverlay>
   );
 }

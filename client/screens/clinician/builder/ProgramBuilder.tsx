@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PatientOverview, Program } from "../../../api/generated";
@@ -6,39 +6,51 @@ import { Banner } from "../../../components/Banner";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
+import { PROGRAM_LIMITS } from "../../../constants/programs";
 import { useToast } from "../../../hooks/useToast";
 import { useToday } from "../../../hooks/useToday";
 import { getFirstName } from "../../../lib/names";
-import type { ProgramDraft } from "../../../services/programDraftStore";
+import { findPrescription } from "../../../lib/programForm";
 import { BuilderContext, type Builder, type OverlayName } from "./BuilderContext";
-import { BuilderOverlays } from "./BuilderOverlays";
+import { BuilderSheets } from "./BuilderSheets";
 import { ConflictSheet } from "./ConflictSheet";
+import { ExercisePicker } from "./ExercisePicker";
+import { PatientPicker } from "./PatientPicker";
 import { PrescriptionList } from "./PrescriptionList";
+import { ProgramPreview } from "./ProgramPreview";
 import { SaveFooter } from "./SaveFooter";
 import { ScheduleCard } from "./ScheduleCard";
-import { useProgramEditor } from "./useProgramEditor";
+import { TemplatePicker } from "./TemplatePicker";
+import { useProgramEditor, type EditorSource } from "./useProgramEditor";
 import { useProgramSave } from "./useProgramSave";
 
-interface ProgramBuilderProps {
+/** The overlays that cover the whole builder. The others are sheets. */
+const SCREEN_OVERLAYS: Partial<Record<OverlayName, ComponentType<{ onClose: () => void }>>> = {
+  exercisePicker: ExercisePicker,
+  templatePicker: TemplatePicker,
+  patientPicker: PatientPicker,
+  preview: ProgramPreview,
+};
+
+interface ProgramBuilderProps extends EditorSource {
   patient: PatientOverview;
   activeProgram: Program | null;
-  /** Null when a new program is built. */
-  editedProgram: Program | null;
-  draftKey: string;
-  storedDraft: ProgramDraft | null;
 }
 
 export function ProgramBuilder({
   patient,
   activeProgram,
-  editedProgram,
-  draftKey,
-  storedDraft,
+  ...source
 }: ProgramBuilderProps): ReactElement {
+  const { editedProgram, storedDraft, addedExercise } = source;
   const { t } = useTranslation(["builder", "common"]);
   const showToast = useToast();
-  const editor = useProgramEditor(draftKey, editedProgram, storedDraft);
+  const today = useToday(patient.timeZone);
+  const editor = useProgramEditor(source, today);
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
+  const [openKey, setOpenKey] = useState(
+    findPrescription(editor.values, addedExercise?.id)?.prescriptionKey ?? null,
+  );
   const [isDraftRestored, setIsDraftRestored] = useState(storedDraft !== null);
 
   const builder: Builder = {
@@ -46,9 +58,11 @@ export function ProgramBuilder({
     patientId: patient.id,
     patientName: getFirstName(patient.displayName),
     activeProgram,
-    today: useToday(patient.timeZone),
+    today,
     overlay,
     setOverlay,
+    openKey,
+    setOpenKey,
     discardDraft() {
       const revert = editor.restart(editedProgram);
       setIsDraftRestored(false);
@@ -60,13 +74,28 @@ export function ProgramBuilder({
   };
   const save = useProgramSave(builder);
 
+  const reportFullProgram = useEffectEvent(() => {
+    if (addedExercise && openKey === null) {
+      const count = PROGRAM_LIMITS.prescriptionCount;
+      showToast({ message: t("picker.limit", { count }), tone: "error" });
+    }
+  });
+  useEffect(() => reportFullProgram(), []);
+
+  const isOutdated =
+    !save.isPending && editor.base !== null && editor.base.id !== editedProgram?.id;
+
+  const Overlay = overlay && SCREEN_OVERLAYS[overlay];
+
   const header = (
     <>
       {editor.hasStorageFailed && <Banner tone="warning" message={t("draft.notStored")} />}
       {isDraftRestored && (
         <Banner
           icon="edit-3"
-          message={t("draft.restored", { name: builder.patientName })}
+          message={t(isOutdated ? "draft.outdated" : "draft.restored", {
+            name: builder.patientName,
+          })}
           action={{ label: t("menu.discard"), onPress: builder.discardDraft }}
         />
       )}
@@ -87,10 +116,11 @@ export function ProgramBuilder({
           />
         }
         scroll={false}
+        overlay={Overlay && <Overlay onClose={() => setOverlay(null)} />}
         footer={<SaveFooter save={save} />}
       >
         <PrescriptionList header={header} />
-        <BuilderOverlays />
+        <BuilderSheets />
         <ConflictSheet save={save} />
         <ConfirmSheet {...save.leaveSheetProps} />
       </Screen>

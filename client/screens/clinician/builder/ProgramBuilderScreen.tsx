@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useExerciseQuery } from "../../../api/exercises";
 import { usePatientQuery } from "../../../api/patients";
 import { useActiveProgramQuery } from "../../../api/programs";
 import { QueryState } from "../../../components/QueryState";
@@ -15,10 +16,11 @@ import { ProgramBuilder } from "./ProgramBuilder";
 
 export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder">): ReactElement {
   const { t } = useTranslation("builder");
-  const { patientId, mode } = route.params;
+  const { patientId, mode, addedExerciseId } = route.params;
   const draftKey = getProgramDraftKey(useCurrentUser().id, patientId, mode);
   const patientQuery = usePatientQuery(patientId);
   const programQuery = useActiveProgramQuery(patientId);
+  const exerciseQuery = useExerciseQuery(addedExerciseId);
   const draftQuery = useQuery({
     queryKey: ["programDraft", draftKey],
     queryFn: () => readProgramDraft(draftKey),
@@ -41,7 +43,8 @@ export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder
     isProgramSettled &&
     patientQuery.data &&
     programQuery.data !== undefined &&
-    storedDraft !== undefined
+    storedDraft !== undefined &&
+    (!addedExerciseId || exerciseQuery.data)
   ) {
     return (
       <ProgramBuilder
@@ -51,11 +54,17 @@ export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder
         editedProgram={mode === "edit" ? programQuery.data : null}
         draftKey={draftKey}
         storedDraft={storedDraft}
+        addedExercise={exerciseQuery.data}
       />
     );
   }
 
-  const queries = [patientQuery, programQuery, draftQuery];
+  const queries = [
+    patientQuery,
+    programQuery,
+    draftQuery,
+    ...(addedExerciseId ? [exerciseQuery] : []),
+  ];
   return (
     <Screen title={t(mode === "edit" ? "editTitle" : "newTitle")} leading="close">
       <QueryState

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { ProgramHero } from "../../../components/program/ProgramHero";
 import { ProgramOverview } from "../../../components/program/ProgramOverview";
+import { ScreenOverlay } from "../../../components/ScreenOverlay";
 import { formatWeekdays } from "../../../lib/dateFormat";
 import { formatFrequency, formatProgramDetails } from "../../../lib/programFormat";
 import { useBuilder } from "./BuilderContext";
 import { ExerciseSheet, useExerciseSheet } from "./ExerciseSheet";
-import { FullScreenModal } from "./FullScreenModal";
 
 /** The unsaved program, drawn with the components of the patient's Today screen. */
 export function ProgramPreview({ onClose }: { onClose: () => void }): ReactElement {
@@ -23,7 +23,7 @@ export function ProgramPreview({ onClose }: { onClose: () => void }): ReactEleme
   ];
 
   return (
-    <FullScreenModal title={t("preview.title")} onClose={onClose}>
+    <ScreenOverlay title={t("preview.title")} onClose={onClose}>
       <ProgramHero
         eyebrow={t("preview.eyebrow", { name: patientName })}
         title={name.trim() || t("newTitle")}
@@ -34,6 +34,6 @@ export function ProgramPreview({ onClose }: { onClose: () => void }): ReactEleme
         onPressPrescription={({ exercise, bodySide }) => exerciseSheet.open(exercise, bodySide)}
       />
       <ExerciseSheet {...exerciseSheet.props} />
-    </FullScreenModal>
+    </ScreenOverlay>
   );
 }

@@ -16,18 +16,19 @@ export function SaveFooter({ save }: { save: ProgramSaveState }): ReactElement {
     t(`missing.${field}`),
   );
   const sentenceKey = third ? "missing.three" : second ? "missing.two" : "missing.one";
+  const hint = first ? t(sentenceKey, { first, second, third }) : !editor.isDirty && t("unchanged");
 
   return (
     <>
       {save.error && <Banner tone="danger" message={getErrorMessage(save.error)} />}
-      {first && (
+      {hint && (
         <Text variant="secondary" align="center">
-          {t(sentenceKey, { first, second, third })}
+          {hint}
         </Text>
       )}
       <Button
         label={t("save", { name: patientName })}
-        disabled={first !== undefined}
+        disabled={hint !== false}
         busy={save.isPending}
         onPress={save.submit}
       />

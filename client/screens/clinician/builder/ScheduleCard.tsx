@@ -1,17 +1,16 @@
 import type { ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
-import { TextField } from "../../../components/TextField";
 import { PROGRAM_LIMITS } from "../../../constants/programs";
 import { Size, Spacing } from "../../../constants/theme";
 import { formatRelativeDate, formatShortDate } from "../../../lib/dateFormat";
 import { isStartDateFixed, resolveStartDate } from "../../../lib/programForm";
 import { formatFrequency } from "../../../lib/programFormat";
+import { NameField } from "../NameField";
 import { useBuilder } from "./BuilderContext";
 import { InlineButton } from "./InlineButton";
 import { WeekdayPicker } from "./WeekdayPicker";
@@ -38,20 +37,11 @@ export function ScheduleCard(): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <Controller
+      <NameField
         control={form.control}
-        name="name"
-        render={({ field }) => (
-          <TextField
-            variant="title"
-            label={t("name")}
-            placeholder={t("namePlaceholder")}
-            maxLength={PROGRAM_LIMITS.nameLength}
-            returnKeyType="done"
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t("name")}
+        placeholder={t("namePlaceholder")}
+        maxLength={PROGRAM_LIMITS.nameLength}
       />
       <WeekdayPicker
         value={values.weekdays}

@@ -11,6 +11,7 @@ import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { EmptyState } from "../../../components/EmptyState";
 import { RegionChips } from "../../../components/exercises/RegionChips";
 import { QueryState } from "../../../components/QueryState";
+import { ScreenOverlay } from "../../../components/ScreenOverlay";
 import { SearchField } from "../../../components/SearchField";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Skeleton } from "../../../components/Skeleton";
@@ -18,7 +19,6 @@ import type { Region } from "../../../constants/regions";
 import { Radius, Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
 import { matchesSearch } from "../../../lib/search";
-import { FullScreenModal } from "./FullScreenModal";
 import { TemplateCard } from "./TemplateCard";
 import { useProgramSources } from "./useProgramSources";
 
@@ -55,7 +55,7 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
   }
 
   return (
-    <FullScreenModal
+    <ScreenOverlay
       title={t("templates.title")}
       onClose={onClose}
       scroll={false}
@@ -134,7 +134,7 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
           onCancel={closeDeleteSheet}
         />
       )}
-    </FullScreenModal>
+    </ScreenOverlay>
   );
 }
 

@@ -1,95 +1,123 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon } from "../../../components/Icon";
 import { PressableScale } from "../../../components/PressableScale";
 import { Text } from "../../../components/Text";
 import { Radius, Size, Spacing } from "../../../constants/theme";
 import { createThemedStyles } from "../../../hooks/createThemedStyles";
+import { useFontScale } from "../../../hooks/useFontScale";
 import { formatWeekday } from "../../../lib/dateFormat";
-import { WEEKDAYS } from "../../../lib/dates";
+import { DAYS_PER_WEEK, WEEKDAYS } from "../../../lib/dates";
 import { toggleItem } from "../../../lib/toggleItem";
+
+/** The screen's padding, and the card's padding and border, on both sides. */
+const HORIZONTAL_INSETS = 2 * (2 * Spacing.lg + 1);
+const GRID_COLUMN_COUNT = 5;
+const GRID_GAP = Spacing.xs;
 
 interface WeekdayPickerProps {
   value: number[];
   onChange: (weekdays: number[]) => void;
 }
 
+/** One row of days where seven touch targets fit; otherwise the weekend takes a second row. */
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactElement {
   const { t } = useTranslation("builder");
   const styles = useStyles();
-  const isEveryDay = value.length === WEEKDAYS.length;
+  const availableWidth = useWindowDimensions().width - HORIZONTAL_INSETS;
+  const minDayWidth = Size.touchTarget * Math.max(1, useFontScale());
+  const isSingleRow = availableWidth >= DAYS_PER_WEEK * minDayWidth;
+  const columnWidth = Math.floor((availableWidth + GRID_GAP) / GRID_COLUMN_COUNT) - GRID_GAP;
+  const isEveryDay = value.length === DAYS_PER_WEEK;
+
+  const days = WEEKDAYS.map((weekday) => (
+    <DayToggle
+      key={weekday}
+      label={formatWeekday(weekday, isSingleRow ? "narrow" : "short")}
+      accessibilityLabel={formatWeekday(weekday, "long")}
+      isSelected={value.includes(weekday)}
+      style={{ width: isSingleRow ? minDayWidth : Math.max(columnWidth, minDayWidth) }}
+      onPress={() => onChange(toggleItem(value, weekday))}
+    />
+  ));
+  const everyDay = (
+    <PressableScale
+      role="checkbox"
+      aria-checked={isEveryDay}
+      accessibilityLabel={t("schedule.everyDay")}
+      haptic="selection"
+      onPress={() => onChange(isEveryDay ? [] : [...WEEKDAYS])}
+      style={styles.everyDay}
+    >
+      <Icon name={isEveryDay ? "check-square" : "square"} size={16} />
+      <Text variant="secondaryStrong">{t("schedule.everyDay")}</Text>
+    </PressableScale>
+  );
 
   return (
     <View>
-      <View style={styles.header}>
+      <View style={[styles.header, !isSingleRow && styles.gridHeader]}>
         <Text variant="secondary">{t("schedule.days")}</Text>
-        <PressableScale
-          role="checkbox"
-          aria-checked={isEveryDay}
-          accessibilityLabel={t("schedule.everyDay")}
-          haptic="selection"
-          onPress={() => onChange(isEveryDay ? [] : [...WEEKDAYS])}
-          style={styles.everyDay}
-        >
-          <Icon name={isEveryDay ? "check-square" : "square"} size={16} />
-          <Text variant="secondaryStrong">{t("schedule.everyDay")}</Text>
-        </PressableScale>
+        {isSingleRow && everyDay}
       </View>
-      <View style={styles.days}>
-        {WEEKDAYS.map((weekday) => {
-          const isSelected = value.includes(weekday);
-          return (
-            <PressableScale
-              key={weekday}
-              role="checkbox"
-              aria-checked={isSelected}
-              accessibilityLabel={formatWeekday(weekday, "long")}
-              haptic="selection"
-              pressedScale={0.9}
-              onPress={() => onChange(toggleItem(value, weekday))}
-              style={styles.day}
-            >
-              <View style={[styles.circle, isSelected && styles.selectedCircle]}>
-                <Text
-                  variant="bodyStrong"
-                  color={isSelected ? "onPrimary" : "text"}
-                  maxFontSizeMultiplier={1.6}
-                >
-                  {formatWeekday(weekday, "narrow")}
-                </Text>
-              </View>
-            </PressableScale>
-          );
-        })}
+      <View style={isSingleRow ? styles.row : styles.grid}>
+        {days}
+        {!isSingleRow && everyDay}
       </View>
     </View>
   );
 }
 
+interface DayToggleProps {
+  label: string;
+  accessibilityLabel: string;
+  isSelected: boolean;
+  style: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+function DayToggle({ label, isSelected, style, ...pressableProps }: DayToggleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <PressableScale
+      {...pressableProps}
+      role="checkbox"
+      aria-checked={isSelected}
+      haptic="selection"
+      pressedScale={0.9}
+      style={[styles.day, isSelected && styles.selectedDay, style]}
+    >
+      <Text
+        variant={label.length > 1 ? "secondaryStrong" : "bodyStrong"}
+        color={isSelected ? "onPrimary" : "text"}
+      >
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  gridHeader: { paddingVertical: Spacing.sm },
+  row: { flexDirection: "row", justifyContent: "space-between" },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: GRID_GAP },
   everyDay: {
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
     minHeight: Size.touchTarget,
+    marginLeft: "auto",
     paddingLeft: Spacing.md,
   },
-  days: { flexDirection: "row", justifyContent: "space-between", gap: 2 },
   day: {
-    flex: 1,
-    maxWidth: Size.touchTarget,
     minHeight: Size.touchTarget,
-    justifyContent: "center",
-  },
-  circle: {
-    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: Radius.pill,
     backgroundColor: colors.controlFill,
   },
-  selectedCircle: { backgroundColor: colors.primary },
+  selectedDay: { backgroundColor: colors.primary },
 }));

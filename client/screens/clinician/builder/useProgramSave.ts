@@ -42,9 +42,9 @@ export function useProgramSave(builder: Builder): ProgramSaveState {
   });
 
   const announceDraft = useEffectEvent(() => {
-    if (editor.isDirty && !editor.hasStorageFailed && !isSaved.current) {
-      showToast({ message: t("draft.kept") });
-    }
+    if (isSaved.current) return;
+    // Without a draft to announce, this still removes an Undo that can no longer reach the form.
+    showToast(editor.isDirty && !editor.hasStorageFailed ? { message: t("draft.kept") } : null);
   });
   useEffect(() => navigation.addListener("beforeRemove", () => announceDraft()), [navigation]);
 

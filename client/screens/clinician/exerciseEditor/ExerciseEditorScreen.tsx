@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useExerciseQuery } from "../../../api/exercises";
 import { QueryState } from "../../../components/QueryState";
 import { Screen } from "../../../components/Screen";
-import { SkeletonRows } from "../../../components/Skeleton";
+import { Skeleton } from "../../../components/Skeleton";
+import { Radius } from "../../../constants/theme";
 import type { StackScreenProps } from "../../../navigation/routes";
 import { ExerciseForm } from "./ExerciseForm";
 
@@ -14,27 +15,19 @@ export function ExerciseEditorScreen({ route }: StackScreenProps<"ExerciseEditor
   const title = t(exerciseId ? "editor.editTitle" : "editor.newTitle");
   const sourceId = exerciseId ?? sourceExerciseId;
 
-  return sourceId ? (
-    <PrefilledForm title={title} sourceId={sourceId} isCopy={!exerciseId} />
-  ) : (
-    <ExerciseForm title={title} />
-  );
-}
-
-interface PrefilledFormProps {
-  title: string;
-  sourceId: string;
-  isCopy: boolean;
-}
-
-function PrefilledForm({ title, sourceId, isCopy }: PrefilledFormProps): ReactElement {
   const query = useExerciseQuery(sourceId);
-  if (query.data) {
-    return <ExerciseForm title={title} source={query.data} isCopy={isCopy} />;
+
+  if (!sourceId || query.data) {
+    return <ExerciseForm title={title} source={query.data} isCopy={!exerciseId} />;
   }
   return (
     <Screen title={title} leading="close">
-      <QueryState query={query} skeleton={<SkeletonRows leading="none" />}>
+      <QueryState
+        query={query}
+        skeleton={[260, 150, 180].map((height) => (
+          <Skeleton key={height} height={height} radius={Radius.card} />
+        ))}
+      >
         {() => null}
       </QueryState>
     </Screen>

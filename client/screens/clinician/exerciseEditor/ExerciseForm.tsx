@@ -13,7 +13,6 @@ import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { FormTextField } from "../../../components/FormTextField";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { EXERCISE_LIMITS } from "../../../constants/exercises";
@@ -26,6 +25,7 @@ import {
   toSaveExerciseRequest,
   type ExerciseFormValues,
 } from "../../../lib/exerciseForm";
+import { NameField } from "../NameField";
 import { CueFields } from "./CueFields";
 import { MediaField } from "./MediaField";
 import { RegionField } from "./RegionField";
@@ -34,11 +34,11 @@ import { useMediaUpload } from "./useMediaUpload";
 interface ExerciseFormProps {
   title: string;
   /** The exercise that is edited or copied. */
-  source?: Exercise;
-  isCopy?: boolean;
+  source: Exercise | undefined;
+  isCopy: boolean;
 }
 
-export function ExerciseForm({ title, source, isCopy = false }: ExerciseFormProps): ReactElement {
+export function ExerciseForm({ title, source, isCopy }: ExerciseFormProps): ReactElement {
   const { t } = useTranslation("library");
   const navigation = useNavigation();
   const showToast = useToast();
@@ -95,15 +95,12 @@ export function ExerciseForm({ title, source, isCopy = false }: ExerciseFormProp
     <Screen title={title} leading="close" footer={footer}>
       {isEdit && <Banner message={t("editor.editNotice")} />}
       <Card>
-        <FormTextField
+        <NameField
           control={control}
-          name="name"
-          variant="title"
           label={t("editor.name")}
           placeholder={t("editor.namePlaceholder")}
           maxLength={EXERCISE_LIMITS.nameLength}
           autoCapitalize="words"
-          returnKeyType="done"
         />
         <RegionField control={control} />
       </Card>

@@ -12,6 +12,7 @@ import { SettingsButton } from "../../../components/SettingsButton";
 import { Skeleton } from "../../../components/Skeleton";
 import { Radius, Spacing } from "../../../constants/theme";
 import { useExerciseSearch } from "../../../hooks/useExerciseSearch";
+import { useFontScale } from "../../../hooks/useFontScale";
 import { useListProps } from "../../../hooks/useListProps";
 import { ColorKey } from "./ColorKey";
 import { ExerciseCard } from "./ExerciseCard";
@@ -21,7 +22,8 @@ const MIN_CARD_WIDTH = 136;
 const SKELETON_ROW_COUNT = 3;
 
 function useGridLayout(): { columnCount: number; cardWidth: number } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rowWidth = width - 2 * Spacing.lg + GRID_GAP;
   const columnCount = Math.max(1, Math.floor(rowWidth / (MIN_CARD_WIDTH * fontScale + GRID_GAP)));
   return { columnCount, cardWidth: Math.floor(rowWidth / columnCount - GRID_GAP) };

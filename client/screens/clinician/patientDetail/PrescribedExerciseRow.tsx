@@ -34,11 +34,12 @@ export function PrescribedExerciseRow({
     <ListRow
       title={exercise.name}
       subtitle={subtitle}
-      accessibilityLabel={[exercise.name, subtitle, pain !== null && t("row.latestPain", { pain })]
-        .filter(Boolean)
-        .join(", ")}
       leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
-      badges={pain !== null && <PainBadge pain={pain} />}
+      badges={
+        pain !== null && (
+          <PainBadge pain={pain} accessibilityLabel={t("row.latestPain", { pain })} />
+        )
+      }
       showChevron={pain === null}
       onPress={() =>
         navigation.navigate("ExerciseHistory", {

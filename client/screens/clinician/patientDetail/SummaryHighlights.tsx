@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Divider } from "../../../components/Divider";
-import { Icon, type IconName } from "../../../components/Icon";
+import type { IconName } from "../../../components/Icon";
+import { IconLine } from "../../../components/program/IconLine";
 import { Text } from "../../../components/Text";
-import { Spacing } from "../../../constants/theme";
 import type { PatientSummary } from "../../../lib/patientSummary";
 import { listSummaryHighlights, type SummaryHighlight } from "../../../lib/patientSummaryFormat";
 
@@ -23,17 +23,12 @@ export function SummaryHighlights({ summary }: { summary: PatientSummary }): Rea
       <Divider />
       <View style={styles.list}>
         {highlights.map(({ kind, text, caption }) => (
-          <View key={kind} accessible style={styles.row}>
-            <View style={styles.icon}>
-              <Icon name={HIGHLIGHT_ICONS[kind]} size={15} color="textSubtle" />
-            </View>
-            <View style={styles.body}>
-              <Text variant="secondary" color="text" numberOfLines={3}>
-                {text}
-              </Text>
-              {caption !== undefined && <Text variant="caption">{caption}</Text>}
-            </View>
-          </View>
+          <IconLine key={kind} icon={HIGHLIGHT_ICONS[kind]}>
+            <Text variant="secondary" color="text" numberOfLines={3}>
+              {text}
+            </Text>
+            {caption !== undefined && <Text variant="caption">{caption}</Text>}
+          </IconLine>
         ))}
       </View>
     </>
@@ -42,7 +37,4 @@ export function SummaryHighlights({ summary }: { summary: PatientSummary }): Rea
 
 const styles = StyleSheet.create({
   list: { gap: 6 },
-  row: { flexDirection: "row", gap: Spacing.sm },
-  icon: { paddingTop: 2 },
-  body: { flex: 1 },
 });

@@ -29,29 +29,35 @@ export const PatientRow = memo(function PatientRow({
   const { displayName, latestPain, openAlert } = patient;
   const status = formatTriageStatus(triagedPatient, now);
   const percent = formatPercent(adherencePercent);
-  const labelParts = [
-    displayName,
-    openAlert && t("row.openAlert"),
-    status,
-    latestPain && t("row.latestPain", { pain: latestPain.pain }),
-    adherencePercent !== null && t("row.adherence", { percent }),
-  ];
-
   return (
     <ListRow
       title={displayName}
       titleLines={2}
       subtitle={
-        <Text variant="secondary" style={styles.status}>
+        <Text
+          variant="secondary"
+          accessibilityLabel={openAlert ? `${t("row.openAlert")}, ${status}` : undefined}
+          style={styles.status}
+        >
           {status}
         </Text>
       }
-      accessibilityLabel={labelParts.filter(Boolean).join(", ")}
       leading={<Avatar name={displayName} hasAlert={openAlert !== null} />}
       badges={
         <View style={hasLargeText ? styles.inlineScores : styles.scores}>
-          {latestPain && <PainBadge pain={latestPain.pain} />}
-          <Text variant="number" color="textSubtle" style={styles.percent}>
+          {latestPain && (
+            <PainBadge
+              pain={latestPain.pain}
+              accessibilityLabel={t("row.latestPain", { pain: latestPain.pain })}
+            />
+          )}
+          <Text
+            variant="number"
+            color="textSubtle"
+            accessibilityLabel={t("row.adherence", { percent })}
+            aria-hidden={adherencePercent === null}
+            style={styles.percent}
+          >
             {percent}
           </Text>
         </View>

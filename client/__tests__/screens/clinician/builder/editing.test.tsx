@@ -42,6 +42,13 @@ describe("a new program", () => {
     expect(screen.getByText(/To save, add a name/)).toBeOnTheScreen();
   });
 
+  it("replaces a pasted line break in the name with a space", async () => {
+    await renderBuilder("new");
+    await userEvent.paste(screen.getByLabelText("Name"), "Knee,\nweek 1");
+
+    expect(screen.getByLabelText("Name").props.value).toBe("Knee, week 1");
+  });
+
   it("assigns the picked exercises in the order of selection, at their default doses", async () => {
     await renderBuilder("new", ACTIVE_PROGRAM);
     await userEvent.paste(screen.getByLabelText("Name"), " Knee ");
@@ -131,6 +138,19 @@ describe("an existing program", () => {
     });
   });
 
+  it("cannot be saved unchanged", () => {
+    expect(screen.getByText("No changes to save yet.")).toBeOnTheScreen();
+    expect(getSaveButton()).toBeDisabled();
+  });
+
+  it("counts as unchanged once an edit is reversed", async () => {
+    await pressControl("Monday", "checkbox");
+    expect(getSaveButton()).toBeEnabled();
+
+    await pressControl("Monday", "checkbox");
+    expect(getSaveButton()).toBeDisabled();
+  });
+
   it("fixes a start date that has passed", () => {
     expect(screen.getByText("Started 6 Jan 2020")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: /^Start/ })).toBeNull();
@@ -178,6 +198,26 @@ describe("an existing program", () => {
     expect(screen.getByText("What Helen sees")).toBeOnTheScreen();
     const preview = within(screen.getByLabelText("Preview"));
     expect(preview.getByText("No kneeling")).toBeOnTheScreen();
-    expect(preview.getByRole("button", { name: /^Heel Slide, .*Go gently$/ })).toBeOnTheScreen();
+    expect(preview.getByRole("button", { name: /Heel Slide .*Go gently/ })).toBeOnTheScreen();
+  });
+});
+
+describe("an exercise chosen in the library", () => {
+  it("is appended to a restored draft, with its row open", async () => {
+    const { unmount } = await renderBuilder("new");
+    await addExercises("Bird Dog");
+    await unmount();
+
+    await renderBuilder("new", null, "heel-slide");
+
+    await screen.findByRole("button", { name: /^Heel Slide, 3/, expanded: true });
+    expect(listRowNames()).toEqual(["Bird Dog", "Heel Slide"]);
+  });
+
+  it("is not added a second time", async () => {
+    await renderBuilder("edit", ACTIVE_PROGRAM, "glute-bridge");
+
+    await screen.findByRole("button", { name: /^Glute Bridge, 3/, expanded: true });
+    expect(listRowNames()).toEqual(["Heel Slide", "Glute Bridge", "Bird Dog"]);
   });
 });

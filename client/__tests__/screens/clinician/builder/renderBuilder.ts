@@ -28,17 +28,22 @@ export function mockActiveProgram(program: Program | null) {
   mockApi.onGet("/patients/patient-1/program").reply(200, { program });
 }
 
-export async function renderBuilder(mode: "new" | "edit", activeProgram: Program | null = null) {
+export async function renderBuilder(
+  mode: "new" | "edit",
+  activeProgram: Program | null = null,
+  addedExerciseId?: string,
+) {
   mockFigures();
   mockActiveProgram(activeProgram);
   mockApi
     .onGet("/patients/patient-1")
     .reply(200, buildPatientOverview({ id: "patient-1", displayName: "Helen Brandt" }));
   mockApi.onGet("/exercises").reply(200, EXERCISES);
+  for (const exercise of EXERCISES) mockApi.onGet(`/exercises/${exercise.id}`).reply(200, exercise);
   mockApi.onGet("/stars").reply(200, []);
   const result = await renderScreen(ProgramBuilderScreen, {
     user: buildUser({ role: "clinician" }),
-    params: { patientId: "patient-1", mode },
+    params: { patientId: "patient-1", mode, addedExerciseId },
   });
   await screen.findByRole("button", { name: SAVE_LABEL });
   return result;

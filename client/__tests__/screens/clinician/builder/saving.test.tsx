@@ -45,6 +45,7 @@ it("edits the latest version when the cached one was replaced, as by a recommend
   await waitFor(() => expect(queryClient.isFetching()).toBe(1));
 
   programResponse.resolve([200, { program: { ...ACTIVE_PROGRAM, id: "program-2", version: 2 } }]);
+  await pressControl("Sunday", "checkbox");
 
   expect((await saveProgram()).body.baseVersion).toBe(2);
 });
@@ -91,11 +92,17 @@ describe("a version conflict", () => {
 
   it("shows what changed and keeps the input", async () => {
     await causeConflict(NEXT_VERSION);
-    expect(await screen.findByText("Reps 10 → 12")).toBeOnTheScreen();
+    expect(await screen.findByText("Heel Slide: Reps 10 → 12")).toBeOnTheScreen();
 
     await pressControl("Keep editing");
 
     expect(getNameField()).toHaveDisplayValue("Knee, phase 2");
+  });
+
+  it("names a changed precaution, which saving would overwrite", async () => {
+    await causeConflict({ ...NEXT_VERSION, precautions: "No weight on the left leg" });
+
+    expect(await screen.findByText("Precautions changed")).toBeOnTheScreen();
   });
 
   it("can be saved on top of the latest version", async () => {
@@ -111,6 +118,7 @@ describe("a version conflict", () => {
     await causeConflict(NEXT_VERSION);
 
     await pressControl("Edit the latest version instead");
+    await pressControl("Sunday", "checkbox");
 
     expect((await saveProgram()).body).toMatchObject({
       baseVersion: 2,
@@ -150,6 +158,14 @@ describe("the draft", () => {
     await renderBuilder("edit", { ...ACTIVE_PROGRAM, id: "program-2", version: 2 });
 
     expect((await saveProgram()).body.baseVersion).toBe(1);
+  });
+
+  it("says when the program has changed since it was started", async () => {
+    await (await renderRenamedProgram()).unmount();
+
+    await renderBuilder("edit", { ...ACTIVE_PROGRAM, id: "program-2", version: 2 });
+
+    expect(screen.getByText(/Helen’s program has changed since/)).toBeOnTheScreen();
   });
 
   it("can be discarded", async () => {

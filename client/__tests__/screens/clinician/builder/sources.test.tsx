@@ -74,7 +74,7 @@ it("copies another patient's program without notes or precautions", async () => 
   await renderBuilder("new");
 
   await pressControl(/^Another patient’s program/);
-  await pressControl(/^Owen Price/);
+  await pressControl(/Owen Price/);
   await waitFor(() => expect(listRowNames()).toHaveLength(3));
 
   expect((await saveProgram()).body.program).toMatchObject({

@@ -11,13 +11,10 @@ import { countDaysBetween, type CalendarDate } from "../../../lib/dates";
 import { useBuilder } from "./BuilderContext";
 import { BuilderMenu } from "./BuilderMenu";
 import { FrequencySheet } from "./FrequencySheet";
-import { PatientPicker } from "./PatientPicker";
-import { ProgramPreview } from "./ProgramPreview";
 import { SaveTemplateSheet } from "./SaveTemplateSheet";
-import { TemplatePicker } from "./TemplatePicker";
 
-/** The sheets and modals that concern the program as a whole. */
-export function BuilderOverlays(): ReactElement {
+/** The sheets that concern the program as a whole. */
+export function BuilderSheets(): ReactElement {
   const { t } = useTranslation(["builder", "common"]);
   const showToast = useToast();
   const { editor, today, overlay, setOverlay } = useBuilder();
@@ -61,9 +58,6 @@ export function BuilderOverlays(): ReactElement {
         />
       </BottomSheet>
       {overlay === "saveTemplate" && <SaveTemplateSheet onClose={close} />}
-      {overlay === "templatePicker" && <TemplatePicker onClose={close} />}
-      {overlay === "patientPicker" && <PatientPicker onClose={close} />}
-      {overlay === "preview" && <ProgramPreview onClose={close} />}
     </>
   );
 }
