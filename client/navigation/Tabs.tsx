@@ -6,8 +6,8 @@ import type { IconName } from "../components/Icon";
 import { createTabIcon, TabBar } from "../components/TabBar";
 import { AREAS } from "./areas";
 import type { TabName } from "./routes";
-import { useMessagesBadgeCount } from "./screens/messages";
-import { useAlertsBadgeCount } from "./screens/patients";
+import { useMessagesBadgeCount } from "./areas/messages";
+import { useAlertsBadgeCount } from "./areas/patients";
 
 interface TabDefinition {
   name: TabName;

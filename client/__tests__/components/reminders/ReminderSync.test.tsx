@@ -4,7 +4,7 @@ import { profileKey } from "../../../api/account";
 import { ReminderSync } from "../../../components/reminders/ReminderSync";
 import { useQueue } from "../../../hooks/useQueue";
 import { MAX_PENDING_REMINDERS } from "../../../lib/reminders";
-import { progressArea } from "../../../navigation/screens/progress";
+import { progressArea } from "../../../navigation/areas/progress";
 import { buildFacts, buildFinishedSessionWrite } from "../../support/adherenceFacts";
 import { buildUser } from "../../support/builders";
 import { createFakeServices } from "../../support/fakeServices";
