@@ -1,13 +1,11 @@
-import { listNotifications, openTab } from "./support/app";
+import { listNotifications, openTab, pressButton, waitForHeading } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { recordSession } from "./support/history";
-import { completeExercise, completeSession, pressButton } from "./support/session";
+import { completeExercise, completeSession } from "./support/session";
 
-test("Acceptance 1: Invite and link", async ({ api, openApp }) => {
+test("acceptance check 1: invite and link", async ({ api, openApp }) => {
   const clinicianPage = await openApp(await api.createClinician());
-  await expect(
-    clinicianPage.getByRole("heading", { name: "Invite your first patient" }),
-  ).toBeVisible();
+  await waitForHeading(clinicianPage, "Invite your first patient");
   await pressButton(clinicianPage, "Invite patient");
   const code = await clinicianPage.getByRole("group", { name: "Invite code" }).textContent();
 
@@ -20,14 +18,14 @@ test("Acceptance 1: Invite and link", async ({ api, openApp }) => {
   await expect(clinicianPage.getByRole("button", { name: "Helen Brandt" })).toBeVisible();
 });
 
-test("Acceptance 5: High-pain alert", async ({ api, openApp, server }) => {
+test("acceptance check 5: high-pain alert", async ({ api, openApp, server }) => {
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, {
     prescriptions: [{ exercise: "Heel Slide" }, { exercise: "Glute Bridge" }],
   });
   const clinicianPage = await openApp(clinician);
   await openTab(clinicianPage, "Alerts");
-  await expect(clinicianPage.getByRole("heading", { name: "No open alerts" })).toBeVisible();
+  await waitForHeading(clinicianPage, "No open alerts");
 
   const patientPage = await openApp(patient);
   await pressButton(patientPage, "Start session");
@@ -45,10 +43,10 @@ test("Acceptance 5: High-pain alert", async ({ api, openApp, server }) => {
   expect(await listNotifications(clinicianPage)).toMatchObject([{ title: "New alert" }]);
 
   await acknowledgeButton.click();
-  await expect(clinicianPage.getByRole("heading", { name: "No open alerts" })).toBeVisible();
+  await waitForHeading(clinicianPage, "No open alerts");
 });
 
-test("Acceptance 7: Progression recommendation", async ({ api, openApp }) => {
+test("acceptance check 7: progression recommendation", async ({ api, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
   const program = await api.assignProgram(clinician, patient, { startDate: "2027-02-27" });
   await recordSession(patient, program, "2027-02-27", [{ pain: 2, rpe: 4 }]);
@@ -60,7 +58,7 @@ test("Acceptance 7: Progression recommendation", async ({ api, openApp }) => {
 
   const page = await openApp(clinician);
   await page.getByRole("button", { name: "Helen Brandt" }).click();
-  await expect(page.getByRole("heading", { name: "Consider increasing reps to 12" })).toBeVisible();
+  await waitForHeading(page, "Consider increasing reps to 12");
 
   await pressButton(page, "Apply suggestion for Heel Slide");
   await openTab(page, "Versions");
@@ -76,7 +74,7 @@ test("a finished session appears on an open patient without a refresh", async ({
   const clinicianPage = await openApp(clinician);
   await clinicianPage.getByRole("button", { name: "Helen Brandt" }).click();
   await openTab(clinicianPage, "Sessions");
-  await expect(clinicianPage.getByRole("heading", { name: "No sessions yet" })).toBeVisible();
+  await waitForHeading(clinicianPage, "No sessions yet");
 
   await completeSession(await openApp(patient), [{ pain: 2, effort: 4, note: "Easier today" }]);
 
@@ -110,7 +108,7 @@ test("ending a link removes the patient from the list", async ({ api, openApp })
     .getByRole("button", { name: "End link" })
     .click();
 
-  await expect(page.getByRole("heading", { name: "Invite your first patient" })).toBeVisible();
+  await waitForHeading(page, "Invite your first patient");
 });
 
 test("an open patient closes when the patient ends the link", async ({ api, openApp }) => {
@@ -121,5 +119,5 @@ test("an open patient closes when the patient ends the link", async ({ api, open
 
   await patient.delete(`/links/${link.id}`);
 
-  await expect(page.getByRole("heading", { name: "No longer linked" })).toBeVisible();
+  await waitForHeading(page, "No longer linked");
 });

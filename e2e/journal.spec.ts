@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import { openTab, setOffline } from "./support/app";
+import { openTab, pressButton, setOffline, waitForHeading } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { recordJournalEntry } from "./support/history";
-import { pressButton, setScore } from "./support/session";
+import { setScore } from "./support/session";
 
 async function createEntry(page: Page, pain: number, notes: string) {
   await pressButton(page, "New entry");
@@ -21,7 +21,7 @@ async function editNotes(page: Page, notes: string) {
   await expect(page.getByRole("button", { name: "New entry" })).toBeVisible();
 }
 
-test("Acceptance 8: Journal edit window", async ({ api, clock, openApp }) => {
+test("acceptance check 8: journal edit window", async ({ api, clock, openApp }) => {
   const patient = await api.createPatient();
   const page = await openApp(patient);
   await openTab(page, "Journal");
@@ -67,7 +67,7 @@ test("a deleted entry leaves the journal and the server", async ({ api, openApp 
   await pressButton(page, "Delete entry");
   await pressButton(page, "Delete");
 
-  await expect(page.getByRole("heading", { name: "How are you feeling?" })).toBeVisible();
+  await waitForHeading(page, "How are you feeling?");
   await expect
     .poll(() => patient.get(`/patients/${patient.user.id}/journal`))
     .toMatchObject({ items: [] });

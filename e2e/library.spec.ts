@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { REGION_COLORS, REGIONS } from "../client/constants/regions";
-import { openTab, setOffline, waitForStoredCache } from "./support/app";
+import { openTab, setOffline, waitForHeading, waitForStoredCache } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { attachPhoto, chooseMedia, openExercise, waitForThumbnails } from "./support/library";
 
@@ -84,7 +84,7 @@ test("a custom exercise with a photo reaches the patient", async ({ api, openApp
   await page.getByLabel("Get ready, step 1").fill("Face the bottom step.");
   await page.getByLabel("Do the exercise, step 1").fill("Lean onto your front leg.");
   await page.getByRole("button", { name: "Save exercise" }).click();
-  await expect(page.getByRole("heading", { name: "Garden Step Lunge" })).toBeVisible();
+  await waitForHeading(page, "Garden Step Lunge");
   await api.assignProgram(clinician, patient, {
     prescriptions: [{ exercise: "Garden Step Lunge" }],
   });
@@ -142,7 +142,7 @@ test("a copy of a built-in exercise plays the clinician's own video", async ({ a
   await expect(page.getByRole("img", { name: "Your video" })).toBeVisible();
   await page.getByRole("button", { name: "Save exercise" }).click();
 
-  await expect(page.getByRole("heading", { name: "Heel Slide (copy)" })).toBeVisible();
+  await waitForHeading(page, "Heel Slide (copy)");
   await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
   await expect(page.locator("video")).toHaveJSProperty("paused", false);
 });

@@ -9,7 +9,7 @@ import { openThread, sendMessages } from "./support/messages";
 
 const getComposer = (page: Page) => page.getByRole("textbox", { name: "Message" });
 
-test("Acceptance check 10: Shared PDF", async ({ api, openApp }) => {
+test("acceptance check 10: shared PDF", async ({ api, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, {
     prescriptions: [

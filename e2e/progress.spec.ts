@@ -1,13 +1,13 @@
-import { listNotifications, openTab, setOffline } from "./support/app";
+import { listNotifications, openTab, pressButton, setOffline } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { completeSession, pressButton } from "./support/session";
+import { completeSession } from "./support/session";
 
 const PROGRAM = {
   weekdays: [1, 3, 5],
   prescriptions: [{ exercise: "Heel Slide", sets: 1, reps: 2 }],
 };
 
-test("Acceptance 6: Adherence and streak", async ({ api, clock, openApp }) => {
+test("acceptance check 6: adherence and streak", async ({ api, clock, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, PROGRAM);
   const page = await openApp(patient);

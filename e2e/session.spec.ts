@@ -2,9 +2,15 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { openTab, setOffline, waitForStoredCache } from "./support/app";
+import {
+  openTab,
+  pressButton,
+  setOffline,
+  waitForHeading,
+  waitForStoredCache,
+} from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { completeExercise, completeSession, pressButton, setScore } from "./support/session";
+import { completeExercise, completeSession, setScore } from "./support/session";
 
 const EXERCISE_NAMES = ["Heel Slide", "Glute Bridge", "Wall Slide", "Straight Leg Raise"];
 
@@ -47,7 +53,7 @@ test("acceptance check 9: offline session", async ({ api, openApp }) => {
 
   await setOffline(page, true);
   await completeSession(page, [{ effort: 4, pain: 2, note: "Easier than last week" }, { pain: 1 }]);
-  await expect(page.getByRole("heading", { name: "Done for today" })).toBeVisible();
+  await waitForHeading(page, "Done for today");
   await expect(page.getByText("Saved on this phone", { exact: true })).toBeVisible();
   await setOffline(page, false);
   await expect(page.getByText("Sent", { exact: true })).toBeVisible();
@@ -95,7 +101,7 @@ test("resumes at exercise 3 with both logs after a reload", async ({ api, openAp
   await page.reload();
   await pressButton(page, "Resume session");
 
-  await expect(page.getByRole("heading", { name: "Exercise 3 of 4" })).toBeVisible();
+  await waitForHeading(page, "Exercise 3 of 4");
   await expect(page.getByLabel("Set 2 of 3")).toBeVisible();
   await expect(page.getByRole("timer")).toHaveAccessibleName(/^Paused/);
   await expect
@@ -117,11 +123,11 @@ test("opens cold after a week offline, and keeps a session until it reconnects",
   await page.reload();
   await expect(page.getByText("Offline", { exact: true })).toBeVisible();
   await pressButton(page, "Start session");
-  await expect(page.getByRole("heading", { name: "Get into position" })).toBeVisible();
+  await waitForHeading(page, "Get into position");
   await expect(page.getByRole("img", { name: /Heel Slide/ })).toBeVisible();
   await completeExercise(page, { pain: 2 });
   await pressButton(page, "Finish");
-  await expect(page.getByRole("heading", { name: "Done for today" })).toBeVisible();
+  await waitForHeading(page, "Done for today");
 
   await page.reload();
   await openTab(page, "Progress");
@@ -198,5 +204,5 @@ test("accepts an offline session of a version that was replaced meanwhile", asyn
 
   await expect(page.getByText("Sent", { exact: true })).toBeVisible();
   await expect(page.getByText("10 → 12")).toBeVisible();
-  await expect(page.getByRole("heading", { name: "Done for today" })).toBeVisible();
+  await waitForHeading(page, "Done for today");
 });

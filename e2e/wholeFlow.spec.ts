@@ -3,9 +3,10 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 
 import { createEmailAddress } from "./support/api";
+import { pressButton, waitForHeading } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { openBuilder } from "./support/library";
-import { completeSession, pressButton } from "./support/session";
+import { completeSession } from "./support/session";
 
 async function signUp(page: Page, role: string, name: string) {
   await pressButton(page, "Create account");
@@ -41,9 +42,9 @@ test("invites, prescribes, exercises and reviews through the screens alone", asy
   await pressButton(clinician, "Add 1 exercise");
   await clinician.getByRole("button", { name: /^Save and assign/ }).click();
 
-  await expect(patient.getByRole("heading", { name: "Knee, first week" })).toBeVisible();
+  await waitForHeading(patient, "Knee, first week");
   await completeSession(patient, [{ effort: 4, pain: 2, note: "Stiff at first, then easier" }]);
-  await expect(patient.getByRole("heading", { name: "Done for today" })).toBeVisible();
+  await waitForHeading(patient, "Done for today");
 
   await expect(clinician.getByText("Stiff at first, then easier").first()).toBeVisible();
 });
