@@ -1,18 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { ColorToken } from "../constants/palettes";
 import { Radius, Spacing } from "../constants/theme";
+import { TONE_COLORS } from "../constants/tones";
 import { useTheme } from "../hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-
-export const TONE_COLORS = {
-  neutral: { content: "text", fill: "controlFill" },
-  accent: { content: "accent", fill: "surfaceAccent" },
-  warning: { content: "warning", fill: "warningSurface" },
-  danger: { content: "danger", fill: "dangerSurface" },
-} as const satisfies Record<string, { content: ColorToken; fill: ColorToken }>;
 
 interface BadgeProps {
   label: string;

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Radius, Spacing } from "../constants/theme";
+import { TONE_COLORS } from "../constants/tones";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useTheme } from "../hooks/useTheme";
-import { TONE_COLORS } from "./Badge";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";

@@ -10,7 +10,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_SPRING = { mass: 0.4, stiffness: 420, damping: 24 };
 const PRESSED_OPACITY_LOSS = 0.25;
 
-export interface PressableScaleProps extends Omit<PressableProps, "style" | "children"> {
+interface PressableScaleProps extends Omit<PressableProps, "style" | "children"> {
   /**
    * Must contain the visible texts in order, so that voice control finds the control (WCAG 2.5.3).
    * Pass `undefined` for a row or card: the platform then reads its texts and their own labels.

@@ -1,23 +1,17 @@
-import Slider from "@react-native-community/slider";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MAX_SCORE, SCORE_COLOR_TOKENS, type ScoreKind } from "../constants/scores";
-import { Radius, Size, Spacing } from "../constants/theme";
-import { createThemedStyles } from "../hooks/createThemedStyles";
-import { useTheme } from "../hooks/useTheme";
+import { Size, Spacing } from "../constants/theme";
+import { useIsNarrow } from "../hooks/useIsNarrow";
 import { isHighPain } from "../lib/pain";
 import { playHaptic } from "../services/haptics";
 import { announceMessage } from "../services/screenReader";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
+import { ScoreTrack } from "./ScoreTrack";
 import { Text } from "./Text";
-
-const THUMB_SIZE = 32;
-
-/** Below this width, divided by the font scale, the buttons move under the title. */
-const MIN_INLINE_WIDTH = 360;
 
 interface ScoreSliderProps {
   kind: ScoreKind;
@@ -35,10 +29,7 @@ function getScoreLevel(score: number): "lowest" | "low" | "middle" | "high" | "h
 
 export function ScoreSlider({ kind, value, onChange }: ScoreSliderProps): ReactElement {
   const { t } = useTranslation("common");
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsNarrow();
   const score = value ?? 0;
   const title = t(`scores.${kind}.title`);
   const noun = t(`scores.${kind}.noun`);
@@ -109,29 +100,7 @@ export function ScoreSlider({ kind, value, onChange }: ScoreSliderProps): ReactE
           commitScore(score + (nativeEvent.actionName === "increment" ? 1 : -1))
         }
       >
-        <View aria-hidden style={styles.sliderArea}>
-          <View style={styles.track}>
-            <View style={[styles.trackFill, { flex: score, backgroundColor: colors[color] }]} />
-            <View style={[styles.thumb, value === null && styles.unsetThumb]} />
-            <View style={{ flex: MAX_SCORE - score }} />
-          </View>
-          {/* The slider handles touch; its track and thumb are transparent over the larger ones above. */}
-          <Slider
-            value={score}
-            minimumValue={0}
-            maximumValue={MAX_SCORE}
-            step={1}
-            tapToSeek
-            thumbSize={THUMB_SIZE}
-            thumbTintColor="transparent"
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            onValueChange={commitScore}
-            // Touching the thumb at 0 changes no value, but it does set an unset score.
-            onSlidingComplete={commitScore}
-            style={styles.slider}
-          />
-        </View>
+        <ScoreTrack value={value} color={color} onChange={commitScore} />
       </View>
       <View style={styles.endLabels}>
         <Text variant="secondary" style={styles.endLabel}>
@@ -145,7 +114,7 @@ export function ScoreSlider({ kind, value, onChange }: ScoreSliderProps): ReactE
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { gap: 0 },
   header: { flexDirection: "row", alignItems: "center" },
   stackedHeader: { gap: Spacing.sm },
@@ -159,34 +128,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stepper: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   value: { minWidth: 56 },
-  sliderArea: { justifyContent: "center" },
-  slider: { height: Size.sessionTouchTarget },
-  track: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    flexDirection: "row",
-    alignItems: "center",
-    height: 8,
-    borderRadius: Radius.pill,
-    backgroundColor: colors.controlFill,
-  },
-  trackFill: {
-    height: "100%",
-    borderTopLeftRadius: Radius.pill,
-    borderBottomLeftRadius: Radius.pill,
-  },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginHorizontal: -1,
-    borderRadius: Radius.pill,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.controlThumb,
-    boxShadow: `0 2px 6px ${colors.shadow}`,
-  },
-  unsetThumb: { borderWidth: 2, borderStyle: "dashed", backgroundColor: colors.surfaceMiddle },
   endLabels: { flexDirection: "row", justifyContent: "space-between", gap: Spacing.md },
   endLabel: { flexShrink: 1 },
-}));
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { clamp } from "react-native-reanimated";
 
 import { Fonts, Radius, Size, Spacing } from "../constants/theme";
@@ -22,7 +22,6 @@ interface StepperProps {
   max: number;
   step?: number;
   accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A row with an integer in `min..=max`, stepped or typed. Typed values are clamped. */
@@ -34,7 +33,6 @@ export function Stepper({
   max,
   step = 1,
   accessibilityLabel = label,
-  style,
 }: StepperProps): ReactElement {
   const { t } = useTranslation("common");
   const styles = useStyles();
@@ -60,7 +58,7 @@ export function Stepper({
   }
 
   return (
-    <View style={[styles.stepper, style]}>
+    <View style={styles.stepper}>
       <Text style={styles.label}>{label}</Text>
       <View style={styles.control}>
         <IconButton

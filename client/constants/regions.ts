@@ -1,3 +1,7 @@
+import type { Region } from "../api/generated";
+
+export type { Region };
+
 export const REGIONS = [
   "neck",
   "shoulder",
@@ -7,9 +11,7 @@ export const REGIONS = [
   "ankle",
   "core",
   "other",
-] as const;
-
-export type Region = (typeof REGIONS)[number];
+] as const satisfies readonly Region[];
 
 /** Identical in both themes. Always shown with the region's name, never alone. */
 export const REGION_COLORS: Record<Region, string> = {
