@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { Banner } from "./Banner";
 import type { QueryStateSource } from "./QueryState";
@@ -12,7 +13,9 @@ export function RefreshFailedBanner({
   query: QueryStateSource<unknown>;
 }): ReactElement | null {
   const { t } = useTranslation("common");
-  if (!useIsOnline() || !query.isError || query.data === undefined) return null;
+  const isVisible = useIsOnline() && query.isError && query.data !== undefined;
+  useAnnouncement(isVisible ? t("refreshFailed") : undefined);
+  if (!isVisible) return null;
   return (
     <Banner
       tone="warning"

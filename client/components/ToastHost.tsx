@@ -1,12 +1,13 @@
-import { NavigationContext } from "@react-navigation/native";
-import { use, useCallback, useSyncExternalStore, type ReactElement } from "react";
-import { View } from "react-native";
+import { use, type ReactElement } from "react";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { Radius, Size, Spacing } from "../constants/theme";
 import { ToastStateContext } from "../context/ToastContext";
 import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useBottomInset } from "../hooks/useBottomInset";
 import { useHasLargeText } from "../hooks/useFontScale";
+import { useIsScreenFocused } from "../hooks/useIsScreenFocused";
 import { useToast } from "../hooks/useToast";
 import { Icon } from "./Icon";
 import { PressableScale } from "./PressableScale";
@@ -14,28 +15,12 @@ import { Text } from "./Text";
 
 const TONE_ICONS = { neutral: "info", success: "check-circle", error: "alert-circle" } as const;
 
-/** Like `useIsFocused`, but returns true outside a navigator instead of throwing. */
-function useIsScreenFocused(): boolean {
-  const navigation = use(NavigationContext);
-  const subscribeToFocus = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener("focus", onChange);
-      const removeBlurListener = navigation?.addListener("blur", onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
-}
-
-/** Renders the current toast `bottomOffset` points above the bottom of the focused screen. */
+/** Renders the current toast `bottomOffset` points above the bottom of the focused screen. It rises with the keyboard. */
 export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const toast = use(ToastStateContext);
   const showToast = useToast();
   const isFocused = useIsScreenFocused();
+  const bottomInset = useBottomInset();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   if (!toast || !isFocused) return null;
@@ -43,7 +28,8 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   const { message, tone = "neutral", action } = toast;
   const color = tone === "error" ? "onBadge" : "onPrimary";
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
       style={[styles.host, !action && styles.passThrough, { bottom: bottomOffset + Spacing.md }]}
     >
       <Animated.View
@@ -75,7 +61,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
           </PressableScale>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

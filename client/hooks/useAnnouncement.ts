@@ -1,10 +1,22 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 
 import { announceMessage } from "../services/screenReader";
+import { useIsScreenFocused } from "./useIsScreenFocused";
 
-/** Announces `message` to the screen reader each time it changes to a non-empty value. */
+/**
+ * Announces each new non-empty `message` to the screen reader once. Covered screens and other tabs
+ * stay mounted, so theirs waits until they have the focus.
+ */
 export function useAnnouncement(message: string | undefined): void {
+  const isFocused = useIsScreenFocused();
+  const announcedMessage = useRef<string>(undefined);
+
   useEffect(() => {
-    if (message) announceMessage(message);
-  }, [message]);
+    if (!message) {
+      announcedMessage.current = undefined;
+    } else if (isFocused && message !== announcedMessage.current) {
+      announcedMessage.current = message;
+      announceMessage(message);
+    }
+  }, [message, isFocused]);
 }

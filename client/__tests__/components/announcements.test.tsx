@@ -1,10 +1,15 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { ErrorState } from "../../components/ErrorState";
 import { FieldError } from "../../components/FieldError";
 import { OfflineAnnouncer } from "../../components/OfflineAnnouncer";
+import { RefreshFailedBanner } from "../../components/RefreshFailedBanner";
 import { ScoreSlider } from "../../components/ScoreSlider";
 import { Screen } from "../../components/Screen";
 import { Stepper } from "../../components/Stepper";
+import { TabBar } from "../../components/TabBar";
+import { TAB_ROLE } from "../../constants/accessibility";
 import { listAnnouncements } from "../support/announcements";
 import { renderScreen, setOnline } from "../support/render";
 
@@ -23,6 +28,39 @@ test("a lost connection is announced once, however many screens are mounted", as
 test("a field's error is announced", async () => {
   await renderScreen(<FieldError message="Choose a region" />);
   expect(listAnnouncements()).toEqual(["Choose a region"]);
+});
+
+test("a failed refresh is announced", async () => {
+  await renderScreen(
+    <RefreshFailedBanner query={{ data: [], isError: true, refetch: jest.fn() }} />,
+  );
+  expect(listAnnouncements()).toEqual(["Couldn’t refresh, so this may be out of date."]);
+});
+
+describe("an error on a tab in the background", () => {
+  const Tab = createBottomTabNavigator();
+  const EmptyTab = () => null;
+  const FailedTab = () => <ErrorState onRetry={jest.fn()} />;
+
+  beforeEach(() =>
+    renderScreen(
+      <Tab.Navigator screenOptions={{ lazy: false }} tabBar={(props) => <TabBar {...props} />}>
+        <Tab.Screen name="First" component={EmptyTab} />
+        <Tab.Screen name="Second" component={FailedTab} />
+      </Tab.Navigator>,
+    ),
+  );
+
+  test("is not announced", () => {
+    expect(listAnnouncements()).toEqual([]);
+  });
+
+  test("is announced once, however often the tab is opened", async () => {
+    for (const name of ["Second", "First", "Second"]) {
+      await fireEvent.press(screen.getByRole(TAB_ROLE, { name }));
+    }
+    expect(listAnnouncements()).toEqual(["Couldn’t load this"]);
+  });
 });
 
 test.each([
