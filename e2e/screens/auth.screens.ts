@@ -25,6 +25,11 @@ test("Welcome and sign-in", async ({ openApp, capture }) => {
   await page.getByRole("button", { name: "Send code" }).click();
   await expect(page.getByLabel("Code from the email")).toBeVisible();
   await capture(page, "reset-password");
+  await page.getByLabel("Code from the email").fill("000000");
+  await page.getByLabel("New password", { exact: true }).fill("a long password");
+  await page.getByRole("button", { name: "Set new password" }).click();
+  await expect(page.getByText("That code is wrong or has expired.")).toBeVisible();
+  await capture(page, "reset-password-error");
 });
 
 test("Sign-up and disclaimer", async ({ openApp, capture }) => {

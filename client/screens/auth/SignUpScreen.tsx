@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useRef, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { useSignUpMutation } from "../../api/auth";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
@@ -11,14 +13,15 @@ import { SectionLabel } from "../../components/SectionLabel";
 import { useUnsavedChangesGuard } from "../../hooks/useUnsavedChangesGuard";
 import { signUpSchema } from "../../lib/accountSchemas";
 import { EMAIL_FIELD_PROPS, getNextFieldProps, NAME_FIELD_PROPS } from "./fieldProps";
-import { showSubmitError } from "./showSubmitError";
 import { NewPasswordField } from "./NewPasswordField";
 import { RoleField } from "./RoleField";
+import { showSubmitError } from "./showSubmitError";
 import { SubmitFooter } from "./SubmitFooter";
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation("auth");
   const signUp = useSignUpMutation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: "", email: "", password: "" },
@@ -31,25 +34,27 @@ export function SignUpScreen(): ReactElement {
     }),
   );
 
+  function revealRoleField(): void {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <Screen
+      scrollRef={scrollRef}
       title={t("signUp.title")}
       leading="back"
       footer={
         <SubmitFooter
           label={t("signUp.submit")}
           busy={signUp.isPending}
-          error={errors.root?.message ?? errors.role?.message}
+          error={errors.root?.message}
           onSubmit={submit}
         />
       }
     >
       <SectionLabel>{t("signUp.roleLabel")}</SectionLabel>
-      <Controller
-        control={control}
-        name="role"
-        render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
-      />
+      <RoleField control={control} onFocus={revealRoleField} />
       <SectionLabel>{t("signUp.detailsLabel")}</SectionLabel>
       <FormTextField
         control={control}

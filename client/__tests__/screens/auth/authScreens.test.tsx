@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { AcceptDisclaimerScreen } from "../../../screens/auth/AcceptDisclaimerScreen";
 import { ForgotPasswordScreen } from "../../../screens/auth/ForgotPasswordScreen";
@@ -51,6 +52,14 @@ describe("Sign-up", () => {
       expect(await screen.findByText(message)).toBeOnTheScreen();
     }
     expect(mockApi.history.post).toEqual([]);
+  });
+
+  test("scrolls to the role choice when it is missing", async () => {
+    await renderScreen(SignUpScreen);
+    await fillFields({ "Full name": "Dana", Email: params.email, Password: "a long password" });
+    jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await pressButton("Create account");
+    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 }));
   });
 
   test("sends tidied input with the phone's time zone and signs in", async () => {
