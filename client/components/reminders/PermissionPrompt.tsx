@@ -7,6 +7,7 @@ import { useNotificationPermission } from "../../hooks/useNotificationPermission
 import { useStoredValue } from "../../hooks/useStoredValue";
 import { useToday } from "../../hooks/useToday";
 import { findNextScheduledDate } from "../../lib/adherence";
+import { formatTimeOfDay } from "../../lib/dateFormat";
 import { addCalendarDays } from "../../lib/dates";
 import { PromptCard } from "./PromptCard";
 
@@ -31,7 +32,7 @@ export function PermissionPrompt(): ReactElement | null {
     <PromptCard
       icon="bell"
       title={t("permission.title")}
-      message={t("permission.message", { time: user.reminderTime })}
+      message={t("permission.message", { time: formatTimeOfDay(user.reminderTime) })}
       acceptLabel={t("permission.accept")}
       declineLabel={t("permission.decline")}
       onAccept={() => {
