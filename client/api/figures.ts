@@ -1,14 +1,22 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { hoursToMilliseconds } from "date-fns";
 
 import { useServices } from "../hooks/useServices";
+import type { Tempo } from "../lib/exerciseTimeline";
 import type { Services } from "../services/types";
 import {
   getFigureAnimation,
   listFigureThumbnails,
   type Animation,
+  type BodySide,
   type Drawing,
   type FigureThumbnail,
+  type Prescription,
 } from "./generated";
 import { createStoredResourceOptions } from "./storedResource";
 
@@ -16,6 +24,15 @@ export type FigureSide = "left" | "right";
 
 /** Figures change only with a server release. */
 const FIGURE_STALE_TIME_MS = hoursToMilliseconds(12);
+
+/** An exercise for each side starts on the left. */
+export function getFigureSide(bodySide: BodySide | null | undefined): FigureSide {
+  return bodySide === "left" || bodySide === "each" ? "left" : "right";
+}
+
+function getAnimationKey(figureId: string, side: FigureSide): string[] {
+  return ["figures", "animation", figureId, side];
+}
 
 export function createThumbnailsOptions(services: Services): UseQueryOptions<FigureThumbnail[]> {
   return {
@@ -35,7 +52,7 @@ export function createAnimationOptions(
 ): UseQueryOptions<Animation> {
   return {
     ...createStoredResourceOptions<Animation>(services, {
-      queryKey: ["figures", "animation", figureId, side],
+      queryKey: getAnimationKey(figureId, side),
       fileName: `figure-${figureId}-${side}.json`,
       request: (options) =>
         getFigureAnimation({ ...options, path: { id: figureId }, query: { side } }),
@@ -55,4 +72,16 @@ export function useFigureAnimationQuery(
   side: FigureSide,
 ): UseQueryResult<Animation> {
   return useQuery(createAnimationOptions(useServices(), figureId, side));
+}
+
+/** The tempo of the figure that demonstrates the exercise. Undefined unless that figure is loaded. */
+export function getCachedTempo(
+  queryClient: QueryClient,
+  { exercise, bodySide }: Pick<Prescription, "exercise" | "bodySide">,
+): Tempo | undefined {
+  if (!exercise.figureId || exercise.mediaId) return undefined;
+  const animation = queryClient.getQueryData<Animation>(
+    getAnimationKey(exercise.figureId, getFigureSide(bodySide)),
+  );
+  return animation && { durationMs: animation.durationMs, isCyclic: animation.isCyclic };
 }

@@ -12,11 +12,12 @@ export interface PathSink {
 
 /**
  * Maps one repetition (0 is the start pose, 1 the end pose, 2 the start pose again) to the frames'
- * 0..1. A cyclic movement, such as a circle, plays once through and never backwards.
+ * 0..1, slowing down at both poses. A cyclic movement, such as a circle, plays once through at a
+ * constant speed.
  */
 export function getFrameProgress(repetitionProgress: number, isCyclic: boolean): number {
   "worklet";
-  return isCyclic ? repetitionProgress / 2 : 1 - Math.abs(1 - repetitionProgress);
+  return isCyclic ? repetitionProgress / 2 : (1 - Math.cos(Math.PI * repetitionProgress)) / 2;
 }
 
 /** Blends the two frames around `progress`, which is clamped to 0..1. Frames are equally spaced. */

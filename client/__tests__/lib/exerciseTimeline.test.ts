@@ -8,6 +8,18 @@ it("holds once in each repetition", () => {
   );
 });
 
+it.each([
+  ["a reversing movement", 0, false, "move 900, release 900"],
+  ["a cyclic movement", 0, true, "cycle 900"],
+  ["a cyclic movement with a hold", 5, true, "move 450, hold 5000, release 450"],
+])("paces %s at its tempo", (_, holdSeconds, isCyclic, expected) => {
+  const [, ...steps] = buildTimeline(
+    { sets: 1, reps: 1, holdSeconds },
+    { durationMs: 900, isCyclic },
+  );
+  expect(steps.map(({ phase, durationMs }) => `${phase} ${durationMs}`).join(", ")).toBe(expected);
+});
+
 it("rests between sets and not after the last", () => {
   expect(listPhases({ sets: 2, reps: 1, holdSeconds: 0 }).join(" ")).toBe(
     "getReady move release rest move release",

@@ -98,7 +98,7 @@ export const ANIMATION: Animation = {
   width: 960,
   height: 720,
   isCyclic: false,
-  durationMs: 1500,
+  durationMs: 2000,
   shapes: [{ role: "highlight", shade: 0, offset: 0, pointCount: 3 }],
   frames: [
     { coordinates: [0, 0, 100, 0, 100, 100], drawOrder: [0] },

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Exercise } from "../../api/generated";
 import { REGIONS } from "../../constants/regions";
 import { bodySideSchema } from "../dose";
-import { buildTimeline, type Step } from "../exerciseTimeline";
+import { buildTimeline, type Step, type Tempo } from "../exerciseTimeline";
 import { reduceSession, type SessionEvent } from "./sessionMachine";
 import type { SessionState } from "./sessionState";
 
@@ -47,7 +47,7 @@ export interface ActiveSession {
   state: SessionState;
 }
 
-const timelines = new WeakMap<SessionPrescription, readonly Step[]>();
+const timelines = new WeakMap<SessionPrescription, { tempo: Tempo; steps: readonly Step[] }>();
 
 export function getPrescription(
   { program, state }: ActiveSession,
@@ -61,9 +61,12 @@ export function getPrescription(
 /** Memoized, so that a step keeps its identity between events. */
 function getTimeline(session: ActiveSession): readonly Step[] {
   const prescription = getPrescription(session);
-  const timeline = timelines.get(prescription) ?? buildTimeline(prescription);
-  timelines.set(prescription, timeline);
-  return timeline;
+  const { tempo } = session.state;
+  const cached = timelines.get(prescription);
+  if (cached?.tempo === tempo) return cached.steps;
+  const steps = buildTimeline(prescription, tempo);
+  timelines.set(prescription, { tempo, steps });
+  return steps;
 }
 
 /** The running or paused step, or `null` in any other stage. */

@@ -1,11 +1,12 @@
 import { i18n } from "../../locales/i18n";
 import { describeDose } from "../dose";
-import { isBreak, type Step } from "../exerciseTimeline";
+import { getRepetitionMs, isBreak, type Step } from "../exerciseTimeline";
 import { getCurrentStep, getPrescription, type ActiveSession } from "./activeSession";
 
 const HOLD_WARNING_SECONDS = 10;
 const BREAK_WARNING_SECONDS = 4;
 const MIN_WARNED_BREAK_SECONDS = 15;
+const MIN_CUE_DISPLAY_MS = 8_000;
 
 export interface Cue {
   text: string;
@@ -21,6 +22,7 @@ function getStepText({ phase, set, rep, side, durationMs }: Step, hasHold: boole
         ? i18n.t("session:speech.getReadySide", { side: sideName })
         : i18n.t("session:speech.getReady");
     case "move":
+    case "cycle":
       return String(rep);
     case "hold":
       return i18n.t("session:speech.hold");
@@ -31,6 +33,15 @@ function getStepText({ phase, set, rep, side, durationMs }: Step, hasHold: boole
     case "changeSide":
       return i18n.t("session:speech.changeSide", { side: sideName });
   }
+}
+
+/** The cue to show or say in `step`. Each set starts at the next cue, and each stays long enough to read. */
+export function getPerformanceCue(session: ActiveSession, { set, rep }: Step): string | undefined {
+  const prescription = getPrescription(session);
+  const cues = prescription.exercise.performanceCues;
+  const repetitionMs = getRepetitionMs(prescription, session.state.tempo);
+  const repsPerCue = Math.ceil(MIN_CUE_DISPLAY_MS / repetitionMs);
+  return cues[(set - 1 + Math.floor((rep - 1) / repsPerCue)) % cues.length];
 }
 
 /** What to say on reaching the session's current stage or step. */
@@ -55,9 +66,7 @@ export function getCue(session: ActiveSession): Cue | null {
   const text = step && getStepText(step, prescription.holdSeconds > 0);
   if (!text) return null;
   if (!isBreak(step)) return { text, isAnnounced: false };
-  // A break has time for one performance cue, and each set takes the next.
-  const cues = prescription.exercise.performanceCues;
-  return announce([text, cues[(step.set - 1) % cues.length]].filter(Boolean).join(" "));
+  return announce([text, getPerformanceCue(session, step)].filter(Boolean).join(" "));
 }
 
 /** What to say shortly before a long hold or break ends. */

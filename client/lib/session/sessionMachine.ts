@@ -1,11 +1,12 @@
-import type { Step } from "../exerciseTimeline";
+import { DEFAULT_TEMPO, type Step, type Tempo } from "../exerciseTimeline";
 import { isHighPain } from "../pain";
 import type { Outcome } from "../writes";
 import { applyRunAction, startStep, type Run, type RunAction } from "./exerciseRun";
 import { isFullyLogged, type SessionState, type Stage } from "./sessionState";
 
 export type SessionEvent =
-  | { type: RunAction | "start" | "skip" | "cancelSkip" | "review" | "previous" | "continue" }
+  | { type: "start"; tempo?: Tempo }
+  | { type: RunAction | "skip" | "cancelSkip" | "review" | "previous" | "continue" }
   | { type: "editDraft"; changes: Partial<Outcome> }
   | { type: "logSaved"; outcome: Outcome };
 
@@ -72,12 +73,18 @@ function getNextState(
 ): SessionState {
   const { stage, exerciseIndex } = state;
   switch (event.type) {
-    case "start":
-      return stage.name === "intro" ? enterRun(state, startStep(timeline, 0, now)) : state;
+    case "start": {
+      if (stage.name !== "intro") return state;
+      // The first step is a break, which is the same at every tempo.
+      const run = startStep(timeline, 0, now);
+      return enterRun({ ...state, tempo: event.tempo ?? DEFAULT_TEMPO }, run);
+    }
     case "skip": {
       if (stage.name !== "intro" && stage.name !== "run") return state;
       const run = stage.name === "run" ? applyRunAction(timeline, stage.run, "pause", now) : null;
-      return { ...state, stage: createRatingStage(state, false, run) };
+      // Stopping a repeat must not replace the completed log with a skip.
+      const isCompleted = getSavedOutcome(state)?.completed ?? false;
+      return { ...state, stage: createRatingStage(state, isCompleted, run) };
     }
     case "cancelSkip": {
       if (stage.name !== "rating" || stage.draft.completed) return state;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { DEFAULT_TEMPO, tempoSchema } from "../exerciseTimeline";
 import { outcomeSchema, sessionStatusSchema } from "../writes";
 import { runSchema, type Run } from "./exerciseRun";
 
@@ -34,6 +35,8 @@ export const sessionStateSchema = z.object({
   hasActivity: z.boolean(),
   exerciseIndex: z.int().nonnegative(),
   stage: stageSchema,
+  /** Fixed when an exercise starts. Release 1.0.0 stored none. */
+  tempo: tempoSchema.default(DEFAULT_TEMPO),
   /** One for each prescription, in program order. */
   entries: z.array(entrySchema),
 });
@@ -58,6 +61,7 @@ export function createSessionState(
     hasActivity: false,
     exerciseIndex: 0,
     stage: { name: "intro" },
+    tempo: DEFAULT_TEMPO,
     entries: Array.from({ length: exerciseCount }, () => ({
       logId: createId(),
       revision: 0,

@@ -53,7 +53,7 @@ export class SessionStore extends Store<SessionSnapshot> {
 
   /** Does nothing while another session is in progress. */
   beginSession(program: SessionProgram, scheduledDate: string): Promise<void> {
-    return this.commitOnce(async () => {
+    return this.runCommit(async () => {
       if (this.getOpenSession()) return;
       const exerciseCount = program.prescriptions.length;
       const state = createSessionState(exerciseCount, scheduledDate, Date.now(), randomUUID);
@@ -71,7 +71,7 @@ export class SessionStore extends Store<SessionSnapshot> {
 
   /** Queues the rating step's draft. On rejection the draft stays on screen. */
   saveLog(): Promise<void> {
-    return this.commitOnce(async () => {
+    return this.runCommit(async () => {
       const session = this.getOpenSession();
       if (session?.state.stage.name !== "rating") return;
       this.updateSession(await this.enqueueLog(session, session.state.stage.draft, Date.now()));
@@ -80,7 +80,7 @@ export class SessionStore extends Store<SessionSnapshot> {
 
   /** Saves the session as completed if every exercise has a log, and as partial otherwise. */
   endSession(pain: number | null = null, now: number = Date.now()): Promise<void> {
-    return this.commitOnce(async () => {
+    return this.runCommit(async () => {
       const session = this.getOpenSession();
       if (!session) return;
       const outcome = getExitOutcome(session.state, pain);
@@ -118,12 +118,13 @@ export class SessionStore extends Store<SessionSnapshot> {
     return logged;
   }
 
-  /** A call during a commit, such as a second tap, shares that commit's result. */
-  private commitOnce(commit: () => Promise<void>): Promise<void> {
-    this.pendingCommit ??= commit().finally(() => {
-      this.pendingCommit = undefined;
+  /** Commits run one at a time, so a second tap sees the result of the first and does nothing. */
+  private runCommit(commit: () => Promise<void>): Promise<void> {
+    const result = (this.pendingCommit?.then(commit, commit) ?? commit()).finally(() => {
+      if (this.pendingCommit === result) this.pendingCommit = undefined;
     });
-    return this.pendingCommit;
+    this.pendingCommit = result;
+    return result;
   }
 
   private getOpenSession(): ActiveSession | null {

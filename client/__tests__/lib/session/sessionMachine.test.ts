@@ -139,6 +139,11 @@ describe("logs", () => {
     expect(machine.state.stage.draft).toEqual(RATED);
   });
 
+  it("keeps a completed log when its repeat is skipped", () => {
+    const machine = createMachine().save().send("previous", "start", "skip");
+    expect(machine.state.stage.draft).toEqual(RATED);
+  });
+
   it("does not continue past an exercise without a log", () => {
     expect(createMachine().send("continue").state.exerciseIndex).toBe(0);
   });

@@ -84,6 +84,14 @@ it("resumes paused in the same set after the process dies", async () => {
   expect(session.state.stage.run.pausedAt).not.toBeNull();
 });
 
+it("resumes at the tempo that the exercise started with", async () => {
+  const store = await beginSession();
+  store.dispatch({ type: "start", tempo: { durationMs: 900, isCyclic: true } });
+  dispatchAll(store, "skipRest");
+  const { session } = (await launchStore()).getSnapshot();
+  expect(getCurrentStep(session)).toMatchObject({ phase: "cycle", durationMs: 900 });
+});
+
 it("replaces the log when pain 2 is changed to 3 after going back", async () => {
   const store = await beginSession();
   await logExercise(store, { pain: 2 });
@@ -99,6 +107,16 @@ it("queues one completed session when Finish is tapped twice", async () => {
   await Promise.all([store.endSession(), store.endSession()]);
   await store.endSession();
   expect(writes.filter(({ body }) => body.status === "completed")).toHaveLength(1);
+});
+
+it("ends the session when Exit comes while a log is being saved", async () => {
+  const store = await beginSession();
+  await Promise.all([logExercise(store), store.endSession()]);
+  expect(writes.map(({ kind, body }) => body.status ?? kind)).toEqual([
+    "in_progress",
+    "log",
+    "partial",
+  ]);
 });
 
 it("keeps the draft when the queue cannot store it, and never reuses its revision", async () => {

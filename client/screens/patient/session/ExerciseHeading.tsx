@@ -6,10 +6,10 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { Size, Spacing } from "../../../constants/theme";
+import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession } from "../../../hooks/useSessionStore";
 import { describeDose, formatDoseDetails } from "../../../lib/dose";
 import { getPrescription } from "../../../lib/session/activeSession";
-import { useIsCompact } from "../../../hooks/useIsCompact";
 
 /** Longer names take the smaller title, so that they leave room for the figure. */
 const MAX_TITLE_LENGTH = 22;
@@ -24,7 +24,7 @@ export function ExerciseHeading({ isDoseInWords = false }: ExerciseHeadingProps)
   const navigation = useNavigation();
   const programId = useSession(({ program }) => program.id);
   const prescription = useSession(getPrescription);
-  const { id: exerciseId, name } = prescription.exercise;
+  const { name } = prescription.exercise;
   const isSmall = useIsCompact() || name.length > MAX_TITLE_LENGTH;
 
   return (
@@ -43,11 +43,7 @@ export function ExerciseHeading({ isDoseInWords = false }: ExerciseHeadingProps)
         size={Size.sessionTouchTarget}
         accessibilityLabel={t("header.details", { name })}
         onPress={() =>
-          navigation.navigate("ExerciseDetail", {
-            exerciseId,
-            programId,
-            prescriptionId: prescription.id,
-          })
+          navigation.navigate("ExerciseDetail", { programId, prescriptionId: prescription.id })
         }
       />
     </View>

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
+import { SaveError } from "../../../components/SaveError";
 import { ScoreSlider } from "../../../components/ScoreSlider";
 import { Text } from "../../../components/Text";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
-import { getExitOutcome } from "../../../lib/session/sessionMachine";
+import { getExitOutcome, getSavedOutcome } from "../../../lib/session/sessionMachine";
 import { isFullyLogged } from "../../../lib/session/sessionState";
-import { SaveError } from "../../../components/SaveError";
 import type { StageProps } from "./SessionFrame";
 
 interface ExitSheetProps extends Pick<StageProps, "onEnded"> {
@@ -21,7 +21,9 @@ export function ExitSheet({ visible, onClose, onEnded }: ExitSheetProps): ReactE
   const { t } = useTranslation("session");
   const store = useSessionStore();
   const [pain, setPain] = useState<number | null>(null);
-  const loggedPain = useSession(({ state }) => getExitOutcome(state, pain)?.pain ?? null);
+  const shownPain = useSession(
+    ({ state }) => (getExitOutcome(state, pain) ?? getSavedOutcome(state))?.pain ?? null,
+  );
   const message = useSession(({ state }) => {
     if (isFullyLogged(state)) return "complete";
     return state.hasActivity ? "partial" : "empty";
@@ -57,7 +59,7 @@ export function ExitSheet({ visible, onClose, onEnded }: ExitSheetProps): ReactE
       <Text color="textSubtle">
         {t(`exit.${message}`)} {!isRated && t("exit.pain")}
       </Text>
-      {!isRated && <ScoreSlider kind="pain" value={loggedPain} onChange={setPain} />}
+      {!isRated && <ScoreSlider kind="pain" value={shownPain} onChange={setPain} />}
     </BottomSheet>
   );
 }

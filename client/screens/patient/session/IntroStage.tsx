@@ -1,7 +1,9 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { getCachedTempo } from "../../../api/figures";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
@@ -42,11 +44,7 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
       )}
       <PrecautionsBanner precautions={precautions} />
       {note ? <Banner icon="message-circle" title={t("intro.note")} message={note} /> : null}
-      <SessionDemo
-        exercise={exercise}
-        side={bodySide === "each" ? "left" : bodySide}
-        minHeight={isCompact ? 150 : 200}
-      />
+      <SessionDemo exercise={exercise} side={bodySide} minHeight={isCompact ? 150 : 200} />
       {exercise.setupCues.length > 0 && (
         <Card>
           <SectionLabel>{t("intro.setup")}</SectionLabel>
@@ -60,6 +58,8 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
 function IntroControls({ isLogged }: { isLogged: boolean }): ReactElement {
   const { t } = useTranslation("session");
   const { dispatch } = useSessionStore();
+  const queryClient = useQueryClient();
+  const prescription = useSession(getPrescription);
   // A short screen needs the second row's height for the set-up cues.
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
@@ -68,7 +68,7 @@ function IntroControls({ isLogged }: { isLogged: boolean }): ReactElement {
     label: t(isLogged ? "intro.repeat" : "intro.start"),
     variant: "accent",
     size: "large",
-    onPress: () => dispatch({ type: "start" }),
+    onPress: () => dispatch({ type: "start", tempo: getCachedTempo(queryClient, prescription) }),
   } as const;
   const previousProps = {
     accessibilityLabel: t("intro.previousLabel"),

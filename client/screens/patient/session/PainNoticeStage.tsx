@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
+import { SaveError } from "../../../components/SaveError";
 import { HighPainNotice } from "../../../components/sync/HighPainNotice";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
-import { SaveError } from "../../../components/SaveError";
 import { SessionFrame, type StageProps } from "./SessionFrame";
 
 export function PainNoticeStage({ onExit, onEnded }: StageProps): ReactElement {

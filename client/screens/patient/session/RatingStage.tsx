@@ -7,6 +7,7 @@ import { useMyLinkQuery } from "../../../api/links";
 import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
+import { SaveError } from "../../../components/SaveError";
 import { ScoreSlider } from "../../../components/ScoreSlider";
 import { Text } from "../../../components/Text";
 import { TextField } from "../../../components/TextField";
@@ -16,7 +17,6 @@ import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { getFirstName } from "../../../lib/names";
 import { getPrescription } from "../../../lib/session/activeSession";
 import { MAX_LOG_NOTE_LENGTH, type Outcome } from "../../../lib/writes";
-import { SaveError } from "../../../components/SaveError";
 import { SessionFrame, type StageProps } from "./SessionFrame";
 import { SkipReasons } from "./SkipReasons";
 

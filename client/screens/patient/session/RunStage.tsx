@@ -3,17 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/Text";
+import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession } from "../../../hooks/useSessionStore";
 import { isBreak, type Phase, type Step } from "../../../lib/exerciseTimeline";
 import { getCurrentStep, getPrescription } from "../../../lib/session/activeSession";
 import type { Run } from "../../../lib/session/exerciseRun";
+import { getPerformanceCue } from "../../../lib/session/sessionCues";
 import { getRun } from "../../../lib/session/sessionState";
 import { ExerciseHeading } from "./ExerciseHeading";
 import { RunControls } from "./RunControls";
 import { RunTimer } from "./RunTimer";
 import { SessionDemo } from "./SessionDemo";
 import { SessionFrame, type StageProps } from "./SessionFrame";
-import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useRunProgress } from "./useRunProgress";
 
 /** The figure's position at the start and end of a phase: 0 and 2 are the start pose, 1 the end pose. */
@@ -22,6 +23,7 @@ const POSE_RANGES: Record<Phase, [number, number]> = {
   move: [0, 1],
   hold: [1, 1],
   release: [1, 2],
+  cycle: [0, 2],
   rest: [0, 0],
   changeSide: [0, 0],
 };
@@ -64,7 +66,7 @@ function RunDemo({ run, step }: RunProps): ReactElement {
       exercise={exercise}
       side={step.side}
       progress={progress}
-      isPaused={run.pausedAt !== null || isBreak(step)}
+      isVideoPaused={run.pausedAt !== null || isBreak(step)}
       minHeight={90}
       label={step.side && t(`run.side.${step.side}`)}
     />
@@ -74,16 +76,12 @@ function RunDemo({ run, step }: RunProps): ReactElement {
 function RunCaption({ step }: Pick<RunProps, "step">): ReactElement {
   const { t } = useTranslation("session");
   const isCompact = useIsCompact();
-  const cues = useSession(getPrescription).exercise.performanceCues;
-  const { phase, set, rep } = step;
-  // A repetition without a hold is too short to read a cue in, so each cue stays for two.
-  const cueIndex = (set - 1 + Math.floor((rep - 1) / 2)) % cues.length;
-  const isMoving = phase === "move" || phase === "hold" || phase === "release";
+  const cue = useSession((session) => getPerformanceCue(session, step));
 
   return (
     <View style={[styles.caption, isCompact && styles.compactCaption]}>
       <Text variant={isCompact ? "body" : "bodyLarge"} align="center">
-        {isMoving ? cues[cueIndex] : t(`run.caption.${phase}`, { set })}
+        {isBreak(step) ? t(`run.caption.${step.phase}`, { set: step.set }) : cue}
       </Text>
     </View>
   );

@@ -5,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Text } from "../../../components/Text";
 import { Fonts } from "../../../constants/theme";
+import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession } from "../../../hooks/useSessionStore";
-import { isBreak, type Step } from "../../../lib/exerciseTimeline";
+import { isBreak, isRepetitionStart, type Step } from "../../../lib/exerciseTimeline";
 import { getPrescription } from "../../../lib/session/activeSession";
 import type { Run } from "../../../lib/session/exerciseRun";
-import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useRemainingSeconds } from "./useRemainingSeconds";
 import { useRunProgress } from "./useRunProgress";
 
@@ -38,7 +38,7 @@ function TimerRing({ run, step }: RunTimerProps): ReactElement {
   const { holdSeconds } = useSession(getPrescription);
   const size = useIsCompact() ? COMPACT_RING_SIZE : RING_SIZE;
   const isAfterHold = step.phase === "release" && holdSeconds > 0;
-  const isFilling = step.phase === "move";
+  const isFilling = isRepetitionStart(step);
   const progress = useRunProgress(run, isFilling || isAfterHold ? 0 : 1, isFilling ? 1 : 0);
   const isCounting = run.pausedAt === null && !isBreak(step);
   return (

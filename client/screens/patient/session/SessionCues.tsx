@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSessionStore";
+import { isRepetitionStart } from "../../../lib/exerciseTimeline";
 import { getCurrentStep } from "../../../lib/session/activeSession";
 import { getCue, getWarningCue } from "../../../lib/session/sessionCues";
 import { getRun } from "../../../lib/session/sessionState";
@@ -51,7 +52,7 @@ export function SessionCues(): null {
   useEffect(() => {
     if (previousStep.current === step) return;
     if (previousStep.current?.phase === "hold") playHaptic("heavy");
-    else if (step?.phase === "move") playHaptic("light");
+    else if (step && isRepetitionStart(step)) playHaptic("light");
     previousStep.current = step;
   }, [step]);
 

@@ -79,7 +79,6 @@ function OutcomeRow({ prescription, outcome }: OutcomeRowProps): ReactElement {
     <ListRow
       title={exercise.name}
       subtitle={subtitle}
-      accessibilityLabel={`${exercise.name}, ${subtitle}`}
       leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
       trailing={
         <Icon

@@ -9,6 +9,8 @@ import { playHaptic } from "../../../../services/haptics";
 import { speakCue } from "../../../../services/speech";
 import { emitAppState } from "../../../support/appState";
 import { buildUser } from "../../../support/builders";
+import { ANIMATION } from "../../../support/exerciseBuilders";
+import { mockApi } from "../../../support/mockApi";
 import { mockFigures } from "../../../support/mockFigures";
 import { renderScreen } from "../../../support/render";
 import {
@@ -91,6 +93,17 @@ describe("run", () => {
     expect(screen.getByRole("heading", { name: "How was that?" })).toBeOnTheScreen();
     expect(countHeavyHaptics()).toBe(60);
     expect(listSpoken()).toContainEqual(expect.stringContaining("Change sides. Right side next."));
+  });
+
+  it.each([
+    ["its figure's tempo", [200, { ...ANIMATION, isCyclic: true, durationMs: 900 }], "Rep 6 of 10"],
+    ["the default tempo when its figure is missing", [500], "Rep 2 of 10"],
+  ])("paces an exercise at %s", async (_, reply, expectedLabel) => {
+    mockApi.onGet(/^\/figures\/.+\/animation/).reply(...reply);
+    await renderSession();
+    await pressButton("Start exercise");
+    await advanceSeconds(8 + 5);
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   it("counts a hold down from 30, keeps the screen awake and vibrates at zero", async () => {
@@ -219,6 +232,12 @@ describe("ending", () => {
     await pressButton("End session");
     await waitFor(() => expect(listSavedBodies(/sessions/).at(-1)?.status).toBe("partial"));
     expect(listSavedBodies(/logs/)).toMatchObject([{ completed: false, pain: 2 }]);
+  });
+
+  it("shows the saved pain on exit from an exercise that the patient went back to", async () => {
+    await renderSession(undefined, [buildLogEvent({ pain: 5 }), { type: "previous" }]);
+    await pressButton("Exit session");
+    expect(screen.getByRole("adjustable", { name: "Pain" })).toHaveAccessibilityValue({ now: 5 });
   });
 
   it("asks before a back action leaves the session", async () => {
