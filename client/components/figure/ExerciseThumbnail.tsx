@@ -11,9 +11,11 @@ import { Radius } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/createThemedStyles";
 import { Icon } from "../Icon";
 import { FigureDrawing } from "./FigureDrawing";
+import { FigureSilhouette } from "./FigureSilhouette";
 import { MediaThumbnail } from "./MediaThumbnail";
 
 const DEFAULT_WIDTH = 72;
+const SILHOUETTE_SIZE = "56%";
 
 /** Pass `exercise` when it is at hand: `exerciseId` may cost a request. */
 type ExerciseThumbnailProps = ({ exercise: Exercise } | { exerciseId: string }) & {
@@ -43,9 +45,13 @@ interface Mirrorable {
 function PictureById({
   exerciseId,
   isMirrored,
-}: Mirrorable & { exerciseId: string }): ReactElement | null {
+}: Mirrorable & { exerciseId: string }): ReactElement {
   const { data: exercise } = useExerciseQuery(exerciseId);
-  return exercise ? <Picture exercise={exercise} isMirrored={isMirrored} /> : null;
+  return exercise ? (
+    <Picture exercise={exercise} isMirrored={isMirrored} />
+  ) : (
+    <FigureSilhouette size={SILHOUETTE_SIZE} />
+  );
 }
 
 function Picture({ exercise, isMirrored }: Mirrorable & { exercise: Exercise }): ReactElement {
@@ -63,11 +69,13 @@ function Figure({
   figureId,
   region,
   isMirrored,
-}: Mirrorable & { figureId: string; region: Region }): ReactElement | null {
+}: Mirrorable & { figureId: string; region: Region }): ReactElement {
   const drawing = useFigureDrawing(figureId);
   return drawing ? (
     <FigureDrawing drawing={drawing} region={region} isMirrored={isMirrored} />
-  ) : null;
+  ) : (
+    <FigureSilhouette size={SILHOUETTE_SIZE} />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

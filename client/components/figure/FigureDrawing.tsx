@@ -10,7 +10,7 @@ import { resolveShapeFill } from "../../lib/figureColors";
 interface FigureDrawingProps {
   drawing: Drawing;
   region: Region;
-  isMirrored: boolean;
+  isMirrored?: boolean;
 }
 
 /** A static figure that fills its parent. */

@@ -1,18 +1,14 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { useVideoPlayer } from "expo-video";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { ExerciseDemo } from "../../../components/figure/ExerciseDemo";
+import { useIsMotionReduced } from "../../../hooks/useIsMotionReduced";
 import { ANIMATION, buildCustomExercise, buildExercise } from "../../support/exerciseBuilders";
 import { mockApi } from "../../support/mockApi";
 import { mockFigures } from "../../support/mockFigures";
 import { renderScreen } from "../../support/render";
 
-jest.mock("react-native-reanimated", () => ({
-  __esModule: true,
-  ...jest.requireActual("react-native-reanimated"),
-  useReducedMotion: jest.fn(),
-}));
+jest.mock("../../../hooks/useIsMotionReduced");
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoView" }));
 
 const findFigure = () => screen.findByRole("img", { name: "Demonstration of Heel Slide" });
@@ -25,7 +21,7 @@ async function renderVideo() {
   return player;
 }
 
-beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
+beforeEach(() => jest.mocked(useIsMotionReduced).mockReturnValue(false));
 
 it("requests the prescribed side", async () => {
   mockFigures();
@@ -37,11 +33,28 @@ it("requests the prescribed side", async () => {
 });
 
 it("shows the start and end poses under Reduce Motion", async () => {
-  jest.mocked(useReducedMotion).mockReturnValue(true);
+  jest.mocked(useIsMotionReduced).mockReturnValue(true);
   mockFigures();
   await renderScreen(<ExerciseDemo exercise={buildExercise()} />);
 
   expect(await findFigure()).toHaveTextContent("StartEnd");
+});
+
+it("lets a looping figure be paused", async () => {
+  mockFigures();
+  await renderScreen(<ExerciseDemo exercise={buildExercise()} />);
+
+  await userEvent.press(await screen.findByRole("button", { name: "Pause demonstration" }));
+
+  expect(screen.getByRole("button", { name: "Play demonstration" })).toBeOnTheScreen();
+});
+
+it("has no pause button when the figure fails to load", async () => {
+  mockApi.onGet(/animation/).reply(500);
+  await renderScreen(<ExerciseDemo exercise={buildExercise()} />);
+  await screen.findByRole("button", { name: "Retry" });
+
+  expect(screen.queryByRole("button", { name: "Pause demonstration" })).toBeNull();
 });
 
 it("offers a retry when the figure fails to load", async () => {
@@ -68,8 +81,17 @@ it("plays a custom video from a local file", async () => {
   expect(useVideoPlayer).toHaveBeenCalledWith("file:///media-media-1.mp4", expect.any(Function));
 });
 
+it("lets the screen sleep while a video loops", async () => {
+  await renderVideo();
+  const [, setUpPlayer] = jest.mocked(useVideoPlayer).mock.lastCall;
+  const player = {};
+  setUpPlayer(player);
+
+  expect(player).toMatchObject({ loop: true, keepScreenOnWhilePlaying: false });
+});
+
 it("does not start a video under Reduce Motion", async () => {
-  jest.mocked(useReducedMotion).mockReturnValue(true);
+  jest.mocked(useIsMotionReduced).mockReturnValue(true);
 
   expect((await renderVideo()).play).not.toHaveBeenCalled();
 });
