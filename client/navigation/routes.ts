@@ -38,10 +38,11 @@ export type RootStackParamList = {
   ExerciseHistory: { patientId: string; prescriptionKey: string; exerciseName: string };
 
   ProgramBuilder: { patientId: string; mode: "new" | "edit"; addedExerciseId?: string };
+  AddToProgram: { exerciseId: string };
   ExerciseEditor: { exerciseId?: string; sourceExerciseId?: string } | undefined;
 
   // Both roles
-  ExerciseDetail: { exerciseId: string; programId?: string; prescriptionId?: string };
+  ExerciseDetail: { exerciseId: string } | { programId: string; prescriptionId: string };
 
   SessionDetail: { patientId: string; sessionId: string };
 

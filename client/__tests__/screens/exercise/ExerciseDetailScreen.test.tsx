@@ -28,7 +28,7 @@ describe("for a patient", () => {
     const program = buildProgram({ precautions: "No kneeling", prescriptions: [prescription] });
     await setOnline(false);
     await renderScreen(ExerciseDetailScreen, {
-      params: { exerciseId: "heel-slide", programId: program.id, prescriptionId: prescription.id },
+      params: { programId: program.id, prescriptionId: prescription.id },
       prepareQueryClient: (client) => client.setQueryData(programKeys.detail(program.id), program),
     });
     await screen.findByRole("heading", { name: "Heel Slide" });
@@ -52,6 +52,19 @@ describe("for a patient", () => {
     }
   });
 
+  it("loads the program again on Retry", async () => {
+    const program = buildProgram();
+    mockApi.onGet(`/programs/${program.id}`).replyOnce(500);
+    mockApi.onGet(`/programs/${program.id}`).replyOnce(200, program);
+    await renderScreen(ExerciseDetailScreen, {
+      params: { programId: program.id, prescriptionId: program.prescriptions[0].id },
+    });
+
+    await pressControl("Retry");
+
+    expect(await screen.findByLabelText("Sets: 3")).toBeOnTheScreen();
+  });
+
   it("offers neither the other side nor a clinician's actions", async () => {
     await renderPrescription();
 
@@ -61,16 +74,39 @@ describe("for a patient", () => {
 });
 
 describe("for a clinician", () => {
-  async function openMenu(exercise: Exercise) {
+  async function renderExercise(exercise: Exercise) {
     mockApi.onGet(`/exercises/${exercise.id}`).reply(200, exercise);
     mockApi.onGet("/stars").reply(200, []);
     const result = await renderScreen(ExerciseDetailScreen, {
       user: buildUser({ role: "clinician" }),
       params: { exerciseId: exercise.id },
     });
+    await screen.findByRole("heading", { name: exercise.name });
+    return result;
+  }
+
+  async function openMenu(exercise: Exercise) {
+    const result = await renderExercise(exercise);
     await pressControl("Exercise actions");
     return result;
   }
+
+  it("asks for a patient on Add to a program", async () => {
+    const { getCurrentRoute } = await renderExercise(buildExercise());
+
+    await pressControl("Add to a program");
+
+    expect(getCurrentRoute()).toEqual({
+      name: "AddToProgram",
+      params: { exerciseId: "heel-slide" },
+    });
+  });
+
+  it("does not offer to add an archived exercise", async () => {
+    await renderExercise({ ...buildCustomExercise(), archived: true });
+
+    expect(screen.queryByRole("button", { name: "Add to a program" })).toBeNull();
+  });
 
   it("lets a built-in exercise be copied but not edited", async () => {
     const { getCurrentRoute } = await openMenu(buildExercise());

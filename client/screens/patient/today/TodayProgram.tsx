@@ -56,12 +56,8 @@ export function TodayProgram({
       <ProgramOverview
         program={program}
         diff={diff}
-        onPressPrescription={({ id, exerciseId }) =>
-          navigation.navigate("ExerciseDetail", {
-            exerciseId,
-            programId: program.id,
-            prescriptionId: id,
-          })
+        onPressPrescription={({ id }) =>
+          navigation.navigate("ExerciseDetail", { programId: program.id, prescriptionId: id })
         }
       />
     </>
