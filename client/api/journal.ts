@@ -54,7 +54,7 @@ export function useJournal(patientId: string): Journal {
   return { query, entries };
 }
 
-interface JournalDraft {
+interface SaveEntryVariables {
   id: string;
   values: Pick<JournalEntry, "pain" | "fatigue" | "mood" | "notes">;
   /** The entry that `values` replace; undefined for a new entry. */
@@ -62,7 +62,7 @@ interface JournalDraft {
 }
 
 /** Succeeds once the entry is stored in the queue. */
-export function useSaveJournalEntryMutation(): UseMutationResult<void, Error, JournalDraft> {
+export function useSaveJournalEntryMutation(): UseMutationResult<void, Error, SaveEntryVariables> {
   const queue = useQueue();
   return useMutation({
     mutationFn: ({ id, values, previous }) => {

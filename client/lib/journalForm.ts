@@ -1,13 +1,20 @@
 import { z } from "zod";
 
+import type { JournalEntry } from "../api/generated";
 import { i18n } from "../locales/i18n";
 
 export const MAX_JOURNAL_NOTES_LENGTH = 5000;
 
-const scoreSchema = z
-  .number()
-  .nullable()
-  .pipe(z.number({ error: () => i18n.t("journal:form.scoreRequired") }));
+const optionalScoreSchema = z.number().nullable();
+const scoreSchema = optionalScoreSchema.pipe(z.number());
+
+/** The form's fields before validation. */
+export const journalInputSchema = z.object({
+  pain: optionalScoreSchema,
+  fatigue: optionalScoreSchema,
+  mood: optionalScoreSchema,
+  notes: z.string(),
+});
 
 export const journalFormSchema = z.object({
   pain: scoreSchema,
@@ -22,4 +29,15 @@ export const journalFormSchema = z.object({
     .transform((notes) => notes || null),
 });
 
+export type JournalFormInput = z.input<typeof journalFormSchema>;
 export type JournalFormOutput = z.output<typeof journalFormSchema>;
+
+/** The fields for editing `entry`, or unset fields when it is undefined. */
+export function buildJournalInput(entry: JournalEntry | undefined): JournalFormInput {
+  return {
+    pain: entry?.pain ?? null,
+    fatigue: entry?.fatigue ?? null,
+    mood: entry?.mood ?? null,
+    notes: entry?.notes ?? "",
+  };
+}

@@ -2,9 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { journalKeys } from "../../../api/journal";
+import { progressArea } from "../../../navigation/screens/progress";
 import { JournalScreen } from "../../../screens/patient/journal/JournalScreen";
 import { JournalEntryScreen } from "../../../screens/patient/journalEntry/JournalEntryScreen";
-import { pressButton } from "../../support/formActions";
+import { readJournalDraft } from "../../../services/journalDraftStore";
+import { createFakeServices } from "../../support/fakeServices";
+import { fillFields, pressButton } from "../../support/formActions";
 import { buildJournalEntry, buildPage } from "../../support/historyBuilders";
 import { buildErrorReply, mockApi } from "../../support/mockApi";
 import { renderScreen, setOnline } from "../../support/render";
@@ -158,4 +161,84 @@ test("deletes an entry after confirmation, then closes", async () => {
 
   await waitFor(() => expect(mockApi.history.delete).toHaveLength(1));
   await waitFor(() => expect(getCurrentRoute().name).toBe("PreviousScreen"));
+});
+
+test("counts an emoji in the notes as one character", async () => {
+  const notes = "🙂".repeat(5000);
+  await renderScreen(JournalEntryScreen);
+  await enterScores();
+  await fillFields({ "Notes (optional)": notes });
+  await pressButton("Save entry");
+
+  expect(await waitForSavedEntry()).toMatchObject({ notes });
+});
+
+describe("an unfinished entry", () => {
+  const NOTES = "Très raide 😣 ";
+
+  async function interruptEntry() {
+    const { unmount } = await renderScreen(JournalEntryScreen);
+    await enterScores(2);
+    await fillFields({ "Notes (optional)": NOTES });
+    await unmount();
+  }
+
+  async function restoreEntry() {
+    await interruptEntry();
+    const harness = await renderScreen(JournalEntryScreen);
+    await screen.findByDisplayValue(/Très raide/);
+    return harness;
+  }
+
+  test("is restored after a restart, and saves as it was entered", async () => {
+    await restoreEntry();
+    await pressButton("Save entry");
+
+    expect(await waitForSavedEntry()).toMatchObject({ pain: 2, fatigue: 0, notes: NOTES.trim() });
+  });
+
+  test("states its age, which restoring it does not change", async () => {
+    await interruptEntry();
+    await resumeAppAt("2027-03-06T15:00:00Z");
+    await renderScreen(JournalEntryScreen);
+
+    expect(await screen.findByText(/^Last changed yesterday/)).toBeOnTheScreen();
+    expect((await readJournalDraft("patient-1")).updatedAt).toMatch(/^2027-03-05/);
+  });
+
+  test("is removed once saved", async () => {
+    await restoreEntry();
+    await pressButton("Save entry");
+    await waitForSavedEntry();
+
+    expect(await readJournalDraft("patient-1")).toBeNull();
+  });
+
+  test("is removed once discarded", async () => {
+    const { goBack } = await restoreEntry();
+    await goBack();
+    await pressButton("Discard");
+
+    expect(await readJournalDraft("patient-1")).toBeNull();
+  });
+
+  test("is neither shown nor removed by an edit of another entry", async () => {
+    await interruptEntry();
+    await renderEditForm();
+    await pressButton("Increase pain");
+    await pressButton("Save changes");
+
+    expect(await waitForSavedEntry()).toMatchObject({ notes: "Stiff after the walk" });
+    expect((await readJournalDraft("patient-1")).values.notes).toBe(NOTES);
+  });
+
+  test.each([
+    ["expired", NOTES],
+    ["signOut", undefined],
+  ])("after a sign-in ends as %s, has the notes %j", async (reason, expected) => {
+    await interruptEntry();
+    await progressArea.cleanUp({ userId: "patient-1", reason, services: createFakeServices() });
+
+    expect((await readJournalDraft("patient-1"))?.values.notes).toBe(expected);
+  });
 });

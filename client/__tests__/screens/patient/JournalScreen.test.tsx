@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { JournalScreen } from "../../../screens/patient/journal/JournalScreen";
 import { buildJournalEntry, buildPage } from "../../support/historyBuilders";
@@ -72,4 +72,15 @@ test("offers a new entry offline with nothing cached", async () => {
   await fireEvent.press(screen.getByRole("button", { name: "New entry" }));
 
   expect(getCurrentRoute().name).toBe("JournalEntry");
+});
+
+test("warns above the cached entries when a refresh fails", async () => {
+  mockApi.onGet(JOURNAL_URL).replyOnce(200, buildPage([buildJournalEntry()]));
+  const { queryClient } = await renderScreen(JournalScreen);
+  await screen.findByText("Stiff after the walk");
+
+  await act(() => queryClient.refetchQueries());
+
+  expect(await screen.findByText(/Couldn’t refresh/)).toBeOnTheScreen();
+  expect(screen.getByText("Stiff after the walk")).toBeOnTheScreen();
 });

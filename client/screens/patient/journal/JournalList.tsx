@@ -11,6 +11,7 @@ import { GroupedRow } from "../../../components/GroupedRow";
 import { JournalRow } from "../../../components/journal/JournalRow";
 import { JournalTrendCard } from "../../../components/journal/JournalTrendCard";
 import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
+import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { RefusedWritesBanner } from "../../../components/sync/RefusedWritesBanner";
 import { Spacing } from "../../../constants/theme";
@@ -32,10 +33,13 @@ export function JournalList({ entries, query }: JournalListProps): ReactElement 
   const today = useToday(timeZone);
   const now = useNow();
   const listProps = useListProps(query.refetch);
+  // The list's footer reports the failure of an earlier page.
+  const isOutdated = query.isError && !query.isFetchNextPageError;
 
   const header = (
     <View style={styles.header}>
       <RefusedWritesBanner />
+      <RefreshFailedBanner query={{ data: entries, isError: isOutdated, refetch: query.refetch }} />
       {entries.length > 1 && (
         <JournalTrendCard patientId={patientId} timeZone={timeZone} today={today} />
       )}

@@ -18,10 +18,16 @@ import { useNow } from "../../../hooks/useNow";
 import { useToast } from "../../../hooks/useToast";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { isEntryEditable, JOURNAL_SCORE_KINDS } from "../../../lib/journal";
-import { type JournalFormOutput, journalFormSchema } from "../../../lib/journalForm";
+import {
+  buildJournalInput,
+  type JournalFormOutput,
+  journalFormSchema,
+} from "../../../lib/journalForm";
 import { isHighPain } from "../../../lib/pain";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { EditWindowNote } from "./EditWindowNote";
+import { RestoredDraftBanner } from "./RestoredDraftBanner";
+import { useJournalDraft } from "./useJournalDraft";
 
 interface JournalFormProps {
   /** Undefined for a new entry. */
@@ -35,15 +41,12 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
   const showToast = useToast();
   const saveEntry = useSaveJournalEntryMutation();
   const [newEntryId] = useState(() => randomUUID());
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(journalFormSchema),
-    defaultValues: {
-      pain: entry?.pain ?? null,
-      fatigue: entry?.fatigue ?? null,
-      mood: entry?.mood ?? null,
-      notes: entry?.notes ?? "",
-    },
+    defaultValues: buildJournalInput(entry),
   });
+  const { control, handleSubmit, formState } = form;
+  const { restoredDraft, removeDraft } = useJournalDraft(form, entry === undefined);
   const guard = useUnsavedChangesGuard(formState.isDirty);
   const now = useNow();
   // When the edit window closes while the form is open, the input is saved as a new entry.
@@ -55,10 +58,16 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
     navigation.goBack();
   }
 
+  function confirmDiscard(): void {
+    removeDraft();
+    guard.sheetProps.onConfirm();
+  }
+
   function saveValues(values: JournalFormOutput): void {
     if (editedEntry && !formState.isDirty) return leaveForm();
     const id = editedEntry?.id ?? newEntryId;
     const onSuccess = (): void => {
+      removeDraft();
       if (isHighPain(values.pain) && values.pain !== editedEntry?.pain)
         return onHighPainSaved(id, values.pain);
       showToast({ message: t("form.saved"), tone: "success" });
@@ -95,6 +104,7 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
       trailing={editedEntry && <DeleteEntryButton entryId={editedEntry.id} onDeleted={leaveForm} />}
       footer={footer}
     >
+      {restoredDraft && <RestoredDraftBanner updatedAt={restoredDraft.updatedAt} />}
       {hasExpired && <Banner tone="warning" message={t("form.expired")} />}
       {JOURNAL_SCORE_KINDS.map((kind) => (
         <Controller
@@ -114,7 +124,7 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
         multiline
       />
       <EditWindowNote entry={editedEntry} />
-      <ConfirmSheet {...guard.sheetProps} />
+      <ConfirmSheet {...guard.sheetProps} onConfirm={confirmDiscard} />
     </Screen>
   );
 }

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "../../../components/Banner";
+import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { useNow } from "../../../hooks/useNow";
+import { formatRelativeTime } from "../../../lib/dateFormat";
+
+/** Gives the age of restored input, because its scores are saved with the current time. */
+export function RestoredDraftBanner({ updatedAt }: { updatedAt: string }): ReactElement {
+  const { t } = useTranslation("journal");
+  const { timeZone } = useCurrentUser();
+  const time = formatRelativeTime(updatedAt, useNow(), timeZone);
+  return <Banner icon="edit-3" title={t("draft.title")} message={t("draft.message", { time })} />;
+}
