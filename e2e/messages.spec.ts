@@ -24,7 +24,7 @@ test("acceptance check 10: shared PDF", async ({ api, openApp }) => {
   const patientPage = await openApp(patient);
   await openThread(patientPage, "Dana Okafor");
   const download = patientPage.waitForEvent("download");
-  await patientPage.getByRole("button", { name: /^Open PDF/ }).click();
+  await patientPage.getByRole("button", { name: /Open PDF$/ }).click();
 
   const pdfBytes = new Uint8Array(await buffer(await (await download).createReadStream()));
   const { text } = await extractText(pdfBytes, { mergePages: true });

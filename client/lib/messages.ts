@@ -1,4 +1,4 @@
-import type { Message, ReadReceipt } from "../api/generated";
+import type { Conversation, Message, ReadReceipt } from "../api/generated";
 
 /** Repeats the limit in server/openapi.json; a test compares them. */
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -29,6 +29,19 @@ export function applyReadReceipt(messages: Message[], receipt: ReadReceipt): Mes
 export function removeSentText({ text, attempt }: Draft): Draft {
   const sentText = attempt?.text ?? "";
   return { text: text.startsWith(sentText) ? text.slice(sentText.length).trimStart() : text };
+}
+
+/**
+ * The text of `draft` that the conversation list shows as unsent, or "". The list sees only the
+ * latest message, so an unread reply takes precedence: it may follow the draft's confirmed attempt.
+ */
+export function getUnsentText(
+  draft: Draft | undefined,
+  { status, unreadCount, latestMessage }: Conversation,
+): string {
+  if (!draft || status === "ended" || unreadCount > 0) return "";
+  const isConfirmed = draft.attempt !== undefined && draft.attempt.id === latestMessage?.id;
+  return (isConfirmed ? removeSentText(draft) : draft).text.trim();
 }
 
 /** A name that reads well in the share sheet, is safe in a path and is unique to the message. */

@@ -2,7 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 
 import type { Draft } from "../lib/messages";
-import { getAccountStorageKey, removeAccountStorage } from "./storageKeys";
+import { parseStoredValue } from "../lib/storedValue";
+import { getAccountStorageKey, listStorageKeys, removeAccountStorage } from "./storageKeys";
 
 const NAME_PREFIX = "message-draft:v1:";
 
@@ -17,7 +18,21 @@ function getKey(userId: string, conversationId: string): string {
 
 export async function readMessageDraft(userId: string, conversationId: string): Promise<Draft> {
   const json = await AsyncStorage.getItem(getKey(userId, conversationId));
-  return json === null ? { text: "" } : draftSchema.parse(JSON.parse(json));
+  const draft = parseStoredValue(draftSchema.nullable(), json, "The message draft");
+  if (draft instanceof Error) throw draft;
+  return draft ?? { text: "" };
+}
+
+/** The user's drafts by conversation id. */
+export async function readMessageDrafts(userId: string): Promise<Map<string, Draft>> {
+  const keyPrefix = getKey(userId, "");
+  const conversationIds = (await listStorageKeys(keyPrefix)).map((key) =>
+    key.slice(keyPrefix.length),
+  );
+  const entries = await Promise.all(
+    conversationIds.map(async (id) => [id, await readMessageDraft(userId, id)] as const),
+  );
+  return new Map(entries);
 }
 
 export function writeMessageDraft(

@@ -1,10 +1,11 @@
 import {
   applyReadReceipt,
   getAttachmentFileName,
+  getUnsentText,
   insertMessage,
   removeSentText,
 } from "../../lib/messages";
-import { buildMessage } from "../support/messageBuilders";
+import { buildConversation, buildMessage } from "../support/messageBuilders";
 
 const first = buildMessage({ id: "first", sentAt: "2027-01-04T09:00:00Z" });
 const second = buildMessage({ id: "second", sentAt: "2027-01-04T09:00:00.500Z" });
@@ -38,4 +39,16 @@ test.each([
 test("an attachment's name cannot leave its directory", () => {
   const message = buildMessage({ id: "0123456789", attachmentName: "../Knee 50%/hip.pdf" });
   expect(getAttachmentFileName(message)).toBe("..-Knee 50--hip 01234567.pdf");
+});
+
+const attempt = { id: "first", text: "Hello" };
+
+test.each([
+  ["a draft", { text: " Hello " }, {}, "Hello"],
+  ["an unconfirmed attempt", { text: "Hello", attempt }, {}, "Hello"],
+  ["a confirmed attempt", { text: "Hello", attempt }, { latestMessage: first }, ""],
+  ["a draft with an unread reply", { text: "Hello" }, { unreadCount: 1 }, ""],
+  ["a draft of an ended link", { text: "Hello" }, { status: "ended" }, ""],
+])("the unsent text of %s", (_name, draft, overrides, expected) => {
+  expect(getUnsentText(draft, buildConversation(overrides))).toBe(expected);
 });

@@ -1,94 +1,17 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 
-import type { Conversation } from "../../api/generated";
 import { useConversationsQuery } from "../../api/messages";
-import { EmptyState } from "../../components/EmptyState";
-import { GroupedRow } from "../../components/GroupedRow";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SearchField } from "../../components/SearchField";
 import { SettingsButton } from "../../components/SettingsButton";
 import { SkeletonRows } from "../../components/Skeleton";
-import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useListProps } from "../../hooks/useListProps";
-import { useToday } from "../../hooks/useToday";
-import { matchesSearch } from "../../lib/search";
-import { ConversationRow } from "./ConversationRow";
-import { PatientFooter } from "./PatientFooter";
+import { ConversationList } from "./ConversationList";
 
 /** A shorter list fits on the screen and needs no search. */
 const MIN_SEARCHABLE_COUNT = 7;
-
-function NoConversations(): ReactElement {
-  const { t } = useTranslation("messages");
-  const { role } = useCurrentUser();
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      illustration="messages"
-      title={t("empty.title")}
-      message={t(`empty.${role}.message`)}
-      action={{
-        label: t(`empty.${role}.action`),
-        onPress: () =>
-          role === "patient"
-            ? navigation.navigate("PatientTabs", { screen: "Today" })
-            : navigation.navigate("ClinicianTabs", { screen: "Patients" }),
-      }}
-    />
-  );
-}
-
-interface ConversationListProps {
-  conversations: Conversation[];
-  search: string;
-  onRefresh: () => Promise<unknown>;
-}
-
-function ConversationList({
-  conversations,
-  search,
-  onRefresh,
-}: ConversationListProps): ReactElement {
-  const { t } = useTranslation("messages");
-  const { role, timeZone } = useCurrentUser();
-  const today = useToday(timeZone);
-  const listProps = useListProps(onRefresh);
-  const matches = conversations.filter(({ participantName }) =>
-    matchesSearch(search, [participantName ?? ""]),
-  );
-
-  return (
-    <FlatList
-      {...listProps}
-      data={matches}
-      renderItem={({ item, index }) => (
-        <GroupedRow index={index} count={matches.length}>
-          <ConversationRow conversation={item} today={today} />
-        </GroupedRow>
-      )}
-      ListEmptyComponent={
-        conversations.length === 0 ? (
-          <NoConversations />
-        ) : (
-          <EmptyState
-            illustration="search"
-            title={t("list.noMatchTitle")}
-            message={t("list.noMatchMessage")}
-          />
-        )
-      }
-      ListFooterComponent={
-        role === "patient" && matches.length > 0 ? (
-          <PatientFooter conversations={conversations} />
-        ) : undefined
-      }
-    />
-  );
-}
 
 export function MessagesScreen(): ReactElement {
   const { t } = useTranslation("messages");
@@ -113,7 +36,7 @@ export function MessagesScreen(): ReactElement {
     >
       <QueryState query={query} skeleton={<SkeletonRows leading="avatar" />} padded>
         {(conversations) => (
-          <ConversationList conversations={conversations} search={search} onRefresh={refetch} />
+          <ConversationList conversations={conversations} search={search} query={query} />
         )}
       </QueryState>
     </Screen>

@@ -5,8 +5,10 @@ import { useConversationsQuery, useMessagesQuery } from "../../api/messages";
 import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
 import { QueryState } from "../../components/QueryState";
+import { RefreshFailedBanner } from "../../components/RefreshFailedBanner";
 import { Screen } from "../../components/Screen";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { hasErrorCode } from "../../lib/apiError";
 import type { StackScreenProps } from "../../navigation/routes";
 import { Chat } from "./thread/Chat";
@@ -24,6 +26,8 @@ export function ThreadScreen({ navigation, route }: StackScreenProps<"Thread">):
     ? (conversation.participantName ?? t("formerClinician"))
     : t("title");
   const patientId = role === "clinician" ? conversation?.participantId : undefined;
+  const isClosed = hasErrorCode(messagesQuery.error, "not_found");
+  const isOutdated = useIsOnline() && messagesQuery.isRefetchError && !isClosed;
 
   return (
     <Screen
@@ -38,9 +42,10 @@ export function ThreadScreen({ navigation, route }: StackScreenProps<"Thread">):
           />
         ) : undefined
       }
+      toolbar={isOutdated && <RefreshFailedBanner query={messagesQuery} />}
       scroll={false}
     >
-      {hasErrorCode(messagesQuery.error, "not_found") ? (
+      {isClosed ? (
         <EmptyState
           illustration="messages"
           title={t("thread.goneTitle")}

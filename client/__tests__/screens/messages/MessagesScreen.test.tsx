@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { MessageListener } from "../../../screens/messages/MessageListener";
 import { MessagesScreen } from "../../../screens/messages/MessagesScreen";
+import { writeMessageDraft } from "../../../services/messageDraftStore";
 import { buildUser } from "../../support/builders";
 import { fillFields, pressButton } from "../../support/formActions";
 import { buildConversation, buildMessage } from "../../support/messageBuilders";
@@ -23,7 +24,7 @@ test("a row has the unread count and the latest message, and opens its thread", 
   const { getCurrentRoute } = await renderList([
     buildConversation({ unreadCount: 2, latestMessage: buildMessage() }),
   ]);
-  await pressButton(/^Dana Okafor, 2 unread, How is the knee\?/);
+  await pressButton(/Dana Okafor.*How is the knee\?.*2 unread/);
   expect(getCurrentRoute()).toEqual({ name: "Thread", params: { conversationId: "link-1" } });
 });
 
@@ -41,7 +42,7 @@ test("a deleted clinician is a former clinician", async () => {
     buildConversation({ participantId: null, participantName: null, status: "ended" }),
   ]);
   expect(
-    await screen.findByRole("button", { name: /^Former clinician, Link ended/ }),
+    await screen.findByRole("button", { name: /Former clinician.*Link ended/ }),
   ).toBeOnTheScreen();
 });
 
@@ -79,4 +80,19 @@ test("an incoming message updates the list and notifies without its content", as
       },
     ],
   ]);
+});
+
+test("a row shows a draft as not sent", async () => {
+  await writeMessageDraft("patient-1", "link-1", { text: "Can I\nswim?" });
+  await renderList([buildConversation({ latestMessage: buildMessage() })]);
+  expect(await screen.findByText("Not sent: Can I swim?")).toBeOnTheScreen();
+});
+
+test("a failed refresh warns above the cached list", async () => {
+  const { queryClient } = await renderList([buildConversation()]);
+  await screen.findByText("Dana Okafor");
+  mockApi.onGet("/conversations").networkError();
+  await act(() => queryClient.refetchQueries());
+  expect(await screen.findByText(/Couldn’t refresh/)).toBeOnTheScreen();
+  expect(screen.getByText("Dana Okafor")).toBeOnTheScreen();
 });

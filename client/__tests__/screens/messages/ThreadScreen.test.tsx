@@ -82,8 +82,29 @@ test("a refused message keeps its text", async () => {
 test("an oversized message names the limit and cannot be sent", async () => {
   await renderThread();
   await fillFields({ Message: "x".repeat(4001) });
-  expect(screen.getByText(/up to 4000 characters. This one has 4001/)).toBeOnTheScreen();
+  expect(screen.getByText("A message can be up to 4000 characters.")).toBeOnTheScreen();
+  expect(screen.getByText("4001 / 4000")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("an emoji counts as one character", async () => {
+  await renderThread();
+  await fillFields({ Message: "🙂".repeat(4000) });
+  expect(screen.getByRole("button", { name: "Send" })).toBeEnabled();
+});
+
+test("white space alone cannot be sent", async () => {
+  await renderThread();
+  await fillFields({ Message: " \n\u00a0" });
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("a failed refresh warns above the cached messages", async () => {
+  const { queryClient } = await renderThread({ items: [buildMessage()] });
+  mockApi.onGet(MESSAGES_PATH).networkError();
+  await act(() => queryClient.refetchQueries());
+  expect(await screen.findByText(/Couldn’t refresh/)).toBeOnTheScreen();
+  expect(screen.getByText("How is the knee?")).toBeOnTheScreen();
 });
 
 test("a draft survives leaving the thread", async () => {
@@ -148,9 +169,9 @@ test("a PDF downloads once and opens through the share sheet", async () => {
   });
   for (const shareCount of [1, 2]) {
     await waitFor(() =>
-      expect(screen.getByRole("button", { name: "Open PDF, Knee" })).toBeEnabled(),
+      expect(screen.getByRole("button", { name: /Knee.pdf Open PDF/ })).toBeEnabled(),
     );
-    await pressButton("Open PDF, Knee");
+    await pressButton(/Knee.pdf Open PDF/);
     await waitFor(() => expect(services.files.share).toHaveBeenCalledTimes(shareCount));
   }
   expect(services.files.download.mock.calls).toEqual([["/pdfs/1", "Knee message-.pdf"]]);

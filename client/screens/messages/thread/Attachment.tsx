@@ -26,7 +26,6 @@ export function Attachment({
   const styles = useStyles();
   const showToast = useToast();
   const opening = useOpenAttachmentMutation();
-  const name = message.attachmentName?.replace(/\.pdf$/, "") ?? t("list.attachmentPreview");
 
   function openAttachment(): void {
     opening.mutate(
@@ -44,7 +43,7 @@ export function Attachment({
 
   return (
     <PressableScale
-      accessibilityLabel={t("attachment.open", { name })}
+      accessibilityLabel={undefined}
       aria-busy={opening.isPending}
       disabled={opening.isPending}
       onPress={openAttachment}
@@ -58,10 +57,13 @@ export function Attachment({
         )}
       </View>
       <View style={styles.body}>
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {name}
+        <Text variant="bodyStrong">{t("attachment.title")}</Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {message.attachmentName}
         </Text>
-        <Text variant="secondary">{t("attachment.hint")}</Text>
+        <Text variant="secondaryStrong" color="accent">
+          {t("attachment.open")}
+        </Text>
       </View>
     </PressableScale>
   );

@@ -1,21 +1,20 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import type { Message } from "../../../api/generated";
 import { Banner } from "../../../components/Banner";
-import { Icon } from "../../../components/Icon";
-import { PressableScale } from "../../../components/PressableScale";
 import { Text } from "../../../components/Text";
 import { TextInput } from "../../../components/TextInput";
-import { Radius, Spacing } from "../../../constants/theme";
+import { Size, Spacing } from "../../../constants/theme";
 import { createThemedStyles } from "../../../hooks/createThemedStyles";
-import { useTheme } from "../../../hooks/useTheme";
+import { MAX_MESSAGE_LENGTH } from "../../../lib/messages";
+import { SEND_BUTTON_SIZE, SendButton } from "./SendButton";
 import { useComposer } from "./useComposer";
 
-const CONTROL_SIZE = 48;
 const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 5;
+const MIN_LENGTH_WITH_COUNTER = 0.9 * MAX_MESSAGE_LENGTH;
 
 interface ComposerProps {
   conversationId: string;
@@ -25,52 +24,42 @@ interface ComposerProps {
 
 export function Composer({ conversationId, messages, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation("messages");
-  const { colors } = useTheme();
   const styles = useStyles();
-  const composer = useComposer(conversationId, messages);
+  const { text, setText, length, error, send, ...sendState } = useComposer(
+    conversationId,
+    messages,
+  );
+  const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View style={styles.composer}>
-      {composer.error ? <Banner tone="danger" message={composer.error} /> : null}
+      {error ? <Banner tone="danger" message={error} /> : null}
+      {/* The count stays out of the banner, which is announced each time its text changes. */}
+      {length >= MIN_LENGTH_WITH_COUNTER && (
+        <Text variant="caption" align="right">
+          {t("composer.length", { length, limit: MAX_MESSAGE_LENGTH })}
+        </Text>
+      )}
       <View style={styles.row}>
-        <TextInput
-          multiline
-          accessibilityLabel={t("composer.label")}
-          placeholder={t("composer.placeholder")}
-          value={composer.text}
-          onChangeText={composer.setText}
-          style={styles.input}
+        <View style={[styles.frame, isFocused && styles.focused]}>
+          <TextInput
+            multiline
+            accessibilityLabel={t("composer.label")}
+            placeholder={t("composer.placeholder")}
+            value={text}
+            onChangeText={setText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={styles.input}
+          />
+        </View>
+        <SendButton
+          {...sendState}
+          onPress={() => {
+            send();
+            onSend();
+          }}
         />
-        {composer.isConnected ? (
-          <PressableScale
-            accessibilityLabel={t("composer.send")}
-            aria-busy={composer.isSending}
-            disabled={!composer.canSend}
-            style={[styles.control, styles.send]}
-            onPress={() => {
-              composer.send();
-              onSend();
-            }}
-          >
-            {composer.isSending ? (
-              <ActivityIndicator aria-hidden color={colors.onAccent} />
-            ) : (
-              <Icon name="arrow-up" size={24} color="onAccent" />
-            )}
-          </PressableScale>
-        ) : (
-          <View
-            accessible
-            role="button"
-            aria-disabled
-            accessibilityLabel={t("composer.noConnection")}
-            style={[styles.control, styles.noConnection]}
-          >
-            <Text variant="captionStrong" color="warning" maxFontSizeMultiplier={1.4}>
-              {t("composer.noConnection")}
-            </Text>
-          </View>
-        )}
       </View>
     </View>
   );
@@ -79,25 +68,23 @@ export function Composer({ conversationId, messages, onSend }: ComposerProps): R
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: { gap: Spacing.sm },
   row: { flexDirection: "row", alignItems: "flex-end", gap: Spacing.sm },
-  input: {
-    minHeight: CONTROL_SIZE,
-    maxHeight: CONTROL_SIZE + (MAX_LINE_COUNT - 1) * LINE_HEIGHT,
-    paddingHorizontal: Spacing.lg,
-    paddingTop: Spacing.md,
-    paddingBottom: Spacing.md,
+  frame: {
+    flex: 1,
+    flexDirection: "row",
+    overflow: "hidden",
+    paddingVertical: 1,
     borderWidth: 1,
     borderColor: colors.controlBorder,
-    borderRadius: CONTROL_SIZE / 2,
+    borderRadius: SEND_BUTTON_SIZE / 2,
     backgroundColor: colors.surfaceMiddle,
+  },
+  focused: { borderColor: colors.accent },
+  input: {
+    minHeight: Size.touchTarget,
+    maxHeight: Size.touchTarget + (MAX_LINE_COUNT - 1) * LINE_HEIGHT,
+    paddingHorizontal: Spacing.lg,
+    paddingTop: (Size.touchTarget - LINE_HEIGHT) / 2,
+    paddingBottom: (Size.touchTarget - LINE_HEIGHT) / 2,
     lineHeight: LINE_HEIGHT,
   },
-  control: {
-    minWidth: CONTROL_SIZE,
-    minHeight: CONTROL_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: Radius.pill,
-  },
-  send: { backgroundColor: colors.accent },
-  noConnection: { paddingHorizontal: Spacing.md, backgroundColor: colors.warningSurface },
 }));

@@ -1,48 +1,26 @@
 import { randomUUID } from "expo-crypto";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../../../api/errorMessages";
 import type { Message } from "../../../api/generated";
 import { useAccount } from "../../../hooks/useAccount";
-import { useServices } from "../../../hooks/useServices";
 import { useSocketEvent } from "../../../hooks/useSocketEvent";
 import { useSocketStatus } from "../../../hooks/useSocketStatus";
 import { ApiError } from "../../../lib/apiError";
-import { type Draft, MAX_MESSAGE_LENGTH, removeSentText } from "../../../lib/messages";
-import { readMessageDraft, writeMessageDraft } from "../../../services/messageDraftStore";
+import { MAX_MESSAGE_LENGTH, removeSentText } from "../../../lib/messages";
+import { useStoredDraft } from "../useStoredDrafts";
 
 interface ComposerState {
   text: string;
   setText: (text: string) => void;
+  /** In code points, without surrounding white space, as the server counts. */
+  length: number;
   isConnected: boolean;
   isSending: boolean;
   canSend: boolean;
   error: string | undefined;
   send: () => void;
-}
-
-/** The stored draft, which is undefined until it has been read or the user has typed. */
-function useStoredDraft(conversationId: string): [Draft | undefined, (draft: Draft) => void] {
-  const { crashReporter } = useServices();
-  const userId = useAccount().user.id;
-  const [draft, setDraft] = useState<Draft>();
-
-  useEffect(() => {
-    readMessageDraft(userId, conversationId).then(
-      (storedDraft) => setDraft((typedDraft) => typedDraft ?? storedDraft),
-      (error: unknown) => crashReporter.recordError(error, "readMessageDraft"),
-    );
-  }, [userId, conversationId, crashReporter]);
-
-  useEffect(() => {
-    if (!draft) return;
-    writeMessageDraft(userId, conversationId, draft).catch((error: unknown) =>
-      crashReporter.recordError(error, "writeMessageDraft"),
-    );
-  }, [userId, conversationId, draft, crashReporter]);
-
-  return [draft, setDraft];
 }
 
 /** Text leaves the composer only once its message appears in `messages`, so none is lost. */
@@ -79,10 +57,11 @@ export function useComposer(conversationId: string, messages: Message[]): Compos
   return {
     text,
     setText: (nextText) => setDraft({ text: nextText, attempt }),
+    length,
     isConnected,
     isSending,
     canSend: length > 0 && !isTooLong && !isSending,
-    error: isTooLong ? t("composer.tooLong", { limit: MAX_MESSAGE_LENGTH, length }) : refusal,
+    error: isTooLong ? t("composer.tooLong", { limit: MAX_MESSAGE_LENGTH }) : refusal,
     send,
   };
 }
