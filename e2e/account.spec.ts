@@ -11,7 +11,7 @@ test("a patient changes their name, reminder time and time zone", async ({ api, 
   await page.getByRole("button", { name: "Edit name" }).click();
   await page.getByLabel("Full name").fill("Helen Müller");
   await page.getByRole("button", { name: "Save" }).click();
-  await expect(page.getByRole("button", { name: "Edit name, Helen Müller" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Helen Müller.*Edit name$/ })).toBeVisible();
 
   await page.getByRole("button", { name: "Reminder time" }).click();
   await page.locator("input[type=time]").fill("07:45");

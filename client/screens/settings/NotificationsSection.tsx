@@ -10,6 +10,7 @@ import { SectionLabel } from "../../components/SectionLabel";
 import { SwitchRow } from "../../components/SwitchRow";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
+import { formatTimeOfDay } from "../../lib/dateFormat";
 import { useSaveSetting } from "./useSaveSetting";
 
 function ReminderTimeRow(): ReactElement {
@@ -25,7 +26,7 @@ function ReminderTimeRow(): ReactElement {
         icon="clock"
         title={t("notifications.reminderTime")}
         subtitle={t("notifications.reminderHint")}
-        value={value}
+        value={formatTimeOfDay(value)}
         onPress={() => setIsPickerVisible(true)}
       />
       <DateTimeSheet

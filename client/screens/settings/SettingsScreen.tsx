@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Avatar } from "../../components/Avatar";
+import { Icon } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { RowGroup } from "../../components/RowGroup";
 import { Screen } from "../../components/Screen";
@@ -31,7 +32,6 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
       <RowGroup>
         <ListRow
           title={displayName}
-          titleLines={2}
           subtitle={
             <>
               <Text variant="secondary">{t(`roles.${role}`)}</Text>
@@ -39,7 +39,10 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
             </>
           }
           leading={<Avatar name={displayName} />}
-          accessibilityLabel={t("name.edit", { name: displayName, email })}
+          trailing={
+            <Icon name="edit-2" size={18} color="textSubtle" accessibilityLabel={t("name.edit")} />
+          }
+          showChevron={false}
           onPress={() => navigation.navigate("EditName")}
         />
       </RowGroup>

@@ -13,6 +13,7 @@ import { useListProps } from "../../hooks/useListProps";
 import { useNow } from "../../hooks/useNow";
 import { useTheme } from "../../hooks/useTheme";
 import { useToast } from "../../hooks/useToast";
+import { formatTime } from "../../lib/dateFormat";
 import { matchesSearch } from "../../lib/search";
 import {
   formatZoneCity,
@@ -20,7 +21,6 @@ import {
   listTimeZoneOptions,
   type TimeZoneOption,
 } from "../../lib/timeZoneOptions";
-import { getTimeInZone } from "../../lib/timeZones";
 import type { StackScreenProps } from "../../navigation/routes";
 import { getDeviceTimeZone } from "../../services/deviceTimeZone";
 import { useSaveSetting } from "./useSaveSetting";
@@ -69,7 +69,7 @@ export function TimeZoneScreen({ navigation }: StackScreenProps<"TimeZone">): Re
       <ListRow
         title={city}
         subtitle={isSupported ? description : t("timeZone.unsupported")}
-        value={isSupported ? getTimeInZone(now, name) : undefined}
+        value={isSupported ? formatTime(now, name) : undefined}
         trailing={
           name === pendingChange?.timeZone ? (
             <ActivityIndicator aria-hidden color={colors.accent} />
@@ -77,7 +77,7 @@ export function TimeZoneScreen({ navigation }: StackScreenProps<"TimeZone">): Re
             name === timeZone && <Icon name="check" color="accent" />
           )
         }
-        accessibilityLabel={name === timeZone ? t("timeZone.selected", { city }) : undefined}
+        selected={name === timeZone}
         showChevron={false}
         disabled={!isSupported}
         onPress={() => chooseZone(name)}

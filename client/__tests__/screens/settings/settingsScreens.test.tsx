@@ -140,7 +140,7 @@ describe("Time zone", () => {
     expect(
       screen.getByRole("button", { name: /^Berlin, This phone’s time zone/ }),
     ).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "UTC, selected" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^UTC/ })).toBeSelected();
   });
 
   test("finds a zone by another city in it", async () => {
