@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { getSession, type Session } from "./generated";
 import { useSessionHistory } from "./sessions";
 
-interface SessionDetail extends Pick<UseQueryResult, "isError"> {
+interface SessionDetail extends Pick<UseQueryResult, "isError" | "error"> {
   data: Session | undefined;
   refetch: () => Promise<unknown>;
 }
@@ -12,13 +12,13 @@ interface SessionDetail extends Pick<UseQueryResult, "isError"> {
 export function useSessionDetail(patientId: string, sessionId: string): SessionDetail {
   const history = useSessionHistory(patientId);
   const listedSession = history.sessions?.find(({ id }) => id === sessionId);
-  const { data, isError, refetch } = useQuery({
+  const { data, isError, error, refetch } = useQuery({
     queryKey: ["session", sessionId],
     queryFn: async ({ signal }) => (await getSession({ path: { id: sessionId }, signal })).data,
     enabled: listedSession === undefined,
     meta: { persist: false },
   });
   return listedSession
-    ? { data: listedSession, isError: false, refetch: history.query.refetch }
-    : { data, isError, refetch };
+    ? { data: listedSession, isError: false, error: null, refetch: history.query.refetch }
+    : { data, isError, error, refetch };
 }

@@ -1,4 +1,5 @@
 import { differenceInMinutes } from "date-fns";
+import { minutesInHour } from "date-fns/constants";
 
 import type { Session } from "../api/generated";
 import { i18n } from "../locales/i18n";
@@ -27,12 +28,16 @@ export function describeDay({
   return i18n.t("progress:calendar.day", { date: formatLongDate(date), state: outcome });
 }
 
-/** "21 min", or null for a session that has not ended. */
+/** "21 min" or "5 h 12 min", or null for a session that has not ended. */
 export function formatSessionDuration({
   startedAt,
   endedAt,
 }: Pick<Session, "startedAt" | "endedAt">): string | null {
   if (endedAt === null) return null;
   const minutes = Math.max(1, differenceInMinutes(endedAt, startedAt, { roundingMethod: "round" }));
-  return i18n.t("progress:history.minutes", { minutes });
+  if (minutes < minutesInHour) return i18n.t("progress:history.minutes", { minutes });
+  return i18n.t("progress:history.hoursAndMinutes", {
+    hours: Math.floor(minutes / minutesInHour),
+    minutes: minutes % minutesInHour,
+  });
 }

@@ -1,13 +1,30 @@
 import type { ScoreKind } from "../constants/scores";
 import { i18n } from "../locales/i18n";
 import { formatShortDate } from "./dateFormat";
-import type { CalendarDate } from "./dates";
+import { addCalendarDays, type CalendarDate, countDaysBetween } from "./dates";
+
+const MIN_DAY_SPAN = 6;
 
 export type ScorePoint = { date: CalendarDate } & Partial<Record<ScoreKind, number | null>>;
 
 export interface ScoreMarker {
   date: CalendarDate;
   label: string;
+}
+
+export interface DateDomain {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+  daySpan: number;
+}
+
+/** The dates that a plot of `points` (ascending by date) covers: at least a week, up to `today`. */
+export function getDateDomain(points: readonly ScorePoint[], today: CalendarDate): DateDomain {
+  // After a change of time zone, the newest point can be dated later than today.
+  const lastDate = points.at(-1)?.date ?? today;
+  const endDate = lastDate > today ? lastDate : today;
+  const daySpan = Math.max(MIN_DAY_SPAN, countDaysBetween(points[0]?.date ?? today, endDate));
+  return { startDate: addCalendarDays(endDate, -daySpan), endDate, daySpan };
 }
 
 /** One sentence on the `kind` scores in `points` (ascending by date), or null if there are none. */

@@ -10,6 +10,7 @@ import { formatPercent } from "../../lib/progressFormat";
 import { Card } from "../Card";
 import { SectionLabel } from "../SectionLabel";
 import { Text } from "../Text";
+import { MAX_LABEL_FONT_SCALE } from "./plotStyles";
 
 interface AdherenceChartProps {
   title: string;
@@ -39,7 +40,7 @@ export function AdherenceChart({ title, weeks }: AdherenceChartProps): ReactElem
             <View style={[styles.track, percent === null && styles.unscheduledTrack]}>
               <View style={[styles.bar, { height: `${percent ?? 0}%` }]} />
             </View>
-            <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {formatShortDate(startDate).replace(" ", "\n")}
             </Text>
           </View>

@@ -1,29 +1,38 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { MAX_SCORE, type ScoreKind } from "../../constants/scores";
+import type { ScoreKind } from "../../constants/scores";
 import { Spacing } from "../../constants/theme";
 import { formatDateHeading, formatShortDate } from "../../lib/dateFormat";
-import { addCalendarDays, countDaysBetween, type CalendarDate } from "../../lib/dates";
-import { describeScoreSeries, type ScoreMarker, type ScorePoint } from "../../lib/scoreChart";
+import type { CalendarDate } from "../../lib/dates";
+import {
+  describeScoreSeries,
+  getDateDomain,
+  type ScoreMarker,
+  type ScorePoint,
+} from "../../lib/scoreChart";
 import { Card } from "../Card";
 import { SectionLabel } from "../SectionLabel";
 import { Text } from "../Text";
+import { DateAxis, ScoreAxis } from "./axes";
 import { ScoreLegend } from "./ScoreLegend";
-import { PLOT_HEIGHT, ScorePlot } from "./ScorePlot";
+import { ScorePlot } from "./ScorePlot";
 
-const MIN_DAY_SPAN = 6;
-const MIN_DAY_SPAN_WITH_YEAR = 180;
-const AXIS_FONT_SCALE = 1.3;
+/** The widest heading and two selected scores need this width, in units of scaled text. */
+const MIN_INLINE_LEGEND_WIDTH = 390;
 
 interface ScoreChartProps {
   title: string;
   kinds: readonly ScoreKind[];
   /** At most one per date, ascending. */
   points: readonly ScorePoint[];
+  /** Whether each point stands for the week that starts on its date. */
+  isWeekly?: boolean;
   markers?: readonly ScoreMarker[];
   today: CalendarDate;
+  /** Replaces the default text for a chart without scores. */
+  emptyMessage?: string;
   footer?: ReactNode;
 }
 
@@ -32,33 +41,44 @@ export function ScoreChart({
   title,
   kinds,
   points,
+  isWeekly = false,
   markers = [],
   today,
+  emptyMessage,
   footer,
 }: ScoreChartProps): ReactElement {
-  const { t } = useTranslation("common");
+  const { t } = useTranslation(["common", "progress"]);
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const selectedPoint = points.find((point) => point.date === selectedDate);
+  const { width, fontScale } = useWindowDimensions();
+  // A legend that wrapped only while it shows scores would move the plot under the finger.
+  const isLegendInline = kinds.length <= 2 && width / fontScale >= MIN_INLINE_LEGEND_WIDTH;
+  const domain = getDateDomain(points, today);
+  const visibleMarkers = markers.filter(
+    ({ date }) => date > domain.startDate && date <= domain.endDate,
+  );
   const seriesSummaries = kinds.flatMap((kind) => describeScoreSeries(points, kind, today) ?? []);
-
-  // After a change of time zone, the newest point can be dated later than today.
-  const lastDate = points.at(-1)?.date ?? today;
-  const endDate = lastDate > today ? lastDate : today;
-  const daySpan = Math.max(MIN_DAY_SPAN, countDaysBetween(points[0]?.date ?? today, endDate));
-  const startDate = addCalendarDays(endDate, -daySpan);
-  const visibleMarkers = markers.filter(({ date }) => date > startDate && date <= endDate);
   const markerSummaries = visibleMarkers.map(({ label, date }) =>
     t("charts.markerSummary", { label, date: formatShortDate(date, today) }),
   );
 
+  function formatPointDate(date: CalendarDate): string {
+    return isWeekly
+      ? t("progress:chart.weekOf", { date: formatShortDate(date, today) })
+      : formatDateHeading(date, today);
+  }
+
   return (
     <Card>
-      <SectionLabel trailing={<ScoreLegend kinds={kinds} selectedPoint={selectedPoint} />}>
-        {selectedPoint ? formatDateHeading(selectedPoint.date, today) : title}
+      <SectionLabel
+        trailing={<ScoreLegend kinds={kinds} selectedPoint={selectedPoint} />}
+        style={!isLegendInline && styles.stackedHeader}
+      >
+        {selectedPoint ? formatPointDate(selectedPoint.date) : title}
       </SectionLabel>
       {seriesSummaries.length === 0 ? (
         <Text variant="secondary" align="center" style={styles.empty}>
-          {t("charts.empty")}
+          {emptyMessage ?? t("charts.empty")}
         </Text>
       ) : (
         <View
@@ -67,53 +87,29 @@ export function ScoreChart({
           accessibilityLabel={[...seriesSummaries, ...markerSummaries].join(" ")}
           style={styles.chart}
         >
-          <View style={styles.scoreAxis}>
-            {[MAX_SCORE, MAX_SCORE / 2, 0].map((score) => (
-              <Text key={score} variant="caption" maxFontSizeMultiplier={AXIS_FONT_SCALE}>
-                {score}
-              </Text>
-            ))}
-          </View>
+          <ScoreAxis />
           <View style={styles.plot}>
             <ScorePlot
               kinds={kinds}
               points={points}
               markers={visibleMarkers}
-              startDate={startDate}
-              daySpan={daySpan}
+              domain={domain}
               selectedDate={selectedPoint?.date}
               onSelectDate={setSelectedDate}
             />
-            <View style={styles.dateAxis}>
-              {[startDate, addCalendarDays(startDate, Math.round(daySpan / 2)), endDate].map(
-                (date) => (
-                  <Text key={date} variant="caption" maxFontSizeMultiplier={AXIS_FONT_SCALE}>
-                    {date === today
-                      ? t("charts.today")
-                      : formatShortDate(
-                          date,
-                          daySpan >= MIN_DAY_SPAN_WITH_YEAR ? today : undefined,
-                        )}
-                  </Text>
-                ),
-              )}
-            </View>
+            <DateAxis domain={domain} today={today} />
           </View>
         </View>
       )}
+      {isWeekly && <Text variant="caption">{t("progress:chart.byWeek")}</Text>}
       {footer}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  stackedHeader: { flexDirection: "column", flexWrap: "nowrap", alignItems: "stretch" },
   empty: { paddingVertical: Spacing.xxl },
   chart: { flexDirection: "row", gap: 2 },
-  scoreAxis: { height: PLOT_HEIGHT, alignItems: "flex-end", justifyContent: "space-between" },
   plot: { flex: 1, marginRight: -Spacing.sm },
-  dateAxis: {
-    flexDirection: "row",
-    justifyContent: "space-between",
-    paddingHorizontal: Spacing.sm,
-  },
 });

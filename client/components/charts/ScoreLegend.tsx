@@ -8,7 +8,7 @@ import { Spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import type { ScorePoint } from "../../lib/scoreChart";
 import { Text } from "../Text";
-import { SERIES_DASH_INTERVALS, SERIES_STROKE_WIDTH } from "./seriesStyles";
+import { SERIES_DASH_INTERVALS, SERIES_STROKE_WIDTH } from "./plotStyles";
 
 interface ScoreLegendProps {
   kinds: readonly ScoreKind[];

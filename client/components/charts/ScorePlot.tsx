@@ -1,35 +1,37 @@
 import { DashPathEffect, Group, Line as SkiaLine, vec } from "@shopify/react-native-skia";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import { CartesianChart, Line, Scatter } from "victory-native";
 
 import { MAX_SCORE, SCORE_COLOR_TOKENS, type ScoreKind } from "../../constants/scores";
 import { Spacing } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { countDaysBetween, type CalendarDate } from "../../lib/dates";
-import { findNearestIndex, type ScoreMarker, type ScorePoint } from "../../lib/scoreChart";
-import { playHaptic } from "../../services/haptics";
+import {
+  type DateDomain,
+  findNearestIndex,
+  type ScoreMarker,
+  type ScorePoint,
+} from "../../lib/scoreChart";
 import { Text } from "../Text";
-import { SERIES_DASH_INTERVALS, SERIES_STROKE_WIDTH } from "./seriesStyles";
+import { SCORE_TICKS } from "./axes";
+import {
+  MAX_LABEL_FONT_SCALE,
+  PLOT_HEIGHT,
+  PLOT_PADDING,
+  SERIES_DASH_INTERVALS,
+  SERIES_STROKE_WIDTH,
+} from "./plotStyles";
+import { useScrubGesture } from "./useScrubGesture";
 
-export const PLOT_HEIGHT = 140;
-
-const PLOT_PADDING = Spacing.sm;
 const MAX_POINTS_WITH_DOTS = 32;
-const SCRUB_ACTIVATION_DISTANCE = 6;
 
 interface ScorePlotProps {
   kinds: readonly ScoreKind[];
   points: readonly ScorePoint[];
   markers: readonly ScoreMarker[];
-  startDate: CalendarDate;
-  daySpan: number;
+  domain: DateDomain;
   selectedDate: CalendarDate | undefined;
   onSelectDate: (date: CalendarDate | null) => void;
 }
@@ -38,8 +40,7 @@ export function ScorePlot({
   kinds,
   points,
   markers,
-  startDate,
-  daySpan,
+  domain: { startDate, daySpan },
   selectedDate,
   onSelectDate,
 }: ScorePlotProps): ReactElement {
@@ -62,35 +63,11 @@ export function ScorePlot({
 
   function findDateAt(x: number): CalendarDate | null {
     const day = ((x - PLOT_PADDING) / (width - 2 * PLOT_PADDING)) * daySpan;
-    return (
-      points[
-        findNearestIndex(
-          data.map((datum) => datum.day),
-          day,
-        )
-      ]?.date ?? null
-    );
+    const days = data.map((datum) => datum.day);
+    return points[findNearestIndex(days, day)]?.date ?? null;
   }
 
-  // A tap selects or deselects a date; a horizontal drag scrubs and leaves vertical scrolling free.
-  const tapGesture = useTapGesture({
-    runOnJS: true,
-    onActivate: ({ x }) => {
-      const date = findDateAt(x);
-      onSelectDate(date === selectedDate ? null : date);
-    },
-  });
-  const scrubGesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-SCRUB_ACTIVATION_DISTANCE, SCRUB_ACTIVATION_DISTANCE],
-    onUpdate: ({ x }) => {
-      const date = findDateAt(x);
-      if (date === selectedDate) return;
-      playHaptic("selection");
-      onSelectDate(date);
-    },
-  });
-  const gesture = useCompetingGestures(scrubGesture, tapGesture);
+  const gesture = useScrubGesture({ findDateAt, selectedDate, onSelectDate });
 
   function renderVerticalLine(date: CalendarDate, isSelected: boolean): ReactElement {
     const x = getDateX(date);
@@ -124,7 +101,7 @@ export function ScorePlot({
               xAxis={{ lineWidth: 0, labelOffset: 0 }}
               yAxis={[
                 {
-                  tickValues: [0, MAX_SCORE / 2, MAX_SCORE],
+                  tickValues: SCORE_TICKS,
                   lineColor: colors.divider,
                   lineWidth: 1,
                   labelOffset: 0,
@@ -197,7 +174,11 @@ function MarkerLabel({
   const position =
     x > plotWidth / 2 ? { right: plotWidth - x + Spacing.xs } : { left: x + Spacing.xs };
   return (
-    <Text variant="caption" maxFontSizeMultiplier={1.3} style={[styles.markerLabel, position]}>
+    <Text
+      variant="caption"
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      style={[styles.markerLabel, position]}
+    >
       {label}
     </Text>
   );

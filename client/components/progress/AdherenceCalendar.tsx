@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/theme";
 import { type AdherenceFacts, listDayProgress } from "../../lib/adherence";
+import { getCalendarPage } from "../../lib/calendarPage";
 import { formatShortDate } from "../../lib/dateFormat";
-import { addCalendarDays, type CalendarDate, DAYS_PER_WEEK, getWeekStart } from "../../lib/dates";
+import type { CalendarDate } from "../../lib/dates";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { DayGrid } from "./DayGrid";
 import { DayMarker } from "./DayMarker";
 
-const DAYS_PER_PAGE = 4 * DAYS_PER_WEEK;
-const LEGEND_STATES = ["done", "missed", "upcoming", "extra"] as const;
+const LEGEND_STATES = ["done", "missed", "due", "upcoming", "extra"] as const;
 const LEGEND_MARKER_SIZE = 14;
 
 interface AdherenceCalendarProps {
@@ -24,13 +24,8 @@ interface AdherenceCalendarProps {
 export function AdherenceCalendar({ facts, today }: AdherenceCalendarProps): ReactElement {
   const { t } = useTranslation("progress");
   const [pageIndex, setPageIndex] = useState(0);
-  const lastDate = addCalendarDays(
-    getWeekStart(today),
-    DAYS_PER_WEEK - 1 - pageIndex * DAYS_PER_PAGE,
-  );
-  const firstDate = addCalendarDays(lastDate, 1 - DAYS_PER_PAGE);
+  const { firstDate, lastDate, hasEarlierPage } = getCalendarPage(facts, today, pageIndex);
   const days = listDayProgress(facts, firstDate, lastDate, today);
-  const hasEarlierPage = facts.schedules.some(({ effectiveFrom }) => effectiveFrom < firstDate);
   const legendStates = LEGEND_STATES.filter((state) => days.some((day) => day.state === state));
 
   return (

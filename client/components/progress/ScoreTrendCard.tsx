@@ -9,7 +9,6 @@ import { buildScoreSeries, CHART_RANGES, type ChartRange } from "../../lib/score
 import { ScoreChart } from "../charts/ScoreChart";
 import { Chip } from "../Chip";
 import { ChipRow } from "../ChipRow";
-import { Text } from "../Text";
 
 interface ScoreTrendCardProps {
   title: string;
@@ -41,24 +40,23 @@ export function ScoreTrendCard({
       title={title}
       kinds={kinds}
       points={points}
+      isWeekly={isWeekly}
+      emptyMessage={range === "all" ? undefined : t(`chart.emptyRanges.${range}`)}
       markers={markers}
       today={today}
       footer={
-        <>
-          {isWeekly && <Text variant="caption">{t("chart.byWeek")}</Text>}
-          <ChipRow wrap role="radiogroup" accessibilityLabel={t("chart.range")}>
-            {CHART_RANGES.map((option) => (
-              <View key={option} style={styles.option}>
-                <Chip
-                  role="radio"
-                  label={t(`chart.ranges.${option}`)}
-                  selected={option === range}
-                  onPress={() => onRangeChange(option)}
-                />
-              </View>
-            ))}
-          </ChipRow>
-        </>
+        <ChipRow wrap role="radiogroup" accessibilityLabel={t("chart.range")}>
+          {CHART_RANGES.map((option) => (
+            <View key={option} style={styles.option}>
+              <Chip
+                role="radio"
+                label={t(`chart.ranges.${option}`)}
+                selected={option === range}
+                onPress={() => onRangeChange(option)}
+              />
+            </View>
+          ))}
+        </ChipRow>
       }
     />
   );

@@ -2,10 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Session } from "../../api/generated";
-import { useSyncState } from "../../hooks/useQueue";
 import { formatDateHeading } from "../../lib/dateFormat";
 import type { CalendarDate } from "../../lib/dates";
-import { formatScores } from "../../lib/outcomeFormat";
 import { summarizeOutcomes } from "../../lib/outcomeTotals";
 import { formatSessionDuration } from "../../lib/progressFormat";
 import { Icon } from "../Icon";
@@ -21,26 +19,17 @@ interface SessionRowProps {
 }
 
 export function SessionRow({ session, today, onPress }: SessionRowProps): ReactElement {
-  const { t } = useTranslation(["progress", "sync"]);
-  const syncState = useSyncState(session.id);
+  const { t } = useTranslation("progress");
   const { completedCount, pain } = summarizeOutcomes(session.logs);
   const hasNote = session.logs.some((log) => log.note);
-  const title = formatDateHeading(session.scheduledDate, today);
   const details = [
     t("history.exercises", { completed: completedCount, count: session.exerciseCount }),
     session.status === "completed" ? formatSessionDuration(session) : t(`status.${session.status}`),
   ].filter(Boolean);
-  const labelParts = [
-    title,
-    ...details,
-    formatScores({ pain }),
-    hasNote && t("history.hasNote"),
-    syncState !== "sent" && t(`sync:state.${syncState}`),
-  ];
 
   return (
     <ListRow
-      title={title}
+      title={formatDateHeading(session.scheduledDate, today)}
       subtitle={
         <>
           <Text variant="secondary">{details.join(" · ")}</Text>
@@ -49,11 +38,17 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
       }
       badges={
         <>
-          {hasNote && <Icon name="message-square" size={16} color="textSubtle" />}
+          {hasNote && (
+            <Icon
+              name="message-square"
+              size={16}
+              color="textSubtle"
+              accessibilityLabel={t("history.hasNote")}
+            />
+          )}
           {pain !== null && <PainBadge pain={pain} />}
         </>
       }
-      accessibilityLabel={labelParts.filter(Boolean).join(", ")}
       onPress={onPress}
     />
   );

@@ -7,14 +7,14 @@ import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Divider } from "../../components/Divider";
 import { ScoreStats } from "../../components/progress/ScoreStats";
-import { Stat } from "../../components/Stat";
+import { ProgressBar } from "../../components/ProgressBar";
 import { SyncStateLabel } from "../../components/sync/SyncStateLabel";
 import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useToday } from "../../hooks/useToday";
 import { isCountingSession } from "../../lib/adherence";
-import { formatDate } from "../../lib/dateFormat";
+import { formatDate, formatTime } from "../../lib/dateFormat";
 import { summarizeOutcomes } from "../../lib/outcomeTotals";
 import { formatSessionDuration } from "../../lib/progressFormat";
 
@@ -24,42 +24,65 @@ const STATUS_BADGES = {
   in_progress: { tone: "neutral", icon: "clock" },
 } as const;
 
-export function SessionSummaryCard({ session }: { session: Session }): ReactElement {
+interface SessionSummaryCardProps {
+  session: Session;
+  patientName?: string;
+  /** The patient's zone. The start time is omitted while it is unknown. */
+  timeZone: string | undefined;
+}
+
+export function SessionSummaryCard({
+  session,
+  patientName,
+  timeZone,
+}: SessionSummaryCardProps): ReactElement {
   const { t } = useTranslation("progress");
   const user = useCurrentUser();
-  const today = useToday(user.timeZone);
+  const today = useToday(timeZone ?? user.timeZone);
   const { completedCount, pain, rpe } = summarizeOutcomes(session.logs);
   const { programName: name, programVersion: version } = session;
   const program = user.role === "clinician" ? t("session.program", { name, version }) : name;
+  const timing = [
+    timeZone && t("session.startedAt", { time: formatTime(session.startedAt, timeZone) }),
+    formatSessionDuration(session),
+  ].filter(Boolean);
+  const completion = t("session.completion", {
+    completed: completedCount,
+    count: session.exerciseCount,
+  });
   const isUncounted =
     session.status !== "in_progress" && !isCountingSession({ ...session, completedCount });
 
   return (
     <Card>
       <View>
+        {patientName ? <Text variant="label">{patientName}</Text> : null}
         <View style={styles.row}>
           <Text role="heading" variant="title">
             {formatDate(session.scheduledDate, today)}
           </Text>
           <Badge label={t(`status.${session.status}`)} {...STATUS_BADGES[session.status]} />
         </View>
-        <Text color="textSubtle">
-          {[program, formatSessionDuration(session)].filter(Boolean).join(" · ")}
-        </Text>
+        <Text>{program}</Text>
+        <View style={styles.row}>
+          <Text variant="secondary">{timing.join(" · ")}</Text>
+          <SyncStateLabel recordId={session.id} hideWhenSent={user.role === "clinician"} />
+        </View>
       </View>
       <Divider />
-      <View style={styles.row}>
-        <Stat
-          value={t("session.completedCount", {
-            completed: completedCount,
-            total: session.exerciseCount,
-          })}
-          label={t("session.completed")}
+      <View style={styles.completion}>
+        <Text aria-hidden variant="bodyStrong">
+          {completion}
+        </Text>
+        <ProgressBar
+          progress={completedCount / session.exerciseCount}
+          accessibilityLabel={completion}
         />
+        {isUncounted && <Text variant="secondary">{t("session.notCounted")}</Text>}
+      </View>
+      <View style={styles.scores}>
         <ScoreStats rpe={rpe} pain={pain} />
       </View>
-      {isUncounted && <Text variant="secondary">{t("session.notCounted")}</Text>}
-      <SyncStateLabel recordId={session.id} hideWhenSent={user.role === "clinician"} />
     </Card>
   );
 }
@@ -72,4 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: Spacing.md,
   },
+  completion: { gap: Spacing.sm },
+  scores: { flexDirection: "row", flexWrap: "wrap", columnGap: Spacing.xxl, rowGap: Spacing.sm },
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { ScoreChart } from "../../../components/charts/ScoreChart";
+import * as scrubGesture from "../../../components/charts/useScrubGesture";
 import { renderScreen } from "../../support/render";
 
 const CHART_PROPS = {
@@ -48,4 +49,18 @@ test("the newest program change is labelled once the plot is measured", async ()
     .queryAll((element) => element.props.onLayout !== undefined);
   await fireEvent(plot!, "layout", { nativeEvent: { layout: { width: 300, height: 140 } } });
   expect(screen.getByText("Program updated")).toBeOnTheScreen();
+});
+
+test.each([
+  [false, "Mon 1 Mar"],
+  [true, "Week of 1 Mar"],
+])("a selected point (weekly: %s) is headed %s", async (isWeekly, heading) => {
+  const useScrubGesture = jest.spyOn(scrubGesture, "useScrubGesture");
+  const points = [{ date: "2027-03-01", pain: 6 }];
+  await renderScreen(<ScoreChart {...CHART_PROPS} points={points} isWeekly={isWeekly} />);
+
+  await act(async () => useScrubGesture.mock.lastCall[0].onSelectDate("2027-03-01"));
+
+  expect(screen.getByRole("heading", { name: heading })).toBeOnTheScreen();
+  expect(screen.getByText("Pain 6")).toBeOnTheScreen();
 });

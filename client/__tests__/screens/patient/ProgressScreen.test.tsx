@@ -67,7 +67,7 @@ test("counts and lists a session that is only on the phone", async () => {
   await act(() => queue.enqueue(buildFinishedSessionWrite("2027-03-05")));
 
   expect(await screen.findByLabelText("3-day streak")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /^Today.*Saved on this phone$/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Today.*Saved on this phone/ })).toBeOnTheScreen();
 });
 
 test("pages the calendar back to the first program and no further", async () => {
@@ -102,7 +102,7 @@ test("opens a session from the history", async () => {
   const { getCurrentRoute } = await renderScreen(ProgressScreen);
 
   await fireEvent.press(
-    await screen.findByRole("button", { name: /^Wed 3 Mar, 1 of 1 exercise, 21\smin, Pain 2$/ }),
+    await screen.findByRole("button", { name: /^Wed 3 Mar 1 of 1 exercise · 21\smin Pain 2/ }),
   );
 
   expect(getCurrentRoute()).toEqual({
@@ -128,4 +128,23 @@ test("loads again after a failure", async () => {
   await fireEvent.press(retryButton);
 
   expect(await screen.findByLabelText("1-day streak")).toBeOnTheScreen();
+});
+
+test("warns above the cached numbers when a refresh fails", async () => {
+  mockProgress(["2027-03-03"]);
+  const { queryClient } = await renderScreen(ProgressScreen);
+  await screen.findByLabelText("1-day streak");
+
+  mockApi.onGet("/patients/patient-1/progress").networkError();
+  await act(() => queryClient.refetchQueries());
+
+  expect(await screen.findByText(/Couldn’t refresh/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("1-day streak")).toBeOnTheScreen();
+});
+
+test("names the range when all scores are older than it", async () => {
+  mockProgress(["2027-01-04"], [buildSchedule({ effectiveFrom: "2027-01-04" })]);
+  await renderScreen(ProgressScreen);
+
+  expect(await screen.findByText("No scores in the last 4 weeks.")).toBeOnTheScreen();
 });

@@ -7,9 +7,9 @@ import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 
-const TOPICS = ["streak", "adherence", "counting"] as const;
+const TOPICS = ["streak", "adherence", "counting", "chart"] as const;
 
-/** Opens a sheet that explains how the streak and adherence are counted. */
+/** Opens a sheet that explains the streak, adherence and the chart. */
 export function ExplanationButton(): ReactElement {
   const { t } = useTranslation(["progress", "common"]);
   const [isOpen, setIsOpen] = useState(false);

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -9,8 +9,8 @@ import { useSessionHistory } from "../../../api/sessions";
 import { GroupedRow } from "../../../components/GroupedRow";
 import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
 import { PainEffortCard } from "../../../components/progress/PainEffortCard";
-import { SessionRow } from "../../../components/progress/SessionRow";
 import { QueryState } from "../../../components/QueryState";
+import { RefreshFailedBanner } from "../../../components/RefreshFailedBanner";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { SkeletonRows } from "../../../components/Skeleton";
 import { RefusedWritesBanner } from "../../../components/sync/RefusedWritesBanner";
@@ -18,28 +18,32 @@ import { Spacing } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { useListProps } from "../../../hooks/useListProps";
 import { useToday } from "../../../hooks/useToday";
+import { HistoryRow } from "./HistoryRow";
 import { NoSessions } from "./NoSessions";
 import { StreakCard } from "./StreakCard";
 
 interface ProgressListProps {
   progress: Progress;
-  onRefresh: () => Promise<unknown>;
+  query: UseQueryResult<Progress>;
 }
 
 /** The session history, with the streak and the chart as its header. */
-export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactElement {
+export function ProgressList({ progress, query }: ProgressListProps): ReactElement {
   const { t } = useTranslation("progress");
-  const navigation = useNavigation();
   const user = useCurrentUser();
   const today = useToday(user.timeZone);
   const { query: historyQuery, sessions = [] } = useSessionHistory(user.id);
-  const listProps = useListProps(() => Promise.all([onRefresh(), historyQuery.refetch()]));
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), historyQuery.refetch()]);
+  const listProps = useListProps(refetch);
 
   const hasSchedule = progress.schedules.length > 0;
   const hasSessions = progress.sessions.length > 0;
   const header = (
     <View style={styles.header}>
       <RefusedWritesBanner />
+      <RefreshFailedBanner
+        query={{ data: progress, isError: query.isError || historyQuery.isRefetchError, refetch }}
+      />
       {hasSchedule && <StreakCard facts={progress} today={today} />}
       {hasSessions && (
         <>
@@ -70,13 +74,7 @@ export function ProgressList({ progress, onRefresh }: ProgressListProps): ReactE
       ListFooterComponent={<LoadMoreFooter query={historyQuery} />}
       renderItem={({ item, index }) => (
         <GroupedRow index={index} count={sessions.length}>
-          <SessionRow
-            session={item}
-            today={today}
-            onPress={() =>
-              navigation.navigate("SessionDetail", { patientId: user.id, sessionId: item.id })
-            }
-          />
+          <HistoryRow session={item} today={today} />
         </GroupedRow>
       )}
     />

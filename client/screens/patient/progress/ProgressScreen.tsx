@@ -21,7 +21,7 @@ export function ProgressScreen(): ReactElement {
       scroll={false}
     >
       <QueryState query={query} skeleton={<ProgressSkeleton />} padded>
-        {(progress) => <ProgressList progress={progress} onRefresh={query.refetch} />}
+        {(progress) => <ProgressList progress={progress} query={query} />}
       </QueryState>
     </Screen>
   );
