@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { LONG_NAME } from "../support/api";
 import { failRequests, openTab, setOffline, stallRequests } from "../support/app";
 import { openThread, sendMessages } from "../support/messages";
 import { expect, test } from "../support/screens";
-
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh de la Cruz";
+import { failRefetch, LONG_NOTE } from "../support/screenStates";
 
 test("Messages list", async ({ api, server, openApp, capture }) => {
   const clinician = await api.createClinician();
@@ -25,7 +25,13 @@ test("Messages list", async ({ api, server, openApp, capture }) => {
   const page = await openApp(clinician);
   await openTab(page, "Messages");
   await expect(page.getByText("Thanks, see you on Thursday.")).toBeVisible();
+  await openThread(page, "Ravi Menon");
+  await page.getByRole("textbox", { name: "Message" }).fill("How did the first week go?");
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByText("Not sent:")).toBeVisible();
   await capture(page, "messages-full");
+  await failRefetch(page, /\/conversations/);
+  await capture(page, "messages-refresh-error");
   await setOffline(page, true);
   await capture(page, "messages-offline");
   await page.getByLabel("Search by name").fill("zzz");
@@ -88,6 +94,29 @@ test("Thread", async ({ api, server, clock, openApp, capture }) => {
   await capture(page, "thread-read-only");
   await page.getByRole("button", { name: "Back" }).click();
   await capture(page, "messages-patient-ended");
+});
+
+test("Thread with hard input", async ({ api, server, openApp, capture }) => {
+  const clinician = await api.createClinician();
+  const patient = await api.createPatient({ displayName: LONG_NAME });
+  const link = await api.link(clinician, patient);
+  await sendMessages(server.url, patient, link.id, [
+    LONG_NOTE,
+    `https://example.com/${"knee".repeat(20)}`,
+    "Ça va mieux 😀\n\nGrüße, Łucja",
+    "Ok",
+  ]);
+
+  const page = await openApp(clinician);
+  await openThread(page, LONG_NAME);
+  await expect(page.getByRole("button", { name: "Send" })).toBeVisible();
+  await capture(page, "thread-long");
+  await page.getByRole("textbox", { name: "Message" }).fill(`${LONG_NOTE} `.repeat(40));
+  await capture(page, "thread-too-long");
+
+  await page.getByRole("textbox", { name: "Message" }).clear();
+  await failRefetch(page, /\/messages/);
+  await capture(page, "thread-refresh-error");
 });
 
 test("Thread without data", async ({ api, openApp, capture }) => {

@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import { failRequests, openSettings, setOffline, stallRequests } from "../support/app";
+import { LONG_NAME } from "../support/api";
+import { failRequests, openSettings, openTab, setOffline, stallRequests } from "../support/app";
 import { expect, test } from "../support/screens";
+import { setScore } from "../support/session";
 
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh de la Cruz";
-
-const pressButton = (page: Page, name: string | RegExp) =>
+/** Presses the last match, which is the sheet's when a sheet repeats the label of its opener. */
+const pressLastButton = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name }).last().click();
 
 test("Settings for a patient", async ({ api, openApp, capture }) => {
@@ -20,19 +21,39 @@ test("Settings for a patient", async ({ api, openApp, capture }) => {
     ["Sign out", "sign-out"],
     ["Delete account", "delete-account"],
   ]) {
-    await pressButton(page, button);
+    await pressLastButton(page, button);
     await capture(page, `settings-${name}`);
-    await pressButton(page, "Cancel");
+    await pressLastButton(page, "Cancel");
     await expect(page.getByRole("button", { name: "Cancel" })).toBeHidden();
   }
   await capture(page, "settings-patient-bottom");
 
   await setOffline(page, true);
-  await pressButton(page, "Reminder time");
+  await pressLastButton(page, "Reminder time");
   await capture(page, "settings-reminder-time");
-  await pressButton(page, /^Done$/);
+  await pressLastButton(page, /^Done$/);
   await expect(page.getByText("Couldn't save, retry")).toBeVisible();
   await capture(page, "settings-offline");
+
+  await pressLastButton(page, "Delete account");
+  await pressLastButton(page, "Delete for good");
+  await expect(page.getByText("Couldn’t delete your account")).toBeVisible();
+  await capture(page, "settings-delete-account-error");
+});
+
+test("Settings for an unlinked patient with an unsent entry", async ({ api, openApp, capture }) => {
+  const page = await openApp(await api.createPatient(), { notificationPermission: "undetermined" });
+  await failRequests(page, /\/journal\//);
+  await openTab(page, "Journal");
+  await pressLastButton(page, "New entry");
+  for (const noun of ["pain", "fatigue", "mood"]) await setScore(page, noun, 1);
+  await pressLastButton(page, "Save entry");
+  await openSettings(page);
+  await expect(page.getByText("Entry saved")).toBeHidden();
+  await capture(page, "settings-unlinked");
+
+  await pressLastButton(page, "Sign out");
+  await capture(page, "settings-sign-out-unsent");
 });
 
 test("Settings while the clinician loads", async ({ api, openApp, capture }) => {
@@ -55,24 +76,24 @@ test("Settings for a clinician", async ({ api, openApp, capture }) => {
   await openSettings(page);
   await capture(page, "settings-clinician");
 
-  await pressButton(page, "Edit name");
+  await pressLastButton(page, "Edit name");
   await capture(page, "settings-name");
-  await pressButton(page, "Back");
+  await pressLastButton(page, "Back");
 
-  await pressButton(page, "Time zone");
+  await pressLastButton(page, "Time zone");
   await capture(page, "settings-time-zone");
   await page.getByLabel("City or country").fill("zzz");
   await capture(page, "settings-time-zone-no-match");
-  await pressButton(page, "Back");
+  await pressLastButton(page, "Back");
 
-  await pressButton(page, "Disclaimer");
+  await pressLastButton(page, "Disclaimer");
   await capture(page, "settings-disclaimer");
-  await pressButton(page, "Back");
+  await pressLastButton(page, "Back");
 
-  await pressButton(page, "Change password");
+  await pressLastButton(page, "Change password");
   await page.getByLabel("Current password").fill("not the password");
   await page.getByLabel("New password").fill("a new password");
-  await pressButton(page, "Save");
+  await pressLastButton(page, "Save");
   await expect(page.getByRole("alert")).toBeVisible();
   await capture(page, "settings-password-error");
 });
