@@ -20,6 +20,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { Radius, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useHasLargeText } from "../hooks/useFontScale";
 import { Text } from "./Text";
 
 const SLIDE_DISTANCE = 160;
@@ -33,8 +34,6 @@ export interface BottomSheetProps {
   onHidden?: () => void;
   title?: string;
   footer?: ReactNode;
-  /** Pass false when `children` scroll by themselves. */
-  scroll?: boolean;
   children?: ReactNode;
 }
 
@@ -78,10 +77,10 @@ function SheetPanel({
   onHidden,
   title,
   footer,
-  scroll = true,
   children,
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -107,6 +106,12 @@ function SheetPanel({
     },
   });
 
+  const heading = title ? (
+    <Text variant="heading" role="heading">
+      {title}
+    </Text>
+  ) : null;
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -119,25 +124,19 @@ function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View style={styles.header}>
             <View style={styles.handle} />
-            {title ? (
-              <Text variant="heading" role="heading" numberOfLines={4}>
-                {title}
-              </Text>
-            ) : null}
+            {!hasLargeText && heading}
           </View>
         </GestureDetector>
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {/* A large title scrolls, since it could fill the sheet. */}
+          {hasLargeText && heading}
+          {children}
+        </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>

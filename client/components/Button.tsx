@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import type { ColorToken } from "../constants/palettes";
-import { Radius, Size, Spacing } from "../constants/theme";
+import { Size, Spacing } from "../constants/theme";
 import { useTheme } from "../hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
@@ -64,7 +64,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        { minHeight, backgroundColor: fill && colors[fill] },
+        { minHeight, borderRadius: minHeight / 2, backgroundColor: fill && colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
         style,
       ]}
@@ -94,7 +94,6 @@ const styles = StyleSheet.create({
     gap: Spacing.sm,
     paddingHorizontal: Spacing.lg,
     paddingVertical: Spacing.sm,
-    borderRadius: Radius.pill,
   },
   label: { flexShrink: 1 },
   ghostLabel: { textDecorationLine: "underline" },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { Radius, Size, Spacing } from "../constants/theme";
+import { Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: "100%",
     paddingHorizontal: 13,
     paddingVertical: Spacing.xs,
-    borderRadius: Radius.pill,
+    borderRadius: Size.touchTarget / 2,
     backgroundColor: colors.controlFill,
   },
   selected: { backgroundColor: colors.primary },

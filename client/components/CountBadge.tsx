@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
-import { Radius } from "../constants/theme";
+import { MAX_BAR_FONT_SCALE, Radius } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { Text } from "./Text";
 
@@ -25,7 +25,7 @@ export function CountBadge({ count, accessibilityLabel, style }: CountBadgeProps
         variant="captionStrong"
         color="onBadge"
         align="center"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         accessibilityLabel={accessibilityLabel}
       >
         {formatBadgeCount(count)}

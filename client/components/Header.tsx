@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   slot: { flexDirection: "row", alignItems: "center", minWidth: Size.sessionTouchTarget },
   trailingSlot: { justifyContent: "flex-end" },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

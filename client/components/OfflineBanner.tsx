@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Radius, Spacing } from "../constants/theme";
+import { MAX_BAR_FONT_SCALE, Radius, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { Icon } from "./Icon";
@@ -18,7 +18,12 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="secondaryStrong" color="warning">
         {t("offline")}
       </Text>
-      <Text variant="caption" color="text" style={styles.detail}>
+      <Text
+        variant="caption"
+        color="text"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.detail}
+      >
         {t("offlineDetail")}
       </Text>
     </View>

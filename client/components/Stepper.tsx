@@ -59,7 +59,7 @@ export function Stepper({
 
   return (
     <View style={styles.stepper}>
-      <Text style={styles.label}>{label}</Text>
+      <Text>{label}</Text>
       <View style={styles.control}>
         <IconButton
           icon="minus"
@@ -92,8 +92,14 @@ export function Stepper({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stepper: { width: "100%", flexDirection: "row", alignItems: "center", gap: Spacing.md },
-  label: { flex: 1 },
+  // With large text, the control wraps under its label.
+  stepper: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: Spacing.sm,
+  },
   control: {
     flexDirection: "row",
     alignItems: "center",
@@ -101,6 +107,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRecessed,
   },
   input: {
+    flex: 0,
     minHeight: Size.touchTarget,
     fontFamily: Fonts.mono,
     fontSize: 18,

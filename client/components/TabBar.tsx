@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { TAB_ROLE } from "../constants/accessibility";
-import { Radius, Spacing } from "../constants/theme";
+import { MAX_BAR_FONT_SCALE, Radius, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useTheme } from "../hooks/useTheme";
 import { CountBadge, formatBadgeCount } from "./CountBadge";
@@ -99,7 +99,7 @@ function Tab({ options, focused, onPress }: TabProps): ReactElement {
       <Text
         variant={focused ? "captionStrong" : "caption"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {title}
       </Text>

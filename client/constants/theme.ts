@@ -19,6 +19,8 @@ export const Size = { touchTarget: 44, sessionTouchTarget: 56, button: 54 } as c
 
 export const DISABLED_OPACITY = 0.4;
 export const MAX_FONT_SCALE = 2;
+/** For small text in a bar that does not scroll, which would otherwise crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const Fonts = {
   title: "Oswald_600SemiBold",

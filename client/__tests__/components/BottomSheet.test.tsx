@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Keyboard } from "react-native";
+import { Dimensions, Keyboard } from "react-native";
 
 import { BottomSheet } from "../../components/BottomSheet";
+import { Text } from "../../components/Text";
 import { renderScreen } from "../support/render";
 
 test.each([
@@ -18,4 +19,18 @@ test("Android back closes it", async () => {
   await renderScreen(<BottomSheet visible title="Options" onClose={onClose} />);
   await fireEvent(screen.getByLabelText("Options"), "requestClose");
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [1, false],
+  [2, true],
+])("at font scale %d, the title scrolls with the content: %s", async (fontScale, expected) => {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+  await renderScreen(
+    <BottomSheet visible title="Options" onClose={jest.fn()}>
+      <Text>Content</Text>
+    </BottomSheet>,
+  );
+  const title = screen.getByRole("heading", { name: "Options" });
+  expect(title.parent === screen.getByText("Content").parent).toBe(expected);
 });
