@@ -45,7 +45,7 @@ export function Banner({ message, title, tone = "info", icon, action }: BannerPr
           <Text style={styles.message}>{message}</Text>
         </View>
       </View>
-      {action && <Button {...action} variant="outline" size="compact" />}
+      {action && <Button {...action} variant="outline" size="compact" style={styles.action} />}
     </View>
   );
 }
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
   },
   shortContent: { flexBasis: 140, alignItems: "center" },
   body: { flex: 1, gap: 2 },
+  action: { maxWidth: "100%" },
   message: { fontSize: 15, lineHeight: 21 },
 });

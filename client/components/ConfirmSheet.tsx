@@ -40,6 +40,7 @@ export function ConfirmSheet({
       onClose={onCancel}
       footer={
         <>
+          {error ? <Banner tone="danger" message={error} /> : null}
           <Button
             label={confirmLabel}
             variant={destructive ? "danger" : "primary"}
@@ -52,7 +53,6 @@ export function ConfirmSheet({
     >
       {message ? <Text color="textSubtle">{message}</Text> : null}
       {children}
-      {error ? <Banner tone="danger" message={error} /> : null}
     </BottomSheet>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { use, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MAX_BAR_FONT_SCALE, Radius, Spacing } from "../constants/theme";
+import { AuthContext } from "../context/AuthContext";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { Icon } from "./Icon";
@@ -11,6 +12,8 @@ import { Text } from "./Text";
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation("common");
   const styles = useStyles();
+  // The error boundary's screen has no provider.
+  const isSignedIn = use(AuthContext)?.state.status === "signedIn";
   if (useIsOnline()) return null;
   return (
     <View accessible role="status" style={styles.banner}>
@@ -18,14 +21,16 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="secondaryStrong" color="warning">
         {t("offline")}
       </Text>
-      <Text
-        variant="caption"
-        color="text"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.detail}
-      >
-        {t("offlineDetail")}
-      </Text>
+      {isSignedIn && (
+        <Text
+          variant="caption"
+          color="text"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.detail}
+        >
+          {t("offlineDetail")}
+        </Text>
+      )}
     </View>
   );
 }

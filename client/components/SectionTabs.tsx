@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { TAB_ROLE } from "../constants/accessibility";
 import { Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useHasLargeText } from "../hooks/useFontScale";
 import { useIsNarrow } from "../hooks/useIsNarrow";
 import { PressableScale } from "./PressableScale";
 import { Text } from "./Text";
@@ -23,6 +24,7 @@ export function SectionTabs<Value extends string>({
   onSelect,
 }: SectionTabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrow();
 
   return (
@@ -43,7 +45,7 @@ export function SectionTabs<Value extends string>({
               accessibilityLabel={label}
               haptic="selection"
               onPress={() => onSelect(value)}
-              style={styles.tab}
+              style={[styles.tab, hasLargeText && styles.wideTab]}
             >
               <Text
                 variant="secondaryStrong"
@@ -78,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: Size.touchTarget,
     paddingHorizontal: Spacing.xs,
   },
+  wideTab: { paddingHorizontal: Spacing.md },
   narrowLabel: { fontSize: 13 },
   indicator: {
     position: "absolute",

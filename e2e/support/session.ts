@@ -2,8 +2,6 @@ import { expect, type Page } from "@playwright/test";
 
 import { pressButton, waitForHeading } from "./app";
 
-export { pressButton };
-
 interface Scores {
   effort?: number;
   pain?: number;
