@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Radius } from "../constants/theme";
+import { Radius, Size } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { getInitials } from "../lib/names";
 import { CountBadge } from "./CountBadge";
@@ -9,19 +9,14 @@ import { Text } from "./Text";
 
 interface AvatarProps {
   name: string;
-  size?: number;
   hasAlert?: boolean;
 }
 
-export function Avatar({ name, size = 44, hasAlert = false }: AvatarProps): ReactElement {
+export function Avatar({ name, hasAlert = false }: AvatarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
-      <Text
-        variant="bodyStrong"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-      >
+    <View aria-hidden style={styles.avatar}>
+      <Text variant="bodyStrong" allowFontScaling={false}>
         {getInitials(name)}
       </Text>
       {hasAlert && <CountBadge count="!" style={styles.badge} />}
@@ -31,6 +26,8 @@ export function Avatar({ name, size = 44, hasAlert = false }: AvatarProps): Reac
 
 const useStyles = createThemedStyles(({ colors }) => ({
   avatar: {
+    width: Size.avatar,
+    height: Size.avatar,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: Radius.pill,

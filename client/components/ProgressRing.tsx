@@ -14,7 +14,6 @@ interface ProgressRingProps {
   size: number;
   strokeWidth?: number;
   color?: ColorToken;
-  accessibilityLabel?: string;
   children?: ReactNode;
 }
 
@@ -23,7 +22,6 @@ export function ProgressRing({
   size,
   strokeWidth = 7,
   color = "accent",
-  accessibilityLabel,
   children,
 }: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
@@ -44,12 +42,7 @@ export function ProgressRing({
   });
 
   return (
-    <View
-      accessible={accessibilityLabel !== undefined}
-      role={accessibilityLabel === undefined ? undefined : "img"}
-      accessibilityLabel={accessibilityLabel}
-      style={[styles.ring, { width: size, height: size }]}
-    >
+    <View style={[styles.ring, { width: size, height: size }]}>
       <View style={styles.arc}>
         <Svg width={size} height={size}>
           <Circle {...circleProps} stroke={colors.controlFill} />

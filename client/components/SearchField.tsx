@@ -13,7 +13,6 @@ interface SearchFieldProps {
   onChangeText: (value: string) => void;
   placeholder: string;
   accessibilityLabel?: string;
-  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -13,7 +13,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { Radius, Spacing } from "../constants/theme";
+import { Radius, Size, Spacing } from "../constants/theme";
 import { useTheme } from "../hooks/useTheme";
 import { ROW_PADDING } from "./ListRow";
 import { RowGroup } from "./RowGroup";
@@ -60,7 +60,9 @@ export function SkeletonRows({ count = 4, leading = "none" }: SkeletonRowsProps)
     <RowGroup>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={styles.row}>
-          {leading === "avatar" && <Skeleton width={44} height={44} radius={Radius.pill} />}
+          {leading === "avatar" && (
+            <Skeleton width={Size.avatar} height={Size.avatar} radius={Radius.pill} />
+          )}
           {leading === "thumbnail" && <Skeleton width={72} height={56} radius={Radius.md} />}
           <View style={styles.lines}>
             <Skeleton width={index % 2 === 0 ? "55%" : "42%"} height={14} />

@@ -15,7 +15,7 @@ export const Spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const Radius = { sm: 8, md: 14, card: 20, pill: 999 } as const;
 
-export const Size = { touchTarget: 44, sessionTouchTarget: 56, button: 54 } as const;
+export const Size = { touchTarget: 44, sessionTouchTarget: 56, button: 54, avatar: 44 } as const;
 
 export const DISABLED_OPACITY = 0.4;
 export const MAX_FONT_SCALE = 2;

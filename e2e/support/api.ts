@@ -16,7 +16,7 @@ export const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la
 
 type AccountOptions = Partial<Pick<SignUpRequest, "displayName" | "timeZone">>;
 
-interface ProgramOptions {
+export interface ProgramOptions {
   name?: string;
   /** Every day by default. */
   weekdays?: number[];
@@ -117,4 +117,5 @@ export function createApi(serverUrl: string, getNow: () => Date) {
   };
 }
 
-export type Account = Awaited<ReturnType<ReturnType<typeof createApi>["createPatient"]>>;
+export type Api = ReturnType<typeof createApi>;
+export type Account = Awaited<ReturnType<Api["createPatient"]>>;

@@ -10,7 +10,7 @@ import sirv from "sirv";
 import { STORED_USER_KEY } from "../../client/constants/storageKeys";
 import type { NotificationPermission } from "../../client/services/types";
 import { PREVIEW_STORAGE_KEYS } from "../../dev/previewStorage";
-import { type Account, createApi } from "./api";
+import { type Account, type Api, createApi } from "./api";
 import { WEB_EXPORT_DIRECTORY } from "./paths";
 import { listenOnLoopback, startServer, type TestServer } from "./server";
 
@@ -32,7 +32,7 @@ interface TestClock {
 interface TestFixtures {
   contexts: BrowserContext[];
   clock: TestClock;
-  api: ReturnType<typeof createApi>;
+  api: Api;
   /** Opens the app on a new phone, signed in as `account` when one is given. */
   openApp: (account?: Account, options?: OpenAppOptions) => Promise<Page>;
 }
