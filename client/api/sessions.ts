@@ -4,7 +4,7 @@ import {
   type QueryClient,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 
 import { useQueuedWrites } from "../hooks/useQueue";
 import { mergeLog, mergeSessions } from "../lib/sessionMerge";
@@ -20,7 +20,7 @@ import { listPageItems, mapPageItems, PAGING_OPTIONS } from "./paging";
 type SessionPages = InfiniteData<ListSessionsResponse>;
 
 interface SessionHistory {
-  query: UseInfiniteQueryResult<SessionPages>;
+  query: UseInfiniteQueryResult<Session[]>;
   /** Newest first, unsent sessions included. Undefined until there is something to show. */
   sessions: Session[] | undefined;
 }
@@ -31,44 +31,45 @@ export const sessionKeys = {
 
 export function useSessionHistory(patientId: string): SessionHistory {
   const writes = useQueuedWrites();
+  const addQueuedWrites = useCallback(
+    (data: SessionPages) => mergeSessions(listPageItems(data), writes, patientId),
+    [writes, patientId],
+  );
   const query = useInfiniteQuery({
     queryKey: sessionKeys.history(patientId),
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listSessions({ path: { patientId }, query: { cursor }, signal })).data,
     ...PAGING_OPTIONS,
+    // The result of `select` keeps the identity of unchanged sessions, so their rows skip a render.
+    select: addQueuedWrites,
   });
   const { data } = query;
   const sessions = useMemo(() => {
-    const merged = mergeSessions(data ? listPageItems(data) : [], writes, patientId);
-    return data || merged.length > 0 ? merged : undefined;
+    if (data) return data;
+    const queuedSessions = mergeSessions([], writes, patientId);
+    return queuedSessions.length > 0 ? queuedSessions : undefined;
   }, [data, writes, patientId]);
   return { query, sessions };
 }
 
-function updateHistory(
+/** Puts confirmed records in the cached history, in one update. Positions are settled on read. */
+export function cacheSessionRecords(
   queryClient: QueryClient,
   patientId: string,
-  updatePage: (sessions: Session[], pageIndex: number) => Session[],
+  sessions: readonly Session[],
+  logs: readonly ExerciseLog[],
 ): Promise<void> {
+  // A session confirmed twice keeps its later state.
+  const sessionsById = new Map(sessions.map((session) => [session.id, session]));
+  const addLogs = (session: Session): Session =>
+    logs.filter(({ sessionId }) => sessionId === session.id).reduce(mergeLog, session);
+
   return updateCachedData<SessionPages>(queryClient, sessionKeys.history(patientId), (data) =>
-    mapPageItems(data, updatePage),
-  );
-}
-
-/** Puts a confirmed session in the cached history. Its position is settled on read. */
-export function cacheSession(queryClient: QueryClient, session: Session): Promise<void> {
-  return updateHistory(queryClient, session.patientId, (sessions, pageIndex) => [
-    ...(pageIndex === 0 ? [session] : []),
-    ...sessions.filter(({ id }) => id !== session.id),
-  ]);
-}
-
-export function cacheLog(
-  queryClient: QueryClient,
-  patientId: string,
-  log: ExerciseLog,
-): Promise<void> {
-  return updateHistory(queryClient, patientId, (sessions) =>
-    sessions.map((session) => (session.id === log.sessionId ? mergeLog(session, log) : session)),
+    mapPageItems(data, (cachedSessions, pageIndex) =>
+      [
+        ...cachedSessions.filter(({ id }) => !sessionsById.has(id)),
+        ...(pageIndex === 0 ? sessionsById.values() : []),
+      ].map(addLogs),
+    ),
   );
 }

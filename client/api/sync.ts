@@ -11,11 +11,14 @@ import {
   saveJournalEntry,
   saveLog,
   saveSession,
+  type ExerciseLog,
+  type JournalEntry,
   type Progress,
+  type Session,
 } from "./generated";
 import { cacheJournalEntry, uncacheJournalEntry } from "./journal";
 import { progressKeys } from "./progress";
-import { cacheLog, cacheSession } from "./sessions";
+import { cacheSessionRecords } from "./sessions";
 
 function getNotifiedKey(recordId: string): string[] {
   return ["clinicianNotified", recordId];
@@ -32,42 +35,56 @@ export function classifyFailure(error: ApiError): SendOutcome {
   return error.isTransient || error.status === 401 ? "retry" : "refused";
 }
 
-type CacheUpdate = () => Promise<void>;
+/** A write, with the server's record in the field for its kind. */
+interface Confirmation {
+  write: Write;
+  session?: Session;
+  log?: ExerciseLog;
+  /** Null for a deleted entry. */
+  entry?: JournalEntry | null;
+  clinicianNotified?: boolean;
+}
 
-/** Resolves with the function that puts the server's record in the cache. */
-async function saveRecord(
-  queryClient: QueryClient,
-  patientId: string,
-  write: Write,
-  signal: AbortSignal,
-): Promise<CacheUpdate> {
+async function saveRecord(write: Write, signal: AbortSignal): Promise<Confirmation> {
   const path = { id: write.id };
-  function cacheNotified(pain: number | null, clinicianNotified: boolean): void {
-    if (isHighPain(pain)) queryClient.setQueryData(getNotifiedKey(write.id), clinicianNotified);
-  }
-
   switch (write.kind) {
-    case "session": {
-      const { data } = await saveSession({ path, body: write.body, signal });
-      return () => cacheSession(queryClient, data);
-    }
-    case "log": {
-      const { data } = await saveLog({ path, body: write.body, signal });
-      cacheNotified(write.body.pain, data.clinicianNotified);
-      return () => cacheLog(queryClient, patientId, data.log);
-    }
-    case "journal": {
-      const { data } = await saveJournalEntry({ path, body: write.body, signal });
-      cacheNotified(write.body.pain, data.clinicianNotified);
-      return () =>
-        data.entry
-          ? cacheJournalEntry(queryClient, patientId, data.entry)
-          : uncacheJournalEntry(queryClient, patientId, write.id);
-    }
+    case "session":
+      return { write, session: (await saveSession({ path, body: write.body, signal })).data };
+    case "log":
+      return { write, ...(await saveLog({ path, body: write.body, signal })).data };
+    case "journal":
+      return { write, ...(await saveJournalEntry({ path, body: write.body, signal })).data };
     case "journalDeletion":
       await deleteJournalEntry({ path, query: { deletedAt: write.deletedAt }, signal });
-      return () => uncacheJournalEntry(queryClient, patientId, write.id);
+      return { write, entry: null };
   }
+}
+
+function hasHighPain(write: Write): boolean {
+  return (write.kind === "log" || write.kind === "journal") && isHighPain(write.body.pain);
+}
+
+async function cacheConfirmations(
+  queryClient: QueryClient,
+  patientId: string,
+  confirmations: Confirmation[],
+): Promise<void> {
+  for (const { write, entry, clinicianNotified } of confirmations) {
+    if (hasHighPain(write)) queryClient.setQueryData(getNotifiedKey(write.id), clinicianNotified);
+    if (entry) await cacheJournalEntry(queryClient, patientId, entry);
+    if (entry === null) await uncacheJournalEntry(queryClient, patientId, write.id);
+  }
+
+  const sessions = confirmations.flatMap(({ session }) => session ?? []);
+  const logs = confirmations.flatMap(({ log }) => log ?? []);
+  if (sessions.length === 0 && logs.length === 0) return;
+
+  await cacheSessionRecords(queryClient, patientId, sessions, logs);
+  const writes = confirmations.map(({ write }) => write);
+  await updateCachedData<Progress>(queryClient, progressKeys.detail(patientId), (progress) => ({
+    ...progress,
+    sessions: mergeSessionSummaries(progress.sessions, writes),
+  }));
 }
 
 /** Connects the write queue to the API and the query cache. */
@@ -75,13 +92,12 @@ export function createWriteSender(
   queryClient: QueryClient,
   patientId: string,
 ): Pick<QueueDependencies, "sendWrite" | "cacheConfirmedWrites"> {
-  const confirmations: { write: Write; updateCache: CacheUpdate }[] = [];
+  const confirmations: Confirmation[] = [];
 
   return {
     async sendWrite(write, signal) {
       try {
-        const updateCache = await saveRecord(queryClient, patientId, write, signal);
-        confirmations.push({ write, updateCache });
+        confirmations.push(await saveRecord(write, signal));
         return "confirmed";
       } catch (error) {
         if (signal.aborted) return "pause";
@@ -89,23 +105,7 @@ export function createWriteSender(
         throw error;
       }
     },
-
-    async cacheConfirmedWrites() {
-      const batch = confirmations.splice(0);
-      for (const { updateCache } of batch) await updateCache();
-
-      const writes = batch.map(({ write }) => write);
-      if (writes.some(({ kind }) => kind === "session" || kind === "log")) {
-        await updateCachedData<Progress>(
-          queryClient,
-          progressKeys.detail(patientId),
-          (progress) => ({
-            ...progress,
-            sessions: mergeSessionSummaries(progress.sessions, writes),
-          }),
-        );
-      }
-    },
+    cacheConfirmedWrites: () => cacheConfirmations(queryClient, patientId, confirmations.splice(0)),
   };
 }
 

@@ -2,12 +2,15 @@ import { QueryClient } from "@tanstack/react-query";
 import { act, waitFor } from "@testing-library/react-native";
 
 import { progressKeys, useProgressQuery } from "../../api/progress";
+import { sessionKeys, useSessionHistory } from "../../api/sessions";
 import { classifyFailure, createWriteSender } from "../../api/sync";
 import { useQueue, useSyncState } from "../../hooks/useQueue";
 import { useUnsentRecordCount } from "../../hooks/useUnsentRecordCount";
 import { createNetworkError, parseErrorResponse } from "../../lib/apiError";
 import { buildLogWrite, buildSessionWrite } from "../../lib/session/sessionWrites";
+import { buildFinishedSessionWrite } from "../support/adherenceFacts";
 import { buildUser } from "../support/builders";
+import { buildPage, buildSession } from "../support/historyBuilders";
 import { mockApi } from "../support/mockApi";
 import { renderHookWithProviders, setOnline } from "../support/render";
 import { buildActiveSession, buildLogEvent } from "../support/sessionBuilders";
@@ -116,4 +119,41 @@ it("writes a confirmed record to the stored cache before it leaves the queue", a
 
   await act(async () => diskWrite.resolve());
   await waitFor(() => expect(result.current.count).toBe(0));
+});
+
+it("caches a batch as each session's last state with its logs", async () => {
+  mockRecordRoutes(user);
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const historyKey = sessionKeys.history(user.id);
+  const olderSession = buildSession("2027-02-26");
+  queryClient.setQueryData(historyKey, { pages: [buildPage([olderSession])], pageParams: [null] });
+  const logWrite = buildLogWrite(session, 0);
+  const endWrite = { ...SESSION_WRITE, body: { ...SESSION_WRITE.body, status: "partial" } };
+
+  const { sendWrite, cacheConfirmedWrites } = createWriteSender(queryClient, user.id);
+  for (const write of [SESSION_WRITE, logWrite, endWrite]) {
+    await sendWrite(write, new AbortController().signal);
+  }
+  await cacheConfirmedWrites();
+
+  expect(queryClient.getQueryData(historyKey).pages[0].items).toMatchObject([
+    olderSession,
+    { id: SESSION_WRITE.id, status: "partial", logs: [{ id: logWrite.id }] },
+  ]);
+});
+
+it("keeps the identity of a queued session when another write is queued", async () => {
+  mockApi.onGet(/sessions/).reply(200, buildPage([]));
+  mockApi.onPut().networkError();
+  const { result } = await renderHookWithProviders(
+    () => ({ queue: useQueue(), ...useSessionHistory(user.id) }),
+    { user },
+  );
+  await waitFor(() => expect(result.current.sessions).toEqual([]));
+  await act(() => result.current.queue.enqueue(buildFinishedSessionWrite("2027-03-03")));
+  const [newestSession] = result.current.sessions;
+
+  await act(() => result.current.queue.enqueue(buildFinishedSessionWrite("2027-03-01")));
+  expect(result.current.sessions).toHaveLength(2);
+  expect(result.current.sessions[0]).toBe(newestSession);
 });
