@@ -16,6 +16,8 @@ document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: c
 // react-native-web lacks these two functions, and a browser has no use for them.
 AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
 Object.assign(Appearance, { setColorScheme: () => undefined });
+// react-native-web always answers true.
+AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
 registerApp({
   apiUrl: localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),
