@@ -1,3 +1,4 @@
+const blockedPermissions = require("./plugins/blockedPermissions");
 const withBackupExclusion = require("./plugins/withBackupExclusion");
 const withFirebaseConfigure = require("./plugins/withFirebaseConfigure");
 const privacyManifest = require("./plugins/privacyManifest.json");
@@ -49,11 +50,7 @@ module.exports = {
       monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
       backgroundColor: "#10201D",
     },
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
+    blockedPermissions,
   },
   plugins: [
     [
@@ -73,7 +70,15 @@ module.exports = {
         microphonePermission: false,
       },
     ],
-    ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: "#09705A" }],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/images/notification-icon.png",
+        color: "#09705A",
+        // Every notification is local, so the app needs no push entitlement.
+        enableRemoteNotifications: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     "@react-native-community/datetimepicker",
     "expo-localization",
