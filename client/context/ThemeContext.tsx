@@ -11,6 +11,7 @@ import { Appearance, useColorScheme } from "react-native";
 import { z } from "zod";
 
 import { DARK_THEME, LIGHT_THEME, type Theme } from "../constants/theme";
+import { useServices } from "../hooks/useServices";
 
 const STORAGE_KEY = "theme-preference";
 
@@ -29,14 +30,16 @@ export interface ThemeContextValue extends Theme {
 export const ThemeContext = createContext<ThemeContextValue | null>(null);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { crashReporter } = useServices();
   const systemScheme = useColorScheme();
   const [preference, setPreference] = useState<ThemePreference>("system");
 
   useEffect(() => {
-    void AsyncStorage.getItem(STORAGE_KEY).then((stored) =>
-      setPreference(storedPreferenceSchema.parse(stored)),
+    AsyncStorage.getItem(STORAGE_KEY).then(
+      (stored) => setPreference(storedPreferenceSchema.parse(stored)),
+      (error: unknown) => crashReporter.recordError(error, "readThemePreference"),
     );
-  }, []);
+  }, [crashReporter]);
 
   // Dialogs, the share sheet and Android's navigation bar follow the native colour scheme.
   useEffect(() => {

@@ -1,11 +1,19 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { Appearance } from "react-native";
 
+import { ServicesContext } from "../../context/ServicesContext";
 import { ThemeProvider } from "../../context/ThemeContext";
 import { useTheme } from "../../hooks/useTheme";
+import { createFakeServices } from "../support/fakeServices";
 
-function renderTheme() {
-  return renderHook(useTheme, { wrapper: ThemeProvider });
+function renderTheme(services = createFakeServices()) {
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <ThemeProvider>{children}</ThemeProvider>
+    </ServicesContext>
+  );
+  return renderHook(useTheme, { wrapper });
 }
 
 test("the theme follows the system by default", async () => {
@@ -28,4 +36,12 @@ test("native dialogs follow the chosen theme", async () => {
   await act(() => result.current.setPreference("dark"));
   await act(() => result.current.setPreference("system"));
   expect(setColorScheme.mock.calls.slice(-2)).toEqual([["dark"], ["auto"]]);
+});
+
+test("a failure to read the choice is reported", async () => {
+  const services = createFakeServices();
+  const error = new Error("storage unavailable");
+  AsyncStorage.getItem.mockRejectedValueOnce(error);
+  await renderTheme(services);
+  expect(services.crashReporter.recordError).toHaveBeenCalledWith(error, "readThemePreference");
 });
