@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { IconParagraph } from "./IconParagraph";
 
 export function DisclaimerCards(): ReactElement {
   const { t } = useTranslation("auth", { keyPrefix: "disclaimer" });
@@ -16,11 +19,23 @@ export function DisclaimerCards(): ReactElement {
 
   return (
     <>
-      {sections.map(({ key, ...iconProps }) => (
-        <Card key={key}>
-          <IconParagraph {...iconProps} title={t(`${key}.title`)} text={t(`${key}.text`)} />
+      {sections.map(({ key, icon, iconColor }) => (
+        <Card key={key} style={styles.card}>
+          <View style={styles.heading}>
+            <Icon name={icon} color={iconColor} />
+            <Text variant="bodyStrong" role="heading" style={styles.title}>
+              {t(`${key}.title`)}
+            </Text>
+          </View>
+          <Text color="textSubtle">{t(`${key}.text`)}</Text>
         </Card>
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: Spacing.xs },
+  heading: { flexDirection: "row", alignItems: "center", gap: Spacing.sm },
+  title: { flex: 1 },
+});

@@ -10,7 +10,7 @@ import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import type { StackScreenProps } from "../../navigation/routes";
-import { IconParagraph } from "./IconParagraph";
+import { FeatureRow } from "./FeatureRow";
 
 const FEATURES = [
   { name: "guided", icon: "play" },
@@ -54,7 +54,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
       </View>
       <Card variant="accent" style={styles.features}>
         {FEATURES.map(({ name, icon }) => (
-          <IconParagraph
+          <FeatureRow
             key={name}
             icon={icon}
             title={t(`welcome.features.${name}.title`)}

@@ -3,28 +3,21 @@ import { View } from "react-native";
 
 import { Icon, type IconName } from "../../components/Icon";
 import { Text } from "../../components/Text";
-import type { ColorToken } from "../../constants/palettes";
 import { Radius, Spacing } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/createThemedStyles";
 
-interface IconParagraphProps {
+interface FeatureRowProps {
   icon: IconName;
-  iconColor?: ColorToken;
   title: string;
   text: string;
 }
 
-export function IconParagraph({
-  icon,
-  iconColor = "accent",
-  title,
-  text,
-}: IconParagraphProps): ReactElement {
+export function FeatureRow({ icon, title, text }: FeatureRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.tile}>
-        <Icon name={icon} color={iconColor} />
+        <Icon name={icon} color="accent" />
       </View>
       <View style={styles.body}>
         <Text variant="bodyStrong">{title}</Text>
