@@ -55,3 +55,33 @@ export function traceShape(sink: PathSink, shape: AnimatedShape, coordinates: nu
   }
   sink.close();
 }
+
+/** Space kept around the shapes, as a fraction of the animation's width. */
+const CROP_MARGIN = 0.025;
+
+export interface Bounds {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** The area that the shapes cover in any frame, with a margin, within the animation's own size. */
+export function measureBounds({ frames, width, height }: Animation): Bounds {
+  const margin = CROP_MARGIN * width;
+  function measureAxis(firstIndex: 0 | 1, limit: number): [start: number, length: number] {
+    let start = limit;
+    let end = 0;
+    for (const { coordinates } of frames) {
+      for (let index = firstIndex; index < coordinates.length; index += 2) {
+        const value = coordinates[index] ?? 0;
+        start = Math.min(start, Math.max(0, value - margin));
+        end = Math.max(end, Math.min(limit, value + margin));
+      }
+    }
+    return [start, end - start];
+  }
+  const [x, croppedWidth] = measureAxis(0, width);
+  const [y, croppedHeight] = measureAxis(1, height);
+  return { x, y, width: croppedWidth, height: croppedHeight };
+}

@@ -1,5 +1,5 @@
 import type { Animation, Drawing } from "../api/generated";
-import { interpolateFrame, traceShape } from "./figureFrames";
+import { interpolateFrame, measureBounds, traceShape } from "./figureFrames";
 
 type Frame = Animation["frames"][number];
 
@@ -10,19 +10,6 @@ export interface Size {
 
 /** The room that a pose's label takes: its height under the pose, or its width beside it. */
 export const POSE_LABEL_SIZE: Size = { width: 72, height: 22 };
-
-/** The range that the frames' shapes cover on one axis (0 is x, 1 is y), within 0..=`limit`. */
-function measureAxis(
-  frames: Frame[],
-  axis: 0 | 1,
-  limit: number,
-): { start: number; length: number } {
-  const values = frames.flatMap(({ coordinates }) =>
-    coordinates.filter((_, index) => index % 2 === axis),
-  );
-  const start = Math.max(0, Math.min(...values));
-  return { start, length: Math.min(limit, Math.max(...values)) - start };
-}
 
 function tracePath(shape: Animation["shapes"][number], coordinates: number[]): string {
   const commands: string[] = [];
@@ -43,15 +30,14 @@ export function buildPoseDrawings(animation: Animation): { start: Drawing; end: 
   const startFrame = interpolateFrame(animation.frames, 0);
   // A cyclic animation ends on its first frame, so its furthest pose is the middle one.
   const endFrame = interpolateFrame(animation.frames, animation.isCyclic ? 0.5 : 1);
-  const x = measureAxis([startFrame, endFrame], 0, animation.width);
-  const y = measureAxis([startFrame, endFrame], 1, animation.height);
+  const { x, y, width, height } = measureBounds({ ...animation, frames: [startFrame, endFrame] });
 
   function buildDrawing({ coordinates, drawOrder }: Frame): Drawing {
-    const cropped = coordinates.map((value, index) => value - (index % 2 === 0 ? x : y).start);
+    const cropped = coordinates.map((value, index) => value - (index % 2 === 0 ? x : y));
     const shapes = drawOrder
       .flatMap((shapeIndex) => animation.shapes[shapeIndex] ?? [])
       .map((shape) => ({ role: shape.role, shade: shape.shade, path: tracePath(shape, cropped) }));
-    return { width: x.length, height: y.length, shapes };
+    return { width, height, shapes };
   }
 
   return { start: buildDrawing(startFrame), end: buildDrawing(endFrame) };

@@ -1,4 +1,10 @@
-import { getFrameProgress, interpolateFrame, traceShape } from "../../lib/figureFrames";
+import {
+  getFrameProgress,
+  interpolateFrame,
+  measureBounds,
+  traceShape,
+} from "../../lib/figureFrames";
+import { ANIMATION } from "../support/exerciseBuilders";
 
 const FRAMES = [
   { coordinates: [0, 0], drawOrder: [0, 1] },
@@ -39,6 +45,32 @@ describe("interpolateFrame", () => {
   it("takes the draw order of the nearest frame", () => {
     expect(interpolateFrame(FRAMES, 0.2).drawOrder).toEqual([0, 1]);
     expect(interpolateFrame(FRAMES, 0.3).drawOrder).toEqual([1, 0]);
+  });
+});
+
+describe("measureBounds", () => {
+  const measureFrames = (...frames: number[][]) =>
+    measureBounds({
+      ...ANIMATION,
+      frames: frames.map((coordinates) => ({ coordinates, drawOrder: [] })),
+    });
+
+  it("covers every frame, with a margin", () => {
+    expect(measureFrames([100, 500, 300, 600], [100, 400, 300, 600])).toEqual({
+      x: 76,
+      y: 376,
+      width: 248,
+      height: 248,
+    });
+  });
+
+  it("keeps the crop of a zoomed figure", () => {
+    expect(measureFrames([-500, -500, 2000, 2000])).toEqual({
+      x: 0,
+      y: 0,
+      width: 960,
+      height: 720,
+    });
   });
 });
 

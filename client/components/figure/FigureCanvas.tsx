@@ -7,7 +7,7 @@ import type { Animation } from "../../api/generated";
 import type { Region } from "../../constants/regions";
 import { useTheme } from "../../hooks/useTheme";
 import { resolveShapeFill } from "../../lib/figureColors";
-import { interpolateFrame, traceShape } from "../../lib/figureFrames";
+import { interpolateFrame, measureBounds, traceShape } from "../../lib/figureFrames";
 
 interface FigureCanvasProps {
   animation: Animation;
@@ -16,11 +16,12 @@ interface FigureCanvasProps {
   progress: DerivedValue<number>;
 }
 
-/** Draws the animation at `progress` on the UI thread, centred and scaled to fit its parent. */
+/** Draws the animation at `progress` on the UI thread, with its shapes scaled to fit its parent. */
 export function FigureCanvas({ animation, region, progress }: FigureCanvasProps): ReactElement {
   const { isDark } = useTheme();
   const [size, setSize] = useState({ width: 0, height: 0 });
 
+  const bounds = useMemo(() => measureBounds(animation), [animation]);
   const paints = useMemo(
     () =>
       animation.shapes.map((shape) => {
@@ -32,14 +33,16 @@ export function FigureCanvas({ animation, region, progress }: FigureCanvasProps)
   );
 
   const picture = useDerivedValue(() => {
-    const { width, height, shapes, frames } = animation;
+    const { shapes, frames } = animation;
+    const { x, y, width, height } = bounds;
     const frame = interpolateFrame(frames, progress.get());
     const scale = Math.min(size.width / width, size.height / height);
 
     return createPicture((canvas) => {
       canvas.translate((size.width - width * scale) / 2, (size.height - height * scale) / 2);
       canvas.scale(scale, scale);
-      canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, true);
+      canvas.translate(-x, -y);
+      canvas.clipRect({ x, y, width, height }, ClipOp.Intersect, true);
       const builder = Skia.PathBuilder.Make();
       for (const shapeIndex of frame.drawOrder) {
         const shape = shapes[shapeIndex];

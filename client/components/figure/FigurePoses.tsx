@@ -9,7 +9,7 @@ import { arrangePoses, buildPoseDrawings, POSE_LABEL_SIZE } from "../../lib/figu
 import { Text } from "../Text";
 import { FigureDrawing } from "./FigureDrawing";
 
-const POSE_GAP = Spacing.sm;
+const POSE_GAP = Spacing.xs;
 
 interface FigurePosesProps {
   animation: Animation;
@@ -54,7 +54,7 @@ export function FigurePoses({ animation, region }: FigurePosesProps): ReactEleme
 
 const styles = StyleSheet.create({
   // Absolute, so that the poses do not change the size that they are fitted to.
-  area: { position: "absolute", inset: Spacing.sm, gap: POSE_GAP },
+  area: { position: "absolute", inset: Spacing.xs, gap: POSE_GAP },
   row: { flexDirection: "row" },
   pose: { flex: 1, alignItems: "center", justifyContent: "center" },
   label: { lineHeight: POSE_LABEL_SIZE.height },
