@@ -40,7 +40,12 @@ test("acceptance check 3: hold time", async ({ api, openApp }) => {
   await pressButton(page, "Start exercise");
   const timer = page.getByRole("timer");
   await expect(timer).toHaveAccessibleName("Get ready, 8 seconds left");
-  await page.clock.runFor(10_000);
+  await page.clock.runFor(8_000);
+  // The first movement lasts as long as the exercise's tempo says.
+  await expect(async () => {
+    await page.clock.runFor(250);
+    expect(await timer.textContent()).toMatch(/^Hold/);
+  }).toPass({ intervals: [50] });
 
   await expect(page.getByText("3 × 10, hold 30 s").filter({ visible: true })).toBeVisible();
   await expect(timer).toHaveText("Hold30");
@@ -96,6 +101,7 @@ test("resumes at exercise 3 with both logs after a reload", async ({ api, openAp
   await completeExercise(page, { pain: 1 });
   await completeExercise(page, { pain: 2 });
   await pressButton(page, "Start exercise");
+  await pressButton(page, "Start now");
   await pressButton(page, "Set done");
 
   await page.reload();

@@ -55,14 +55,15 @@ export function HighPainNotice({ recordId, pain }: HighPainNoticeProps): ReactEl
   const queue = useQueue();
   const retry = useMutation({ mutationFn: () => queue.retryRefused() });
   const state = useDeliveryState(recordId);
-  const textVariant = useIsCompact() ? "body" : "bodyLarge";
+  const isCompact = useIsCompact();
+  const textVariant = isCompact ? "body" : "bodyLarge";
   const { icon, color } = APPEARANCES[state];
   const title = t(`highPain.${state}.title`);
   useAnnouncement(`${title}. ${t("highPain.emergency")}`);
 
   return (
     <>
-      <Text variant="title" role="heading">
+      <Text variant={isCompact ? "heading" : "title"} role="heading">
         {t("highPain.score", { pain })}
       </Text>
       <Card variant="danger">
@@ -91,7 +92,7 @@ export function HighPainNotice({ recordId, pain }: HighPainNoticeProps): ReactEl
           label={t("highPain.write")}
           icon="message-circle"
           variant="tonal"
-          size="large"
+          size={isCompact ? "regular" : "large"}
           onPress={() => navigation.navigate("Thread", { conversationId: link.id })}
         />
       )}

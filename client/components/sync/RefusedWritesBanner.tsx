@@ -1,9 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { Spacing } from "../../constants/theme";
+import { Radius, Spacing } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/createThemedStyles";
 import { useQueue, useQueueSelector } from "../../hooks/useQueue";
 import { getParentRecordId } from "../../lib/writes";
 import { Banner } from "../Banner";
@@ -16,6 +17,7 @@ import { WriteRow } from "./WriteRow";
 /** Offers to retry or discard the writes that the server refused. Empty when there are none. */
 export function RefusedWritesBanner(): ReactElement | null {
   const { t } = useTranslation(["sync", "common"]);
+  const styles = useStyles();
   const queue = useQueue();
   const refused = useQueueSelector(({ items }) => items).filter(
     ({ status }) => status === "refused",
@@ -36,15 +38,17 @@ export function RefusedWritesBanner(): ReactElement | null {
         title={t("common:saveFailed")}
         message={t("refused.message", { count })}
       />
-      <ButtonRow>
-        <Button label={t("common:actions.retry")} size="compact" onPress={retry.mutate} />
-        <Button
-          label={t("refused.review")}
-          variant="outline"
-          size="compact"
-          onPress={() => setIsReviewing(true)}
-        />
-      </ButtonRow>
+      <View style={styles.actions}>
+        <ButtonRow>
+          <Button label={t("common:actions.retry")} size="compact" onPress={retry.mutate} />
+          <Button
+            label={t("refused.review")}
+            variant="outline"
+            size="compact"
+            onPress={() => setIsReviewing(true)}
+          />
+        </ButtonRow>
+      </View>
       <ConfirmSheet
         visible={isReviewing}
         title={t("refused.title")}
@@ -66,6 +70,7 @@ export function RefusedWritesBanner(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { gap: Spacing.sm },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { borderRadius: Radius.md, backgroundColor: colors.dangerSurface },
+  actions: { paddingHorizontal: Spacing.md, paddingBottom: Spacing.md },
+}));

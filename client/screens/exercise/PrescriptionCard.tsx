@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Prescription } from "../../api/generated";
 import { Card } from "../../components/Card";
+import { Divider } from "../../components/Divider";
 import { SectionLabel } from "../../components/SectionLabel";
 import { Stat } from "../../components/Stat";
 import { Spacing } from "../../constants/theme";
@@ -17,12 +18,17 @@ export function PrescriptionCard({ prescription }: { prescription: Prescription 
     <Card>
       <SectionLabel>{t("detail.prescription")}</SectionLabel>
       <View style={styles.stats}>
-        <Stat value={String(sets)} label={t("detail.sets", { count: sets })} />
-        <Stat value={String(reps)} label={t("detail.reps", { count: reps })} />
+        <Stat align="center" value={String(sets)} label={t("detail.sets", { count: sets })} />
+        <Stat align="center" value={String(reps)} label={t("detail.reps", { count: reps })} />
         {holdSeconds > 0 && (
-          <Stat value={t("detail.seconds", { count: holdSeconds })} label={t("detail.hold")} />
+          <Stat
+            align="center"
+            value={t("detail.seconds", { count: holdSeconds })}
+            label={t("detail.hold")}
+          />
         )}
       </View>
+      {(bodySide || resistance || restSeconds !== null) && <Divider />}
       <FactList
         facts={[
           { label: t("detail.side"), value: bodySide && t(`sides.${bodySide}`) },
@@ -38,5 +44,10 @@ export function PrescriptionCard({ prescription }: { prescription: Prescription 
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: "row", flexWrap: "wrap", columnGap: Spacing.xxl, rowGap: Spacing.sm },
+  stats: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    gap: Spacing.sm,
+  },
 });

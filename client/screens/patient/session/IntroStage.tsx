@@ -18,6 +18,7 @@ import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { getPrescription } from "../../../lib/session/activeSession";
 import { getSavedOutcome } from "../../../lib/session/sessionMachine";
+import type { Outcome } from "../../../lib/writes";
 import { ExerciseHeading } from "./ExerciseHeading";
 import { SessionDemo } from "./SessionDemo";
 import { SessionFrame, type StageProps } from "./SessionFrame";
@@ -33,7 +34,7 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
   );
 
   return (
-    <SessionFrame onExit={onExit} footer={<IntroControls isLogged={outcome !== null} />}>
+    <SessionFrame onExit={onExit} footer={<IntroControls outcome={outcome} />}>
       <ExerciseHeading isDoseInWords />
       {outcome && (
         <Banner
@@ -55,7 +56,7 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
   );
 }
 
-function IntroControls({ isLogged }: { isLogged: boolean }): ReactElement {
+function IntroControls({ outcome }: { outcome: Outcome | null }): ReactElement {
   const { t } = useTranslation("session");
   const { dispatch } = useSessionStore();
   const queryClient = useQueryClient();
@@ -64,8 +65,9 @@ function IntroControls({ isLogged }: { isLogged: boolean }): ReactElement {
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
   const isFirst = useSession(({ state }) => state.exerciseIndex === 0);
+  const isLogged = outcome !== null;
   const startProps = {
-    label: t(isLogged ? "intro.repeat" : "intro.start"),
+    label: t(outcome?.completed ? "intro.repeat" : "intro.start"),
     variant: "accent",
     size: "large",
     onPress: () => dispatch({ type: "start", tempo: getCachedTempo(queryClient, prescription) }),
@@ -101,7 +103,7 @@ function IntroControls({ isLogged }: { isLogged: boolean }): ReactElement {
   }
   return (
     <>
-      <Button {...startProps} icon={isLogged ? "rotate-ccw" : "play"} />
+      <Button {...startProps} icon={outcome?.completed ? "rotate-ccw" : "play"} />
       <ButtonRow>
         {!isFirst && (
           <Button {...previousProps} label={t("intro.previous")} variant="outline" size="large" />

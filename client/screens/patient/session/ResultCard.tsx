@@ -65,7 +65,11 @@ export function ResultCard({ session }: { session: ActiveSession }): ReactElemen
       </View>
       <Divider />
       <View style={styles.stats}>
-        <Stat value={String(minutes)} label={t("summary.minutes")} align="center" />
+        <Stat
+          value={String(minutes)}
+          label={t("summary.minutes", { count: minutes })}
+          align="center"
+        />
         <ScoreStats rpe={rpe} pain={pain} align="center" />
       </View>
     </Card>

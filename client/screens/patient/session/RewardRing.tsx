@@ -39,7 +39,7 @@ export function RewardRing({ fraction, isCelebrating }: RewardRingProps): ReactE
   }, [fraction, isCelebrating, fill, burst]);
 
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, isCelebrating && styles.withSparks]}>
       {isCelebrating &&
         SPARK_COLORS.map((color, index) => (
           <Spark key={index} index={index} color={color} burst={burst} />
@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
   container: {
     alignItems: "center",
     justifyContent: "center",
-    height: RING_SIZE + 56,
     marginBottom: Spacing.sm,
   },
+  withSparks: { height: RING_SIZE + 56 },
   spark: { position: "absolute", width: 5, borderRadius: Radius.pill },
 });

@@ -8,9 +8,28 @@ import { IconButton } from "../../../components/IconButton";
 import { Spacing } from "../../../constants/theme";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
+import { isBreak, type Phase } from "../../../lib/exerciseTimeline";
 import { getCurrentStep } from "../../../lib/session/activeSession";
 import { EXTRA_REST_SECONDS } from "../../../lib/session/exerciseRun";
 import { getRun } from "../../../lib/session/sessionState";
+
+const ACTIONS = {
+  skip: { type: "skip", labelKey: "skip" },
+  completeSet: { type: "completeSet", labelKey: "setDone" },
+  startNow: { type: "skipRest", labelKey: "startNow" },
+  addRest: { type: "addRest", labelKey: "addRest" },
+  skipRest: { type: "skipRest", labelKey: "skipRest" },
+  endRest: { type: "skipRest", labelKey: "endRest" },
+} as const;
+
+type Action = (typeof ACTIONS)[keyof typeof ACTIONS];
+
+/** "Set done" is not offered during a break, where it would complete a set that has not begun. */
+function listActions(breakPhase: Phase | null, isPaused: boolean): [Action, Action] {
+  if (breakPhase === null) return [ACTIONS.skip, ACTIONS.completeSet];
+  if (breakPhase === "getReady") return [ACTIONS.skip, ACTIONS.startNow];
+  return isPaused ? [ACTIONS.skip, ACTIONS.endRest] : [ACTIONS.addRest, ACTIONS.skipRest];
+}
 
 export function RunControls(): ReactElement {
   const { t } = useTranslation("session");
@@ -18,34 +37,26 @@ export function RunControls(): ReactElement {
   // A short screen needs the second row's height for the figure.
   const isSingleRow = useIsCompact();
   const isPaused = useSession(({ state }) => getRun(state)?.pausedAt !== null);
-  const isResting = useSession((session) => {
-    const phase = getCurrentStep(session)?.phase;
-    return phase === "rest" || phase === "changeSide";
+  const breakPhase = useSession((session) => {
+    const step = getCurrentStep(session);
+    return step && isBreak(step) ? step.phase : null;
   });
-  const skipAction = { type: "skip", label: t("run.skip") } as const;
-  const addRestAction = {
-    type: "addRest",
-    label: t("run.addRest"),
-    accessibilityLabel: t("run.addRestLabel", { seconds: EXTRA_REST_SECONDS }),
-  } as const;
-  // "Set done" is not offered during a rest, where it would complete a set that has not begun.
-  const actions = isResting
-    ? ([
-        isPaused ? skipAction : addRestAction,
-        { type: "skipRest", label: t(isPaused ? "run.endRest" : "run.skipRest") },
-      ] as const)
-    : ([skipAction, { type: "completeSet", label: t("run.setDone") }] as const);
 
-  const [firstButton, secondButton] = actions.map(({ type, ...labels }) => (
-    <Button
-      key={type}
-      {...labels}
-      variant="outline"
-      size="large"
-      style={isSingleRow && styles.rowButton}
-      onPress={() => dispatch({ type })}
-    />
-  ));
+  const [firstButton, secondButton] = listActions(breakPhase, isPaused).map(
+    ({ type, labelKey }) => (
+      <Button
+        key={type}
+        label={t(`run.${labelKey}`)}
+        accessibilityLabel={
+          type === "addRest" ? t("run.addRestLabel", { seconds: EXTRA_REST_SECONDS }) : undefined
+        }
+        variant="outline"
+        size="large"
+        style={isSingleRow && styles.rowButton}
+        onPress={() => dispatch({ type })}
+      />
+    ),
+  );
   const pauseLabel = t(isPaused ? "run.resume" : "run.pause");
   const pauseProps = {
     icon: isPaused ? "play" : "pause",

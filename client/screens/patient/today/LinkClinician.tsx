@@ -69,6 +69,7 @@ export function LinkClinician({
           control={control}
           name="code"
           label={t("link.code")}
+          placeholder={t("link.codePlaceholder")}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

@@ -35,7 +35,7 @@ export function ResumeCard(): ReactElement {
       {done > 0 && (
         <ProgressBar
           progress={done / entries.length}
-          accessibilityLabel={t("partlyDone", { done, total: entries.length })}
+          accessibilityLabel={t("resume.progress", { done, total: entries.length })}
         />
       )}
       <Button

@@ -145,6 +145,22 @@ describe("run", () => {
     renderHeading.mockRestore();
   });
 
+  it("offers Start now, and not Set done, before the first repetition", async () => {
+    await renderSession();
+    await pressButton("Start exercise");
+    expect(screen.queryByRole("button", { name: "Set done" })).toBeNull();
+    await pressButton("Start now");
+    expect(getTimer()).toHaveAccessibleName("Move");
+  });
+
+  it.each([
+    [true, "Do it again"],
+    [false, "Start exercise"],
+  ])("for a log with completed %s, offers %s", async (completed, name) => {
+    await renderSession(undefined, [buildLogEvent({ completed }), { type: "previous" }]);
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  });
+
   it("offers more rest and skip rest after Set done", async () => {
     await startHold();
     await pressButton("Set done");

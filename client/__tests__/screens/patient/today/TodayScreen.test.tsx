@@ -73,7 +73,7 @@ describe("with a program", () => {
 
   it("shows 1 of 2 done in a twice-daily program", async () => {
     await renderToday({ program: { ...program, sessionsPerDay: 2 }, sessions: [DONE_SESSION] });
-    expect(await screen.findByText("1 of 2 done")).toBeOnTheScreen();
+    expect(await screen.findByText("1 of 2 sessions done")).toBeOnTheScreen();
   });
 
   it("turns into Rest day when resumed on Tuesday after Monday 23:50", async () => {
