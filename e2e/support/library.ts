@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { openTab } from "./app";
 import { REPOSITORY_ROOT } from "./paths";
@@ -36,8 +36,13 @@ export async function openExercise(page: Page, name: string) {
   await page.getByRole("button", { name: new RegExp(`^${name},`) }).click();
 }
 
+/** The downloaded figures in `parent`. The silhouette that precedes one has a circle. */
+export function findFigures(parent: Locator) {
+  return parent.locator("svg:has(path):not(:has(circle))");
+}
+
 /** Waits until the library's first cards show their figures. */
 export async function waitForThumbnails(page: Page) {
-  const figures = page.getByRole("button", { name: /, \w+$/ }).locator("svg:has(path)");
+  const figures = findFigures(page.getByRole("button", { name: /, \w+$/ }));
   await expect(figures.nth(3)).toBeVisible();
 }
