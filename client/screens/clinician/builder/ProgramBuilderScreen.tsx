@@ -10,8 +10,10 @@ import { Screen } from "../../../components/Screen";
 import { Skeleton, SkeletonRows } from "../../../components/Skeleton";
 import { Radius } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { hasErrorCode } from "../../../lib/apiError";
 import type { StackScreenProps } from "../../../navigation/routes";
 import { getProgramDraftKey, readProgramDraft } from "../../../services/programDraftStore";
+import { UnlinkedPatientScreen } from "../UnlinkedPatientScreen";
 import { ProgramBuilder } from "./ProgramBuilder";
 
 export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder">): ReactElement {
@@ -38,6 +40,8 @@ export function ProgramBuilderScreen({ route }: StackScreenProps<"ProgramBuilder
   if (!isProgramSettled && (!programQuery.isFetching || programQuery.failureCount > 0)) {
     setIsProgramSettled(true);
   }
+
+  if (hasErrorCode(patientQuery.error, "not_found")) return <UnlinkedPatientScreen />;
 
   if (
     isProgramSettled &&

@@ -14,7 +14,9 @@ import { Radius } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { useListProps } from "../../../hooks/useListProps";
 import { useToday } from "../../../hooks/useToday";
+import { hasErrorCode } from "../../../lib/apiError";
 import type { StackScreenProps } from "../../../navigation/routes";
+import { UnlinkedPatientScreen } from "../UnlinkedPatientScreen";
 import { ExerciseLogRow } from "./ExerciseLogRow";
 import { ExerciseTrend } from "./ExerciseTrend";
 import { LatestDoseCard } from "./LatestDoseCard";
@@ -26,11 +28,13 @@ export function ExerciseHistoryScreen({
   const { t } = useTranslation("patients");
   const { patientId, prescriptionKey, exerciseName } = route.params;
   const clinician = useCurrentUser();
-  const { data: patient } = usePatientQuery(patientId);
+  const { data: patient, error: patientError } = usePatientQuery(patientId);
   const timeZone = patient?.timeZone ?? clinician.timeZone;
   const today = useToday(timeZone);
   const query = usePrescriptionLogsQuery(patientId, prescriptionKey);
   const listProps = useListProps(query.refetch);
+
+  if (hasErrorCode(patientError, "not_found")) return <UnlinkedPatientScreen />;
 
   const skeleton = (
     <>

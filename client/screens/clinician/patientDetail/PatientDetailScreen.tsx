@@ -2,35 +2,21 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePatientQuery } from "../../../api/patients";
-import { EmptyState } from "../../../components/EmptyState";
 import { QueryState } from "../../../components/QueryState";
 import { Screen } from "../../../components/Screen";
 import { Skeleton } from "../../../components/Skeleton";
 import { Radius, Size } from "../../../constants/theme";
 import { hasErrorCode } from "../../../lib/apiError";
 import type { StackScreenProps } from "../../../navigation/routes";
+import { UnlinkedPatientScreen } from "../UnlinkedPatientScreen";
 import { PatientMenu } from "./PatientMenu";
 import { PatientRecordList } from "./PatientRecordList";
 
-export function PatientDetailScreen({
-  navigation,
-  route,
-}: StackScreenProps<"PatientDetail">): ReactElement {
+export function PatientDetailScreen({ route }: StackScreenProps<"PatientDetail">): ReactElement {
   const { t } = useTranslation("patients");
   const query = usePatientQuery(route.params.patientId);
 
-  if (hasErrorCode(query.error, "not_found")) {
-    return (
-      <Screen title={t("detail.fallbackTitle")} leading="back">
-        <EmptyState
-          illustration="link"
-          title={t("detail.unlinked.title")}
-          message={t("detail.unlinked.message")}
-          action={{ label: t("backToPatients"), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
-    );
-  }
+  if (hasErrorCode(query.error, "not_found")) return <UnlinkedPatientScreen />;
 
   const skeleton = (
     <>
