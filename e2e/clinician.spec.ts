@@ -14,7 +14,8 @@ test("acceptance check 1: invite and link", async ({ api, openApp }) => {
   await pressButton(patientPage, "Link clinician");
 
   await expect(patientPage.getByText("No program assigned yet")).toBeVisible();
-  await pressButton(clinicianPage, "Back to patients");
+  await expect(clinicianPage.getByRole("heading", { name: /has joined$/ })).toBeVisible();
+  await pressButton(clinicianPage, "Back");
   await expect(clinicianPage.getByRole("button", { name: "Helen Brandt" })).toBeVisible();
 });
 

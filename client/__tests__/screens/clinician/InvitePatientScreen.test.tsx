@@ -1,9 +1,12 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Share } from "react-native";
 
+import { inviteKeys } from "../../../api/invites";
+import { patientKeys } from "../../../api/patients";
 import { InvitePatientScreen } from "../../../screens/clinician/invite/InvitePatientScreen";
-import { SUNDAY_NOON } from "../../support/clinicianBuilders";
+import { buildPatientOverview, SUNDAY_NOON } from "../../support/clinicianBuilders";
+import { pressControl } from "../../support/formActions";
 import { mockApi } from "../../support/mockApi";
 import { renderClinicianScreen } from "../../support/renderClinicianScreen";
 
@@ -13,7 +16,10 @@ function renderInvite(code = "K7M2QX") {
   mockApi
     .onGet("/invites")
     .reply(200, [{ code: "K7M2QX", createdAt: SUNDAY_NOON, expiresAt: "2027-03-14T12:00:00Z" }]);
-  return renderClinicianScreen(InvitePatientScreen, { params: { code } });
+  return renderClinicianScreen(InvitePatientScreen, {
+    params: { code },
+    prepareQueryClient: (client) => client.setQueryData(patientKeys.list, [buildPatientOverview()]),
+  });
 }
 
 test("the code is spelled out for screen readers and shown with its expiry", async () => {
@@ -40,4 +46,26 @@ test("a used code cannot be shared", async () => {
   await renderInvite("USED23");
   await screen.findByRole("heading", { name: "This code is no longer pending" });
   expect(screen.queryByRole("button", { name: "Share invite" })).not.toBeOnTheScreen();
+});
+
+test("a patient who joins while the code is shown can be given a program", async () => {
+  const { queryClient, getCurrentRoute } = await renderInvite();
+  await screen.findByRole("button", { name: "Copy code" });
+  const newPatient = buildPatientOverview({
+    id: "patient-2",
+    displayName: "Omar Aziz",
+    linkId: "link-2",
+  });
+
+  await act(async () => {
+    queryClient.setQueryData(patientKeys.list, [buildPatientOverview(), newPatient]);
+    queryClient.setQueryData(inviteKeys.pending, []);
+  });
+  await screen.findByRole("heading", { name: "Omar Aziz has joined" });
+  await pressControl("Assign program");
+
+  expect(getCurrentRoute()).toEqual({
+    name: "ProgramBuilder",
+    params: { patientId: "patient-2", mode: "new" },
+  });
 });

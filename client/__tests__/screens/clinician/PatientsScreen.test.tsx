@@ -70,6 +70,19 @@ test("a failed invite is reported", async () => {
   expect(await screen.findByText("Couldn’t create an invite, retry")).toBeOnTheScreen();
 });
 
+test("a successful retry removes the invite's error", async () => {
+  mockApi.onPost("/invites").networkErrorOnce();
+  mockApi.onPost("/invites").reply(201, INVITE);
+  const { getCurrentRoute } = await renderPatients();
+  await userEvent.press(screen.getByRole("button", { name: "Invite patient" }));
+  await screen.findByText("Couldn’t create an invite, retry");
+
+  await userEvent.press(screen.getByRole("button", { name: "Invite patient" }));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe("InvitePatient"));
+  expect(screen.queryByText("Couldn’t create an invite, retry")).not.toBeOnTheScreen();
+});
+
 test("a revoked invite leaves the list", async () => {
   mockApi.onDelete("/invites/K7M2QX").reply(204);
   await renderPatients(PATIENTS, [INVITE]);

@@ -1,26 +1,29 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useInvitesQuery } from "../../../api/invites";
+import { usePatientsQuery } from "../../../api/patients";
 import { Card } from "../../../components/Card";
 import { CueList } from "../../../components/CueList";
-import { EmptyState } from "../../../components/EmptyState";
 import { QueryState } from "../../../components/QueryState";
 import { Screen } from "../../../components/Screen";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Skeleton } from "../../../components/Skeleton";
 import { Radius } from "../../../constants/theme";
 import type { StackScreenProps } from "../../../navigation/routes";
+import { ClosedInvite } from "./ClosedInvite";
 import { InviteCodeCard } from "./InviteCodeCard";
 import { ShareInviteButton } from "./ShareInviteButton";
 
-export function InvitePatientScreen({
-  navigation,
-  route,
-}: StackScreenProps<"InvitePatient">): ReactElement {
+export function InvitePatientScreen({ route }: StackScreenProps<"InvitePatient">): ReactElement {
   const { t } = useTranslation("patients");
   const invitesQuery = useInvitesQuery();
   const invite = invitesQuery.data?.find(({ code }) => code === route.params.code);
+  const { data: patients } = usePatientsQuery();
+  const [initialPatients] = useState(patients);
+  const newPatient =
+    initialPatients &&
+    patients?.find(({ linkId }) => initialPatients.every((known) => known.linkId !== linkId));
 
   return (
     <Screen
@@ -46,12 +49,7 @@ export function InvitePatientScreen({
               </Card>
             </>
           ) : (
-            <EmptyState
-              illustration="done"
-              title={t("invite.closed.title")}
-              message={t("invite.closed.message")}
-              action={{ label: t("backToPatients"), onPress: () => navigation.goBack() }}
-            />
+            <ClosedInvite newPatient={newPatient} />
           )
         }
       </QueryState>

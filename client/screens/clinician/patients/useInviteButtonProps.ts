@@ -18,7 +18,11 @@ export function useInviteButtonProps(): Pick<ButtonProps, "label" | "icon" | "bu
     busy: createInvite.isPending,
     onPress: () =>
       createInvite.mutate(undefined, {
-        onSuccess: ({ code }) => navigation.navigate("InvitePatient", { code }),
+        onSuccess: ({ code }) => {
+          // The error of an earlier attempt would cover the code's screen.
+          showToast(null);
+          navigation.navigate("InvitePatient", { code });
+        },
         onError: (error) =>
           showToast({ message: getErrorMessage(error, t("invite.createFailed")), tone: "error" }),
       }),
