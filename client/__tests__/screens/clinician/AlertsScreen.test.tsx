@@ -95,6 +95,16 @@ test("alert:new shows the alert without a refresh", async () => {
   expect(await screen.findByText("Mini Squat")).toBeOnTheScreen();
 });
 
+test("alert:new switches from the acknowledged alerts to the open ones", async () => {
+  const { socket } = await renderAlerts([]);
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: "Acknowledged" }));
+  openAlerts = [buildAlert()];
+
+  await socket.emit({ type: "alert:new", alertId: "alert-1" });
+
+  expect(await screen.findByRole("button", { name: ACKNOWLEDGE_LABEL })).toBeOnTheScreen();
+});
+
 test("alert:new raises a notification with no name, score or note", async () => {
   const { socket, services } = await renderAlerts();
   await socket.emit({ type: "alert:new", alertId: "alert-1" });

@@ -13,6 +13,7 @@ import { PressableScale } from "../../../components/PressableScale";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useNow } from "../../../hooks/useNow";
 import { formatDateTime, formatRelativeTime } from "../../../lib/dateFormat";
 import { getDateInZone } from "../../../lib/timeZones";
@@ -30,6 +31,7 @@ interface AlertCardProps {
 export function AlertCard({ alert, isOnPatientScreen = false }: AlertCardProps): ReactElement {
   const { t } = useTranslation("alerts");
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const now = useNow();
   const { patientId, patientName, patientTimeZone: timeZone, acknowledgedAt } = alert;
   const today = getDateInZone(now, timeZone);
@@ -49,11 +51,9 @@ export function AlertCard({ alert, isOnPatientScreen = false }: AlertCardProps):
             onPress={() => navigation.navigate("PatientDetail", { patientId })}
             style={styles.patient}
           >
-            <Avatar name={patientName} hasAlert={isOpen} />
+            {!hasLargeText && <Avatar name={patientName} hasAlert={isOpen} />}
             <View style={styles.patientText}>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {patientName}
-              </Text>
+              <Text variant="bodyStrong">{patientName}</Text>
               <Text variant="secondary">{headline}</Text>
             </View>
             <Icon name="chevron-right" color="textSubtle" />

@@ -6,14 +6,16 @@ import type { AlertScore } from "../../../api/generated";
 import { Quote } from "../../../components/Quote";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 
 export function AlertScoreRow({ score, time }: { score: AlertScore; time: string }): ReactElement {
   const { t } = useTranslation("alerts");
+  const hasLargeText = useHasLargeText();
   const source = score.exerciseName ?? t("journalSource");
   return (
     <View accessible style={styles.score}>
-      <View style={styles.header}>
-        <View style={styles.source}>
+      <View style={hasLargeText ? styles.stackedHeader : styles.header}>
+        <View style={!hasLargeText && styles.source}>
           <Text variant="bodyStrong">
             {score.isSkipped ? t("skippedExercise", { name: source }) : source}
           </Text>
@@ -31,5 +33,6 @@ export function AlertScoreRow({ score, time }: { score: AlertScore; time: string
 const styles = StyleSheet.create({
   score: { gap: Spacing.sm },
   header: { flexDirection: "row", alignItems: "center", gap: Spacing.md },
+  stackedHeader: { flexDirection: "column-reverse" },
   source: { flex: 1 },
 });

@@ -17,12 +17,15 @@ import { Spacing } from "../../../constants/theme";
 import { useListProps } from "../../../hooks/useListProps";
 import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
+import { useSocketEvent } from "../../../hooks/useSocketEvent";
 import { AlertCard } from "./AlertCard";
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation("alerts");
   useRefetchOnFocus();
   const [status, setStatus] = useState<"open" | "acknowledged">("open");
+  // The alert's notification opens this screen, which must not be left on the other list.
+  useSocketEvent("alert:new", () => setStatus("open"));
   const openQuery = useOpenAlertsQuery();
   const acknowledgedQuery = useAcknowledgedAlertsQuery();
   const { permission, requestPermission } = useNotificationPermission();
