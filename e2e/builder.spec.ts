@@ -124,6 +124,36 @@ test("dragging a row reorders the program", async ({ api, openApp }) => {
   expect(listExerciseNames(program)).toEqual(["Glute Bridge", "Heel Slide"]);
 });
 
+test("an exercise added to a long program scrolls into view", async ({ api, openApp }) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  const prescriptions = Array.from({ length: 30 }, () => ({ exercise: "Heel Slide" }));
+  await api.assignProgram(clinician, patient, { prescriptions });
+  const page = await openApp(clinician);
+  await openBuilder(page, patient.user.displayName);
+
+  await page.getByRole("button", { name: "Add exercises" }).click();
+  await page.getByLabel("Search exercises").fill("bird dog");
+  await page.getByRole("checkbox", { name: "Bird Dog", exact: true }).click();
+  await page.getByRole("button", { name: "Add 1 exercise" }).click();
+
+  await expect(page.getByRole("button", { name: "Remove Bird Dog" })).toBeInViewport({ ratio: 1 });
+});
+
+test("Undo is withdrawn when the builder closes", async ({ api, openApp }) => {
+  const { clinician, patient } = await api.createLinkedPair();
+  const page = await openApp(clinician);
+  await openBuilder(page, patient.user.displayName);
+  await getNameField(page).fill("Knee");
+  await page.getByRole("button", { name: "Program actions" }).click();
+  await page.getByRole("button", { name: "Discard draft" }).click();
+  await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Close" }).click();
+
+  await expect(page.getByRole("button", { name: "Assign program" })).toBeVisible();
+  expect(await page.getByRole("button", { name: "Undo" }).count()).toBe(0);
+});
+
 test("the second of two saves from one version keeps its input", async ({ api, openApp }) => {
   const { clinician, patient } = await api.createLinkedPair();
   await api.assignProgram(clinician, patient, { prescriptions: [{ exercise: "Heel Slide" }] });

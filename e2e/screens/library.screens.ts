@@ -19,10 +19,10 @@ test("library", async ({ api, openApp, capture }) => {
 
   await pressButton(page, "Colour key");
   await capture(page, "library-color-key");
-  await page.keyboard.press("Escape");
+  await pressButton(page, "Done");
 
   await pressButton(page, "Filters");
-  await page.getByRole("checkbox", { name: "Standing" }).click();
+  await page.getByRole("checkbox", { name: "Standing", exact: true }).click();
   await capture(page, "library-filters");
   await pressButton(page, /^Show \d+/);
 

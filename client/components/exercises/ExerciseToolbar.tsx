@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Spacing } from "../../constants/theme";
 import type { ExerciseSearch } from "../../hooks/useExerciseSearch";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import { countSheetFilters } from "../../lib/exerciseSearch";
 import { Chip } from "../Chip";
 import { ChipRow } from "../ChipRow";
@@ -24,7 +25,9 @@ export function ExerciseToolbar({ search, trailing }: ExerciseToolbarProps): Rea
   const { filters, setFilters } = search;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER;
+  const hasLargeText = useHasLargeText();
+  const placeholderKey =
+    width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER ? "searchLabel" : "searchPlaceholder";
   const sheetFilterCount = countSheetFilters(filters);
 
   return (
@@ -33,7 +36,7 @@ export function ExerciseToolbar({ search, trailing }: ExerciseToolbarProps): Rea
         <SearchField
           value={filters.query}
           onChangeText={(query) => setFilters({ ...filters, query })}
-          placeholder={t(isNarrow ? "searchLabel" : "searchPlaceholder")}
+          placeholder={t(hasLargeText ? "searchShort" : placeholderKey)}
           accessibilityLabel={t("searchLabel")}
           style={styles.searchField}
         />

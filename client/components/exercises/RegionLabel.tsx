@@ -1,12 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import type { Region } from "../../constants/regions";
-import { Typography } from "../../constants/theme";
-import { useFontScale } from "../../hooks/useFontScale";
-import { RegionDot } from "../RegionDot";
-import { Text } from "../Text";
+import { RegionLine } from "./RegionLine";
 
 interface RegionLabelProps {
   region: Region;
@@ -16,21 +12,9 @@ interface RegionLabelProps {
 
 export function RegionLabel({ region, detail }: RegionLabelProps): ReactElement {
   const { t } = useTranslation("common");
-  const fontScale = useFontScale();
   return (
-    <View style={styles.row}>
-      <View style={[styles.dot, { height: Typography.secondary.lineHeight * fontScale }]}>
-        <RegionDot region={region} />
-      </View>
-      <Text variant="secondary" style={styles.text}>
-        {[t(`regions.${region}`), detail].filter(Boolean).join(" · ")}
-      </Text>
-    </View>
+    <RegionLine region={region}>
+      {[t(`regions.${region}`), detail].filter(Boolean).join(" · ")}
+    </RegionLine>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 6 },
-  dot: { justifyContent: "center" },
-  text: { flexShrink: 1 },
-});

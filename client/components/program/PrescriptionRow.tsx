@@ -7,9 +7,9 @@ import { Spacing } from "../../constants/theme";
 import { formatDoseDetails } from "../../lib/dose";
 import { formatChange, type DoseChange, type KeyedDose } from "../../lib/programDiff";
 import { Badge } from "../Badge";
+import { RegionLine } from "../exercises/RegionLine";
 import { ExerciseThumbnail } from "../figure/ExerciseThumbnail";
 import { ListRow } from "../ListRow";
-import { RegionDot } from "../RegionDot";
 import { Text } from "../Text";
 
 export interface OverviewPrescription extends KeyedDose {
@@ -32,7 +32,6 @@ export function PrescriptionRow({
   const { t } = useTranslation("today");
   const { exercise, bodySide, note } = prescription;
   const badges = isNew ? [t("program.new")] : changes.map(formatChange);
-  const details = formatDoseDetails(prescription);
 
   return (
     <ListRow
@@ -41,14 +40,7 @@ export function PrescriptionRow({
       subtitle={
         <>
           <View style={styles.details}>
-            <View style={styles.dose}>
-              <View style={styles.dot}>
-                <RegionDot region={exercise.region} />
-              </View>
-              <Text variant="secondary" style={styles.doseText}>
-                {details}
-              </Text>
-            </View>
+            <RegionLine region={exercise.region}>{formatDoseDetails(prescription)}</RegionLine>
             {badges.map((label) => (
               <Badge key={label} tone="accent" label={label} />
             ))}
@@ -73,7 +65,4 @@ const styles = StyleSheet.create({
     columnGap: Spacing.sm,
     rowGap: Spacing.xs,
   },
-  dose: { flexDirection: "row", gap: 6, maxWidth: "100%" },
-  dot: { paddingTop: 5 },
-  doseText: { flexShrink: 1 },
 });

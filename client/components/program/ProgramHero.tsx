@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { Card } from "../Card";
 import { Text } from "../Text";
@@ -30,6 +31,7 @@ export function ProgramHero({
   children,
 }: ProgramHeroProps): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   return (
     <Card variant={variant}>
       <View style={styles.row}>
@@ -37,7 +39,10 @@ export function ProgramHero({
           <Text variant="label" style={styles.eyebrow}>
             {eyebrow}
           </Text>
-          <Text variant={title.length > MAX_TITLE_LENGTH ? "heading" : "title"} role="heading">
+          <Text
+            variant={hasLargeText || title.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+            role="heading"
+          >
             {title}
           </Text>
           <Text color="textSubtle">{subtitle}</Text>

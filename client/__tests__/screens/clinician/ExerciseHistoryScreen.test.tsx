@@ -21,8 +21,8 @@ function renderHistory(logs: ExerciseLog[], programs: Program[] = []) {
 }
 
 test.each([
-  ["active", "Prescribed to Helen Brandt"],
-  ["archived", "No longer prescribed to Helen Brandt"],
+  ["active", "Prescribed to Helen"],
+  ["archived", "No longer prescribed to Helen"],
 ] as const)('the dose of an %s program is labelled "%s"', async (status, expectedText) => {
   const prescriptions = [buildPrescription({ prescriptionKey: "key-1", reps: 12 })];
   await renderHistory([], [buildProgram({ status, prescriptions })]);

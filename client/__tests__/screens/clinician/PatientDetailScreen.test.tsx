@@ -108,6 +108,28 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test("a patient with no program and no score has no summary", async () => {
+  const recentProgress = { ...buildPatientOverview({}, []).recentProgress, schedules: [] };
+  await renderPatient({
+    patient: buildPatientOverview({ program: null, latestPain: null, recentProgress }),
+  });
+
+  await screen.findByRole("heading", { name: "Nothing to chart yet" });
+
+  expect(screen.queryByRole("button", { name: "Copy summary" })).not.toBeOnTheScreen();
+});
+
+test("one Retry reloads every part that failed", async () => {
+  mockApi.onGet(`${PATIENT_PATH}/progress`).replyOnce(503);
+  mockApi.onGet(`${PATIENT_PATH}/recommendations`).replyOnce(503);
+  await renderPatient({ recommendations: [buildRecommendation()] });
+  await screen.findByRole("heading", { name: "Couldn’t load this" });
+
+  await pressControl("Retry");
+
+  expect(await screen.findByText("Consider increasing reps to 12")).toBeOnTheScreen();
+});
+
 test("an open alert is shown even when the list of alerts fails to load", async () => {
   const openAlert = { pain: 8, exerciseName: "Mini Squat", loggedAt: "2027-03-07T11:48:00Z" };
   await renderPatient({ patient: buildPatientOverview({ openAlert }), alertsStatus: 503 });

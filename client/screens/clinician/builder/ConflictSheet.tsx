@@ -9,6 +9,7 @@ import { Card } from "../../../components/Card";
 import { VersionChanges } from "../../../components/program/VersionChanges";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Text } from "../../../components/Text";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useToast } from "../../../hooks/useToast";
 import { useBuilder } from "./BuilderContext";
 import type { ProgramSaveState } from "./useProgramSave";
@@ -16,6 +17,7 @@ import type { ProgramSaveState } from "./useProgramSave";
 /** Opens when the patient's program changed after the clinician started. The form is untouched. */
 export function ConflictSheet({ save }: { save: ProgramSaveState }): ReactElement {
   const { t } = useTranslation(["builder", "common"]);
+  const hasLargeText = useHasLargeText();
   const showToast = useToast();
   const { editor, patientName: name, activeProgram } = useBuilder();
 
@@ -28,31 +30,26 @@ export function ConflictSheet({ save }: { save: ProgramSaveState }): ReactElemen
     });
   }
 
+  // Three pinned buttons at a large text size would leave no room for what they decide.
+  const buttons = (
+    <>
+      <Button
+        label={t(activeProgram ? "conflict.overwrite" : "conflict.assign")}
+        onPress={save.overwrite}
+      />
+      {editor.base && activeProgram && (
+        <Button label={t("conflict.loadLatest")} variant="outline" onPress={loadLatestVersion} />
+      )}
+      <Button label={t("conflict.keepEditing")} variant="ghost" onPress={save.dismissConflict} />
+    </>
+  );
+
   return (
     <BottomSheet
       visible={save.hasConflict}
       onClose={save.dismissConflict}
       title={t("conflict.title")}
-      footer={
-        <>
-          <Button
-            label={t(activeProgram ? "conflict.overwrite" : "conflict.assign")}
-            onPress={save.overwrite}
-          />
-          {editor.base && activeProgram && (
-            <Button
-              label={t("conflict.loadLatest")}
-              variant="outline"
-              onPress={loadLatestVersion}
-            />
-          )}
-          <Button
-            label={t("conflict.keepEditing")}
-            variant="ghost"
-            onPress={save.dismissConflict}
-          />
-        </>
-      }
+      footer={!hasLargeText && buttons}
     >
       <Text color="textSubtle">
         {activeProgram
@@ -64,6 +61,7 @@ export function ConflictSheet({ save }: { save: ProgramSaveState }): ReactElemen
           : t("conflict.messageWithoutProgram", { name })}
       </Text>
       {editor.base && activeProgram && <Changes baseId={editor.base.id} latest={activeProgram} />}
+      {hasLargeText && buttons}
     </BottomSheet>
   );
 }

@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import type { BodySide } from "../../../api/generated";
 import { Chip } from "../../../components/Chip";
+import { ChipRow } from "../../../components/ChipRow";
 import { Stepper } from "../../../components/Stepper";
 import { BODY_SIDES } from "../../../constants/exercises";
 import { PROGRAM_LIMITS } from "../../../constants/programs";
 import { Spacing } from "../../../constants/theme";
 import type { PrescriptionValues } from "../../../lib/programForm";
+import { InlineButton } from "./InlineButton";
 
 const HOLD_STEP_SECONDS = 5;
 
@@ -17,6 +19,7 @@ interface DoseControlsProps {
   onChange: (changes: Partial<PrescriptionValues>) => void;
   onChangeSide: (side: BodySide | null) => void;
   onOpenOptions: () => void;
+  onRemove: () => void;
 }
 
 export function DoseControls({
@@ -24,8 +27,9 @@ export function DoseControls({
   onChange,
   onChangeSide,
   onOpenOptions,
+  onRemove,
 }: DoseControlsProps): ReactElement {
-  const { t } = useTranslation(["builder", "library"]);
+  const { t } = useTranslation(["builder", "library", "common"]);
 
   return (
     <View style={styles.controls}>
@@ -51,9 +55,9 @@ export function DoseControls({
           onChange={(value) => onChange({ holdSeconds: value })}
         />
       </View>
-      <View style={styles.row}>
-        {(exercise.hasSides || bodySide !== null) &&
-          BODY_SIDES.map((side) => (
+      {(exercise.hasSides || bodySide !== null) && (
+        <ChipRow wrap>
+          {BODY_SIDES.map((side) => (
             <Chip
               key={side}
               role="checkbox"
@@ -62,10 +66,20 @@ export function DoseControls({
               onPress={() => onChangeSide(side === bodySide ? null : side)}
             />
           ))}
-        <Chip
+        </ChipRow>
+      )}
+      <View style={styles.actions}>
+        <InlineButton
+          icon="sliders"
           label={t("row.more")}
           accessibilityLabel={t("row.moreLabel", { name: exercise.name })}
           onPress={onOpenOptions}
+        />
+        <InlineButton
+          icon="trash-2"
+          label={t("common:actions.remove")}
+          accessibilityLabel={t("row.remove", { name: exercise.name })}
+          onPress={onRemove}
         />
       </View>
     </View>
@@ -73,7 +87,7 @@ export function DoseControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: Spacing.md, paddingHorizontal: Spacing.md, paddingBottom: Spacing.md },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  controls: { gap: Spacing.sm, paddingHorizontal: Spacing.md, paddingBottom: Spacing.xs },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   steppers: { gap: 6 },
 });

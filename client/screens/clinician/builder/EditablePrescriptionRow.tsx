@@ -6,10 +6,10 @@ import { useReorderableDrag } from "react-native-reorderable-list";
 import { Card } from "../../../components/Card";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
 import { Icon } from "../../../components/Icon";
-import { IconButton } from "../../../components/IconButton";
 import { PressableScale } from "../../../components/PressableScale";
 import { Text } from "../../../components/Text";
 import { Size, Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { formatDoseDetails } from "../../../lib/dose";
 import type { PrescriptionValues } from "../../../lib/programForm";
 import { playHaptic } from "../../../services/haptics";
@@ -39,6 +39,7 @@ export function EditablePrescriptionRow({
   onOpenOptions,
 }: EditablePrescriptionRowProps): ReactElement {
   const { t } = useTranslation(["builder", "common"]);
+  const hasLargeText = useHasLargeText();
   const startDrag = useReorderableDrag();
   const { exercise, bodySide, restSeconds, note, progressionEnabled } = prescription;
   const { name } = exercise;
@@ -73,7 +74,7 @@ export function EditablePrescriptionRow({
           onPress={onToggle}
           style={styles.summary}
         >
-          <ExerciseThumbnail exercise={exercise} side={bodySide} />
+          {!hasLargeText && <ExerciseThumbnail exercise={exercise} side={bodySide} />}
           <View style={styles.text}>
             <Text variant="bodyStrong">{name}</Text>
             <Text variant="secondary">{formatDoseDetails(prescription)}</Text>
@@ -84,15 +85,6 @@ export function EditablePrescriptionRow({
             )}
           </View>
         </PressableScale>
-        {isOpen && (
-          <IconButton
-            icon="trash-2"
-            iconSize={20}
-            color="textSubtle"
-            accessibilityLabel={t("row.remove", { name })}
-            onPress={() => actions.remove(index)}
-          />
-        )}
         <Pressable
           role="button"
           accessibilityLabel={t("row.reorder", { name })}
@@ -114,6 +106,7 @@ export function EditablePrescriptionRow({
           onChange={(changes) => actions.update(index, changes)}
           onChangeSide={(side) => actions.setSide(index, side)}
           onOpenOptions={onOpenOptions}
+          onRemove={() => actions.remove(index)}
         />
       )}
     </Card>

@@ -11,6 +11,7 @@ import { PressableScale } from "../../../components/PressableScale";
 import { Text } from "../../../components/Text";
 import { Radius, Spacing } from "../../../constants/theme";
 import { createThemedStyles } from "../../../hooks/createThemedStyles";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useIsNarrow } from "../../../hooks/useIsNarrow";
 import { formatDose } from "../../../lib/dose";
 
@@ -34,6 +35,7 @@ export const PickerRow = memo(function PickerRow({
 }: PickerRowProps): ReactElement {
   const { t } = useTranslation("builder");
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrow();
   const isSelected = selectionNumber > 0;
   const detail = isInProgram ? t("picker.inProgram") : formatDose(exercise.defaultDose);
@@ -57,7 +59,9 @@ export const PickerRow = memo(function PickerRow({
             </Text>
           )}
         </View>
-        <ExerciseThumbnail exercise={exercise} style={isNarrow && styles.narrowThumbnail} />
+        {!hasLargeText && (
+          <ExerciseThumbnail exercise={exercise} style={isNarrow && styles.narrowThumbnail} />
+        )}
         <View style={styles.text}>
           <View style={styles.title}>
             <Text variant="bodyStrong" style={styles.name}>

@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
-import { ButtonRow } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
+import { IconButton } from "../../../components/IconButton";
 import { RowGroup } from "../../../components/RowGroup";
 import { Stepper } from "../../../components/Stepper";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
 import { TextField } from "../../../components/TextField";
 import { PROGRAM_LIMITS } from "../../../constants/programs";
+import { Spacing } from "../../../constants/theme";
 import { DEFAULT_REST_SECONDS } from "../../../lib/exerciseTimeline";
 import type { PrescriptionValues } from "../../../lib/programForm";
 import type { PrescriptionActions } from "./usePrescriptionActions";
@@ -47,6 +49,25 @@ export function PrescriptionSheet({
       title={prescription.exercise.name}
       footer={<Button label={t("common:actions.done")} onPress={onClose} />}
     >
+      <View style={styles.position}>
+        <Text color="textSubtle" style={styles.positionText}>
+          {t("row.position", { position: index + 1, total: prescriptions.length })}
+        </Text>
+        <IconButton
+          icon="arrow-up"
+          variant="tonal"
+          accessibilityLabel={t("row.moveUp")}
+          disabled={index === 0}
+          onPress={() => actions.move(index, index - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          variant="tonal"
+          accessibilityLabel={t("row.moveDown")}
+          disabled={index === prescriptions.length - 1}
+          onPress={() => actions.move(index, index + 1)}
+        />
+      </View>
       <TextField
         label={t("row.resistance")}
         placeholder={t("row.resistancePlaceholder")}
@@ -80,27 +101,11 @@ export function PrescriptionSheet({
           onValueChange={(progressionEnabled) => actions.update(index, { progressionEnabled })}
         />
       </RowGroup>
-      <Text variant="secondary">
-        {t("row.position", { position: index + 1, total: prescriptions.length })}
-      </Text>
-      <ButtonRow>
-        <Button
-          label={t("row.moveUp")}
-          icon="arrow-up"
-          variant="tonal"
-          size="compact"
-          disabled={index === 0}
-          onPress={() => actions.move(index, index - 1)}
-        />
-        <Button
-          label={t("row.moveDown")}
-          icon="arrow-down"
-          variant="tonal"
-          size="compact"
-          disabled={index === prescriptions.length - 1}
-          onPress={() => actions.move(index, index + 1)}
-        />
-      </ButtonRow>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  position: { flexDirection: "row", alignItems: "center", gap: Spacing.sm },
+  positionText: { flex: 1 },
+});

@@ -51,7 +51,9 @@ export function ScheduleCard(): ReactElement {
         {isFixed ? (
           <View style={styles.fixedDate}>
             <Icon name="lock" size={18} color="textSubtle" />
-            <Text color="textSubtle">{t("schedule.started", noticeValues)}</Text>
+            <Text color="textSubtle" style={styles.fixedDateText}>
+              {t("schedule.started", noticeValues)}
+            </Text>
           </View>
         ) : (
           <InlineButton
@@ -88,10 +90,12 @@ const styles = StyleSheet.create({
     marginTop: Spacing.xs,
   },
   fixedDate: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: Spacing.sm,
     minHeight: Size.touchTarget,
   },
+  fixedDateText: { flexShrink: 1 },
   notice: { marginBottom: Spacing.md },
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import type { Exercise, Template } from "../../../api/generated";
 import { Card } from "../../../components/Card";
+import { RegionLine } from "../../../components/exercises/RegionLine";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
 import { IconButton } from "../../../components/IconButton";
 import { PressableScale } from "../../../components/PressableScale";
-import { RegionDot } from "../../../components/RegionDot";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
 import { formatWeekdays } from "../../../lib/dateFormat";
@@ -49,12 +49,7 @@ export function TemplateCard({
         <Card>
           <View style={[styles.heading, !isBuiltIn && styles.headingBesideButton]}>
             <Text variant="bodyStrong">{name}</Text>
-            <View style={styles.summary}>
-              {region && <RegionDot region={region} />}
-              <Text variant="secondary" style={styles.summaryText}>
-                {summary}
-              </Text>
-            </View>
+            <RegionLine region={region}>{summary}</RegionLine>
           </View>
           <View style={styles.thumbnails}>
             {included.slice(0, THUMBNAIL_COUNT).map((exercise, index) => (
@@ -83,8 +78,6 @@ export function TemplateCard({
 const styles = StyleSheet.create({
   heading: { gap: 2 },
   headingBesideButton: { paddingRight: Spacing.xxl },
-  summary: { flexDirection: "row", alignItems: "center", gap: 6 },
-  summaryText: { flexShrink: 1 },
   thumbnails: { flexDirection: "row", gap: 6 },
   thumbnail: { width: `${100 / THUMBNAIL_COUNT}%`, flexShrink: 1 },
   deleteButton: { position: "absolute", top: Spacing.xs, right: Spacing.xs },

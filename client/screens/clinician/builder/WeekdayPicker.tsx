@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
 import { PressableScale } from "../../../components/PressableScale";
@@ -14,7 +14,8 @@ import { toggleItem } from "../../../lib/toggleItem";
 
 /** The screen's padding, and the card's padding and border, on both sides. */
 const HORIZONTAL_INSETS = 2 * (2 * Spacing.lg + 1);
-const GRID_COLUMN_COUNT = 5;
+/** Monday to Friday. */
+const MAX_COLUMN_COUNT = 5;
 const GRID_GAP = Spacing.xs;
 
 interface WeekdayPickerProps {
@@ -29,7 +30,9 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactEle
   const availableWidth = useWindowDimensions().width - HORIZONTAL_INSETS;
   const minDayWidth = Size.touchTarget * Math.max(1, useFontScale());
   const isSingleRow = availableWidth >= DAYS_PER_WEEK * minDayWidth;
-  const columnWidth = Math.floor((availableWidth + GRID_GAP) / GRID_COLUMN_COUNT) - GRID_GAP;
+  const gridWidth = availableWidth + GRID_GAP;
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(gridWidth / (minDayWidth + GRID_GAP)));
+  const dayWidth = isSingleRow ? minDayWidth : Math.floor(gridWidth / columnCount) - GRID_GAP;
   const isEveryDay = value.length === DAYS_PER_WEEK;
 
   const days = WEEKDAYS.map((weekday) => (
@@ -38,7 +41,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactEle
       label={formatWeekday(weekday, isSingleRow ? "narrow" : "short")}
       accessibilityLabel={formatWeekday(weekday, "long")}
       isSelected={value.includes(weekday)}
-      style={{ width: isSingleRow ? minDayWidth : Math.max(columnWidth, minDayWidth) }}
+      width={dayWidth}
       onPress={() => onChange(toggleItem(value, weekday))}
     />
   ));
@@ -74,11 +77,11 @@ interface DayToggleProps {
   label: string;
   accessibilityLabel: string;
   isSelected: boolean;
-  style: StyleProp<ViewStyle>;
+  width: number;
   onPress: () => void;
 }
 
-function DayToggle({ label, isSelected, style, ...pressableProps }: DayToggleProps): ReactElement {
+function DayToggle({ label, isSelected, width, ...pressableProps }: DayToggleProps): ReactElement {
   const styles = useStyles();
   return (
     <PressableScale
@@ -87,7 +90,7 @@ function DayToggle({ label, isSelected, style, ...pressableProps }: DayTogglePro
       aria-checked={isSelected}
       haptic="selection"
       pressedScale={0.9}
-      style={[styles.day, isSelected && styles.selectedDay, style]}
+      style={[styles.day, isSelected && styles.selectedDay, { width }]}
     >
       <Text
         variant={label.length > 1 ? "secondaryStrong" : "bodyStrong"}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import type { ExerciseLog } from "../../../api/generated";
 import { ScoreChart } from "../../../components/charts/ScoreChart";
 import { SectionLabel } from "../../../components/SectionLabel";
-import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
 import type { CalendarDate } from "../../../lib/dates";
 import { formatDose } from "../../../lib/dose";
@@ -45,7 +44,7 @@ export function ExerciseTrend({ logs, timeZone, today }: ExerciseTrendProps): Re
         points={points}
         markers={markers}
         today={today}
-        footer={isWeekly && <Text variant="caption">{t("progress:chart.byWeek")}</Text>}
+        isWeekly={isWeekly}
       />
       <SectionLabel>{t("exerciseHistory.logs")}</SectionLabel>
     </View>

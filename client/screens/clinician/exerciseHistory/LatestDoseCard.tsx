@@ -10,6 +10,7 @@ import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail"
 import { ListRow } from "../../../components/ListRow";
 import { Spacing } from "../../../constants/theme";
 import { formatDoseDetails } from "../../../lib/dose";
+import { getFirstName } from "../../../lib/names";
 import { listPrescribedExercises } from "../../../lib/programHistory";
 
 interface LatestDoseCardProps {
@@ -36,7 +37,7 @@ export function LatestDoseCard({
       <ListRow
         title={formatDoseDetails(item.prescription)}
         subtitle={t(item.isCurrent ? "exerciseHistory.prescribed" : "exerciseHistory.ended", {
-          name: patient.displayName,
+          name: getFirstName(patient.displayName),
         })}
         leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
         onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}

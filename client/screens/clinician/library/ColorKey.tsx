@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { BottomSheet } from "../../../components/BottomSheet";
+import { Button } from "../../../components/Button";
 import { PressableScale } from "../../../components/PressableScale";
 import { RegionDot } from "../../../components/RegionDot";
 import { Text } from "../../../components/Text";
@@ -30,12 +31,21 @@ export function ColorKey(): ReactElement {
             <RegionDot key={region} region={region} />
           ))}
         </View>
-        <Text variant="secondaryStrong">{t("colorKey.button")}</Text>
+        <Text variant="secondaryStrong" maxFontSizeMultiplier={1.5}>
+          {t("colorKey.button")}
+        </Text>
       </PressableScale>
       <BottomSheet
         visible={isVisible}
         onClose={() => setIsVisible(false)}
         title={t("colorKey.title")}
+        footer={
+          <Button
+            label={t("common:actions.done")}
+            variant="tonal"
+            onPress={() => setIsVisible(false)}
+          />
+        }
       >
         <Text color="textSubtle">{t("colorKey.message")}</Text>
         <View role="list" style={styles.legend}>

@@ -89,6 +89,6 @@ export function PatientActions({ patient }: { patient: PatientOverview }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: Spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: Spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: Spacing.md },
 });

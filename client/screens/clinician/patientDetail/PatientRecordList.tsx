@@ -40,19 +40,22 @@ export function PatientRecordList({ patient }: { patient: PatientOverview }): Re
   const [section, setSection] = useState<RecordSection>("charts");
   const { rows, query, pagedQuery } = useRecordSection(section, patient, today);
   const progressQuery = useProgressQuery(patient.id);
-  const listProps = useListProps(() =>
+  const hasSummary = patient.latestPain !== null || progressQuery.data?.schedules.length !== 0;
+  const refetch = (): Promise<unknown> =>
     Promise.all([
       invalidatePatientData(queryClient, patient.id),
       queryClient.invalidateQueries({ queryKey: alertKeys.open }),
-    ]),
-  );
+    ]);
+  const listProps = useListProps(refetch);
+  // A section that failed offers one Retry for the whole screen.
+  const hasSectionFailed = query.isError && query.data === undefined;
 
   const header = (
     <View style={styles.header}>
       <PatientActions patient={patient} />
       <PatientAlerts patient={patient} />
       <RefreshFailedBanner query={progressQuery} />
-      {progressQuery.data && (
+      {progressQuery.data && hasSummary && (
         <SummaryCard
           patient={patient}
           progress={progressQuery.data}
@@ -61,7 +64,7 @@ export function PatientRecordList({ patient }: { patient: PatientOverview }): Re
         />
       )}
       {progressQuery.isLoading && <Skeleton height={180} radius={Radius.card} />}
-      <RecommendationList patientId={patient.id} />
+      <RecommendationList patientId={patient.id} reportsFailure={!hasSectionFailed} />
       <SectionTabs
         accessibilityLabel={t("detail.sectionsLabel")}
         options={RECORD_SECTIONS.map((value) => ({ value, label: t(`detail.sections.${value}`) }))}
@@ -79,7 +82,12 @@ export function PatientRecordList({ patient }: { patient: PatientOverview }): Re
       onEndReached={pagedQuery && (() => loadNextPage(pagedQuery))}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryState query={query} skeleton={<SkeletonRows />}>
+        <QueryState
+          query={{ data: query.data, isError: query.isError, refetch }}
+          skeleton={
+            section === "charts" ? <Skeleton height={280} radius={Radius.card} /> : <SkeletonRows />
+          }
+        >
           {() => (
             <EmptyState
               compact

@@ -6,6 +6,7 @@ import type { Session } from "../../../api/generated";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
 import { ListRow } from "../../../components/ListRow";
 import { PainBadge } from "../../../components/PainBadge";
+import { useIsNarrow } from "../../../hooks/useIsNarrow";
 import { formatDoseDetails } from "../../../lib/dose";
 import type { ExerciseHistoryItem } from "../../../lib/programHistory";
 
@@ -23,6 +24,7 @@ export function PrescribedExerciseRow({
 }: PrescribedExerciseRowProps): ReactElement {
   const { t } = useTranslation("patients");
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { exercise, prescriptionKey, bodySide } = prescription;
   const pain =
     sessions
@@ -40,7 +42,7 @@ export function PrescribedExerciseRow({
           <PainBadge pain={pain} accessibilityLabel={t("row.latestPain", { pain })} />
         )
       }
-      showChevron={pain === null}
+      showChevron={pain === null || !isNarrow}
       onPress={() =>
         navigation.navigate("ExerciseHistory", {
           patientId,

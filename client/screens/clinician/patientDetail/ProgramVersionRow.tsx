@@ -32,7 +32,7 @@ export function ProgramVersionRow({
     <View accessible>
       <ListRow
         title={t("versions.title", { version: program.version, date })}
-        subtitle={`${program.name} · ${formatWeekdays(program.weekdays)}`}
+        subtitle={`${program.name}\n${formatWeekdays(program.weekdays)}`}
         badges={program.status === "active" && <Badge tone="accent" label={t("versions.active")} />}
       />
       {isComparable && (

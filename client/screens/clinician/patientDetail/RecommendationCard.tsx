@@ -15,6 +15,7 @@ import { Card } from "../../../components/Card";
 import { ExerciseThumbnail } from "../../../components/figure/ExerciseThumbnail";
 import { Text } from "../../../components/Text";
 import { Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useToast } from "../../../hooks/useToast";
 import { formatDose } from "../../../lib/dose";
 import { formatScore } from "../../../lib/outcomeFormat";
@@ -26,6 +27,7 @@ export function RecommendationCard({
 }): ReactElement {
   const { t } = useTranslation("patients");
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const showToast = useToast();
   const resolveRecommendation = useResolveRecommendationMutation(recommendation);
   const {
@@ -57,7 +59,12 @@ export function RecommendationCard({
   return (
     <Card variant={kind === "progress" ? "accent" : "plain"}>
       <View style={styles.header}>
-        <ExerciseThumbnail exerciseId={recommendation.exerciseId} side={recommendation.bodySide} />
+        {!hasLargeText && (
+          <ExerciseThumbnail
+            exerciseId={recommendation.exerciseId}
+            side={recommendation.bodySide}
+          />
+        )}
         <View style={styles.titles}>
           <Text variant="label">{t("recommendation.eyebrow", { name })}</Text>
           <Text variant="bodyStrong" role="heading">

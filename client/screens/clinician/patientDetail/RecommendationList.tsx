@@ -6,8 +6,17 @@ import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { RecommendationCard } from "./RecommendationCard";
 
+interface RecommendationListProps {
+  patientId: string;
+  /** False while the screen shows an error of its own. */
+  reportsFailure: boolean;
+}
+
 /** Reductions and reviews are always visible; progressions beyond the first card are collapsed. */
-export function RecommendationList({ patientId }: { patientId: string }): ReactElement {
+export function RecommendationList({
+  patientId,
+  reportsFailure,
+}: RecommendationListProps): ReactElement {
   const { t } = useTranslation(["patients", "common"]);
   const {
     data: recommendations = [],
@@ -21,7 +30,7 @@ export function RecommendationList({ patientId }: { patientId: string }): ReactE
 
   return (
     <>
-      {isLoadingError && (
+      {isLoadingError && reportsFailure && (
         <Banner
           message={t("recommendation.loadFailed")}
           action={{ label: t("common:actions.retry"), onPress: () => void refetch() }}

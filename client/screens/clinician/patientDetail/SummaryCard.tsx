@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   copyButton: { margin: -Spacing.md },
   statGroups: { flexDirection: "row", flexWrap: "wrap", gap: Spacing.md },
-  statGroup: { flexGrow: 1 },
-  stats: { flexDirection: "row", gap: Spacing.xxl },
-  narrowStats: { gap: Spacing.lg },
+  statGroup: { flexGrow: 1, maxWidth: "100%" },
+  stats: { flexDirection: "row", flexWrap: "wrap", columnGap: Spacing.xxl },
+  narrowStats: { columnGap: Spacing.lg },
 });

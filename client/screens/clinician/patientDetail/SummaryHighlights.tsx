@@ -5,6 +5,7 @@ import { Divider } from "../../../components/Divider";
 import type { IconName } from "../../../components/Icon";
 import { IconLine } from "../../../components/program/IconLine";
 import { Text } from "../../../components/Text";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import type { PatientSummary } from "../../../lib/patientSummary";
 import { listSummaryHighlights, type SummaryHighlight } from "../../../lib/patientSummaryFormat";
 
@@ -16,6 +17,7 @@ const HIGHLIGHT_ICONS: Record<SummaryHighlight["kind"], IconName> = {
 };
 
 export function SummaryHighlights({ summary }: { summary: PatientSummary }): ReactElement | null {
+  const hasLargeText = useHasLargeText();
   const highlights = listSummaryHighlights(summary);
   if (highlights.length === 0) return null;
   return (
@@ -24,7 +26,7 @@ export function SummaryHighlights({ summary }: { summary: PatientSummary }): Rea
       <View style={styles.list}>
         {highlights.map(({ kind, text, caption }) => (
           <IconLine key={kind} icon={HIGHLIGHT_ICONS[kind]}>
-            <Text variant="secondary" color="text" numberOfLines={3}>
+            <Text variant="secondary" color="text" numberOfLines={hasLargeText ? undefined : 3}>
               {text}
             </Text>
             {caption !== undefined && <Text variant="caption">{caption}</Text>}

@@ -7,6 +7,7 @@ import type { Invite } from "../../../api/generated";
 import { ListRow } from "../../../components/ListRow";
 import { Spacing } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { formatDate } from "../../../lib/dateFormat";
 import { getDateInZone } from "../../../lib/timeZones";
 import { RevokeInviteButton } from "./RevokeInviteButton";
@@ -14,10 +15,11 @@ import { RevokeInviteButton } from "./RevokeInviteButton";
 export function InviteRow({ invite: { code, expiresAt } }: { invite: Invite }): ReactElement {
   const { t } = useTranslation("patients");
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { timeZone } = useCurrentUser();
   return (
-    <View style={styles.row}>
-      <View style={styles.details}>
+    <View style={hasLargeText ? styles.column : styles.row}>
+      <View style={hasLargeText ? styles.stackedDetails : styles.details}>
         <ListRow
           icon="clock"
           title={code}
@@ -35,5 +37,7 @@ export function InviteRow({ invite: { code, expiresAt } }: { invite: Invite }): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: Spacing.md },
+  column: { alignItems: "flex-end", paddingRight: Spacing.md, paddingBottom: Spacing.md },
+  stackedDetails: { alignSelf: "stretch" },
   details: { flex: 1 },
 });

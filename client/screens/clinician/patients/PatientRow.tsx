@@ -51,15 +51,17 @@ export const PatientRow = memo(function PatientRow({
               accessibilityLabel={t("row.latestPain", { pain: latestPain.pain })}
             />
           )}
-          <Text
-            variant="number"
-            color="textSubtle"
-            accessibilityLabel={t("row.adherence", { percent })}
-            aria-hidden={adherencePercent === null}
-            style={styles.percent}
-          >
-            {percent}
-          </Text>
+          {patient.program && (
+            <Text
+              variant="number"
+              color="textSubtle"
+              accessibilityLabel={t("row.adherence", { percent })}
+              aria-hidden={adherencePercent === null}
+              style={styles.percent}
+            >
+              {percent}
+            </Text>
+          )}
         </View>
       }
       showChevron={false}

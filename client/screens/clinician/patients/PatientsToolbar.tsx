@@ -5,8 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
 import { ChipRow } from "../../../components/ChipRow";
+import { IconButton } from "../../../components/IconButton";
 import { SearchField } from "../../../components/SearchField";
-import { Spacing } from "../../../constants/theme";
+import { Size, Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { PATIENT_FILTERS, type PatientFilter } from "./patientSections";
 import { useInviteButtonProps } from "./useInviteButtonProps";
 
@@ -27,6 +29,20 @@ export function PatientsToolbar({
 }: PatientsToolbarProps): ReactElement {
   const { t } = useTranslation("patients");
   const inviteButtonProps = useInviteButtonProps();
+  const hasLargeText = useHasLargeText();
+  const { label, busy, onPress } = inviteButtonProps;
+  const inviteButton = hasLargeText ? (
+    <IconButton
+      icon="user-plus"
+      variant="primary"
+      size={Size.button}
+      accessibilityLabel={label}
+      disabled={busy}
+      onPress={onPress}
+    />
+  ) : (
+    <Button {...inviteButtonProps} size="compact" />
+  );
   const availableFilters = PATIENT_FILTERS.filter((option) => filterCounts[option] > 0);
   return (
     <>
@@ -38,7 +54,7 @@ export function PatientsToolbar({
           accessibilityLabel={t("search.label")}
           style={styles.search}
         />
-        {searchText === "" && <Button {...inviteButtonProps} size="compact" />}
+        {searchText === "" && inviteButton}
       </View>
       {availableFilters.length > 1 && (
         <ChipRow role="radiogroup" accessibilityLabel={t("filters.label")}>
