@@ -116,7 +116,7 @@ test("an open patient closes when the patient ends the link", async ({ api, open
   const { clinician, patient, link } = await api.createLinkedPair();
   const page = await openApp(clinician);
   await page.getByRole("button", { name: "Helen Brandt" }).click();
-  await expect(page.getByRole("button", { name: "Copy summary" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Nothing to chart yet" })).toBeVisible();
 
   await patient.delete(`/links/${link.id}`);
 

@@ -146,3 +146,14 @@ test("a copy of a built-in exercise plays the clinician's own video", async ({ a
   await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
   await expect(page.locator("video")).toHaveJSProperty("paused", false);
 });
+
+test("the library renders only the cards near the viewport", async ({ api, openApp }) => {
+  const page = await openApp(await api.createClinician());
+  await openTab(page, "Library");
+  await waitForThumbnails(page);
+
+  // The list renders in batches on a timer.
+  await page.clock.runFor(5000);
+
+  expect(await getStars(page).count()).toBeLessThan(40);
+});

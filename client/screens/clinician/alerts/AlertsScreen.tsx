@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { useAcknowledgedAlertsQuery, useOpenAlertsQuery } from "../../../api/alerts";
 import { loadNextPage } from "../../../api/paging";
 import { Banner } from "../../../components/Banner";
+import { CardSeparator } from "../../../components/CardSeparator";
 import { EmptyState } from "../../../components/EmptyState";
 import { LoadMoreFooter } from "../../../components/LoadMoreFooter";
 import { QueryState } from "../../../components/QueryState";
@@ -31,7 +32,7 @@ export function AlertsScreen(): ReactElement {
   const { permission, requestPermission } = useNotificationPermission();
   const isOpen = status === "open";
   const query = isOpen ? openQuery : acknowledgedQuery;
-  const { contentContainerStyle, ...listProps } = useListProps(query.refetch);
+  const listProps = useListProps(query.refetch);
   const openCount = openQuery.data?.length ?? 0;
   const openLabel =
     openCount > 0 ? t("filters.openWithCount", { total: openCount }) : t("filters.open");
@@ -73,7 +74,8 @@ export function AlertsScreen(): ReactElement {
           <FlatList
             key={status}
             {...listProps}
-            contentContainerStyle={[contentContainerStyle, styles.content]}
+            ItemSeparatorComponent={CardSeparator}
+            ListFooterComponentStyle={styles.footer}
             data={alerts}
             keyExtractor={(alert) => alert.id}
             renderItem={({ item }) => <AlertCard alert={item} />}
@@ -96,5 +98,5 @@ export function AlertsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: Spacing.md },
+  footer: { marginTop: Spacing.md },
 });

@@ -6,6 +6,7 @@ import { getErrorMessage } from "../../../api/errorMessages";
 import { useExercisesQuery } from "../../../api/exercises";
 import type { Template } from "../../../api/generated";
 import { useDeleteTemplateMutation, useTemplatesQuery } from "../../../api/templates";
+import { CardSeparator } from "../../../components/CardSeparator";
 import { ChipRow } from "../../../components/ChipRow";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { EmptyState } from "../../../components/EmptyState";
@@ -90,11 +91,14 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
         {(exercises) => (
           <SectionList
             {...listProps}
-            contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
+            ItemSeparatorComponent={CardSeparator}
+            renderSectionFooter={() => <CardSeparator />}
             sections={sections}
             stickySectionHeadersEnabled={false}
             keyExtractor={(template) => template.id}
-            renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
+            renderSectionHeader={({ section }) => (
+              <SectionLabel style={styles.sectionLabel}>{section.title}</SectionLabel>
+            )}
             renderItem={({ item }) => (
               <TemplateCard
                 template={item}
@@ -139,5 +143,5 @@ export function TemplatePicker({ onClose }: { onClose: () => void }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  content: { gap: Spacing.md },
+  sectionLabel: { paddingBottom: Spacing.md },
 });

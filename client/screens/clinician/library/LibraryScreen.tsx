@@ -3,6 +3,7 @@ import { useCallback, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { CardSeparator } from "../../../components/CardSeparator";
 import { ExerciseToolbar } from "../../../components/exercises/ExerciseToolbar";
 import { NoMatchingExercises } from "../../../components/exercises/NoMatchingExercises";
 import { IconButton } from "../../../components/IconButton";
@@ -84,8 +85,8 @@ export function LibraryScreen(): ReactElement {
                 onOpen={openExercise}
               />
             )}
-            contentContainerStyle={[listProps.contentContainerStyle, styles.gap]}
-            columnWrapperStyle={columnCount > 1 ? styles.gap : undefined}
+            ItemSeparatorComponent={CardSeparator}
+            columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
             ListEmptyComponent={<NoMatchingExercises search={search} />}
             initialNumToRender={4}
             maxToRenderPerBatch={4}
@@ -98,6 +99,6 @@ export function LibraryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  gap: { gap: GRID_GAP },
+  row: { gap: GRID_GAP },
   skeletonGrid: { flexDirection: "row", flexWrap: "wrap", gap: GRID_GAP },
 });
