@@ -1,14 +1,14 @@
-//! The rules that every built-in exercise keeps.
+//! Validates the built-in exercises.
 
 use std::collections::BTreeSet;
 use std::fmt;
 
-use crate::{CatalogExercise, Dose};
+use crate::CatalogExercise;
 
 /// Longer cues do not fit two lines of the session screen.
 const MAXIMUM_CUE_LENGTH: usize = 90;
 
-/// A broken rule.
+/// A failed check.
 #[derive(Debug, Clone, PartialEq, Eq)]
 pub struct Problem {
     pub slug: String,
@@ -21,14 +21,7 @@ impl fmt::Display for Problem {
     }
 }
 
-impl Dose {
-    /// Whether a prescription can have this dose.
-    pub fn is_valid(&self) -> bool {
-        (1..=10).contains(&self.sets) && (1..=50).contains(&self.reps) && self.hold_seconds <= 120
-    }
-}
-
-/// Checks the text and every frame of each exercise, and that no two exercises are alike.
+/// Checks the fields and every frame of each exercise, and that none duplicates another.
 pub fn check_exercises(exercises: &[CatalogExercise]) -> Vec<Problem> {
     let inspections: Vec<_> = exercises
         .iter()
@@ -40,31 +33,14 @@ pub fn check_exercises(exercises: &[CatalogExercise]) -> Vec<Problem> {
         .collect();
     let mut problems = Vec::new();
     for (index, exercise) in exercises.iter().enumerate() {
-        let mut messages = check_text(exercise);
+        let mut messages = check_fields(exercise);
         messages.extend(inspections[index].list_problems());
-        for (other_index, other) in exercises
-            .iter()
-            .enumerate()
-            .filter(|&(other_index, _)| other_index != index)
-        {
-            let shared_traits = [
-                (exercise.slug == other.slug, "slug"),
-                (exercise.name.eq_ignore_ascii_case(&other.name), "name"),
-                (
-                    exercise.performance_cues == other.performance_cues,
-                    "performanceCues",
-                ),
-                (
-                    fingerprints[index].is_alike(&fingerprints[other_index]),
-                    "animation",
-                ),
-            ];
-            let shared_traits = shared_traits
-                .into_iter()
-                .filter(|&(is_shared, _)| is_shared);
-            messages.extend(
-                shared_traits.map(|(_, name)| format!("has the same {name} as {}", other.slug)),
-            );
+        for (other_index, other) in exercises.iter().enumerate() {
+            if other_index != index {
+                let has_same_animation =
+                    fingerprints[index].is_similar_to(&fingerprints[other_index]);
+                messages.extend(check_duplicates(exercise, other, has_same_animation));
+            }
         }
         problems.extend(messages.into_iter().map(|message| Problem {
             slug: exercise.slug.clone(),
@@ -74,7 +50,27 @@ pub fn check_exercises(exercises: &[CatalogExercise]) -> Vec<Problem> {
     problems
 }
 
-fn check_text(exercise: &CatalogExercise) -> Vec<String> {
+fn check_duplicates(
+    exercise: &CatalogExercise,
+    other: &CatalogExercise,
+    has_same_animation: bool,
+) -> Vec<String> {
+    [
+        (exercise.slug == other.slug, "slug"),
+        (exercise.name.eq_ignore_ascii_case(&other.name), "name"),
+        (
+            exercise.performance_cues == other.performance_cues,
+            "performanceCues",
+        ),
+        (has_same_animation, "animation"),
+    ]
+    .into_iter()
+    .filter(|&(is_duplicate, _)| is_duplicate)
+    .map(|(_, field)| format!("has the same {field} as {}", other.slug))
+    .collect()
+}
+
+fn check_fields(exercise: &CatalogExercise) -> Vec<String> {
     let mut messages = Vec::new();
     for (field, cues) in [
         ("setupCues", &exercise.setup_cues),

@@ -46,6 +46,13 @@ pub struct Dose {
     pub hold_seconds: u8,
 }
 
+impl Dose {
+    /// Whether a prescription can have this dose.
+    pub fn is_valid(&self) -> bool {
+        (1..=10).contains(&self.sets) && (1..=50).contains(&self.reps) && self.hold_seconds <= 120
+    }
+}
+
 /// A built-in exercise.
 #[derive(Debug, Clone)]
 pub struct CatalogExercise {
@@ -90,7 +97,7 @@ pub fn derive_exercise_id(slug: &str) -> Uuid {
 
 impl CatalogExercise {
     /// Parses the text of an exercise file.
-    pub fn parse(slug: &str, region: Region, source: &str) -> Result<Self, toml::de::Error> {
+    pub(crate) fn parse(slug: &str, region: Region, source: &str) -> Result<Self, toml::de::Error> {
         let file: ExerciseFile = toml::from_str(source)?;
         let id = derive_exercise_id(slug);
         Ok(Self {

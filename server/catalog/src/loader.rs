@@ -1,32 +1,15 @@
 //! Loads the data files that are embedded in the binary.
 
-use std::path::{Path, PathBuf};
+use std::path::Path;
 
 use include_dir::{Dir, File, include_dir};
 use serde::Deserialize;
 use serde::de::value::{Error as ValueError, StrDeserializer};
 
-use crate::{CatalogExercise, CatalogTemplate, Region};
+use crate::{CatalogError, CatalogExercise, CatalogTemplate, Region};
 
 static EXERCISE_FILES: Dir<'_> = include_dir!("$CARGO_MANIFEST_DIR/exercises");
 static TEMPLATE_FILES: Dir<'_> = include_dir!("$CARGO_MANIFEST_DIR/templates");
-
-/// A data file that cannot be loaded.
-#[derive(Debug, thiserror::Error)]
-pub enum CatalogError {
-    #[error("{slug}.toml is invalid: {source}")]
-    InvalidFile {
-        slug: String,
-        source: Box<toml::de::Error>,
-    },
-    #[error("{0} must be in a directory named after a region")]
-    UnknownRegion(PathBuf),
-    #[error("template {template_slug} lists {exercise_slug}, which is not the slug of an exercise")]
-    UnknownExercise {
-        template_slug: String,
-        exercise_slug: String,
-    },
-}
 
 /// Every built-in exercise and template, each list sorted by name.
 #[derive(Debug, Clone)]
@@ -65,10 +48,8 @@ impl Catalog {
         ))
         .map_err(|_| CatalogError::UnknownRegion(path.to_owned()))?;
         let slug = get_slug(path);
-        CatalogExercise::parse(&slug, region, source).map_err(|source| CatalogError::InvalidFile {
-            slug,
-            source: Box::new(source),
-        })
+        CatalogExercise::parse(&slug, region, source)
+            .map_err(|source| CatalogError::from_toml(&slug, source))
     }
 }
 

@@ -55,10 +55,7 @@ impl CatalogTemplate {
         exercises: &[CatalogExercise],
     ) -> Result<Self, CatalogError> {
         let file: TemplateFile =
-            toml::from_str(source).map_err(|source| CatalogError::InvalidFile {
-                slug: slug.to_owned(),
-                source: Box::new(source),
-            })?;
+            toml::from_str(source).map_err(|source| CatalogError::from_toml(slug, source))?;
         let resolve_item = |item: TemplateFileItem| {
             let exercise = exercises
                 .iter()

@@ -17,5 +17,5 @@ pub use draw::output::{
     VIEW_WIDTH,
 };
 pub use draw::palette::{Color, Palette};
-pub use equipment::Equipment;
+pub use equipment::prop::Equipment;
 pub use motion::Motion;

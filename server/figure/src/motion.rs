@@ -4,11 +4,12 @@ use std::collections::BTreeSet;
 
 use serde::Deserialize;
 
+use crate::draw::appearance::Appearance;
 use crate::draw::arrow::Arrow;
-use crate::draw::body::BodyPart;
+use crate::draw::body_part::BodyPart;
 use crate::draw::camera::Camera;
-use crate::draw::head::Appearance;
-use crate::equipment::{Equipment, Prop, Surface, SurfaceKind};
+use crate::equipment::prop::{Equipment, Prop};
+use crate::equipment::surface::{Surface, SurfaceKind};
 use crate::name::{NameList, Sided};
 use crate::pose::contact::Target;
 use crate::pose::keyframe::Keyframe;
@@ -109,7 +110,7 @@ impl Motion {
     pub fn list_equipment(&self) -> BTreeSet<Equipment> {
         self.props
             .iter()
-            .map(Prop::get_kind)
+            .map(Prop::get_equipment)
             .chain(self.has_mat.then_some(Equipment::Mat))
             .collect()
     }

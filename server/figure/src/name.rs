@@ -37,6 +37,13 @@ pub trait BodyItem: Copy + FromStr + VariantNames + fmt::Display {
         };
         Sided { item: self, limb }
     }
+
+    /// The item on each side that has it.
+    fn list_sides(self) -> impl Iterator<Item = Sided<Self>> {
+        let limb_count = if self.is_paired() { 2 } else { 1 };
+        let limbs = Limb::BOTH.into_iter().take(limb_count);
+        limbs.map(move |limb| self.on_limb(limb))
+    }
 }
 
 /// An item on one side. An item that is not paired is always on [`Limb::Working`].

@@ -128,14 +128,14 @@ fn a_motion_with_no_movement_and_no_effort_arrow_is_reported() {
 fn another_camera_does_not_make_an_animation_distinct() {
     let front_view = parse_motion("posture = 'standing'\ncamera.yaw = 90", SQUAT).unwrap();
     let fingerprint = create_standing(SQUAT).inspect().compute_fingerprint();
-    assert!(fingerprint.is_alike(&front_view.inspect().compute_fingerprint()));
+    assert!(fingerprint.is_similar_to(&front_view.inspect().compute_fingerprint()));
 }
 
 #[test]
 fn another_movement_makes_an_animation_distinct() {
     let arm_raise = create_standing("{}, { working.shoulderFlexion = 90 }");
     let fingerprint = create_standing(SQUAT).inspect().compute_fingerprint();
-    assert!(!fingerprint.is_alike(&arm_raise.inspect().compute_fingerprint()));
+    assert!(!fingerprint.is_similar_to(&arm_raise.inspect().compute_fingerprint()));
 }
 
 #[test]

@@ -5,7 +5,7 @@ use serde::Deserialize;
 
 use super::camera::Projection;
 use super::spline::trace_polygon;
-use crate::pose::landmark::Anchor;
+use crate::pose::anchor::Anchor;
 use crate::pose::skeleton::Pose;
 
 /// Sizes are in arrow units, each a hundredth of the view's height, so zoom does not change them.
@@ -37,20 +37,20 @@ impl Arrow {
         }
     }
 
-    /// A block arrow that points at the anchor, scaled by `growth`; `None` for a movement arrow.
+    /// A block arrow that points at the anchor, scaled by `scale`; `None` for a movement arrow.
     pub fn trace_effort(
         &self,
         pose: &Pose,
         projection: &Projection,
         unit: f32,
-        growth: f32,
+        scale: f32,
     ) -> Option<Vec<Vec2>> {
         let direction = projection
             .project_point(Vec3::from(self.push?))
             .normalize_or(Vec2::Y);
-        let automatic = -direction * (self.get_radius() + 8.5 * unit);
+        let default_shift = -direction * (self.get_radius() + 8.5 * unit);
         let center = projection.project_point(self.at.locate_in(pose))
-            + self.shift.map_or(automatic, Vec2::from);
+            + self.shift.map_or(default_shift, Vec2::from);
         let corners = [
             (-6.5, -1.9),
             (0.5, -1.9),
@@ -60,7 +60,7 @@ impl Arrow {
             (0.5, 1.9),
             (-6.5, 1.9),
         ]
-        .map(|corner| center + direction.rotate(Vec2::from(corner)) * unit * growth);
+        .map(|corner| center + direction.rotate(Vec2::from(corner)) * unit * scale);
         Some(trace_polygon(&corners))
     }
 
@@ -81,7 +81,7 @@ impl Arrow {
         let is_loop = chord.length() < length / 4.0;
         let center = path.iter().sum::<Vec2>() / path.len() as f32;
 
-        let automatic = if is_loop {
+        let default_shift = if is_loop {
             Vec2::ZERO
         } else {
             let normal = chord.perp().normalize_or(Vec2::Y);
@@ -93,7 +93,7 @@ impl Arrow {
             };
             normal * side.signum() * (self.get_radius() + 2.0 + CLEARANCE * unit)
         };
-        let shift = self.shift.map_or(automatic, Vec2::from);
+        let shift = self.shift.map_or(default_shift, Vec2::from);
         let minimum_length = MINIMUM_LENGTH * unit * if is_loop { 3.5 } else { 1.0 };
         let scale = (minimum_length / length).max(0.85);
         let path: Vec<Vec2> = path

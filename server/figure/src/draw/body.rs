@@ -1,11 +1,11 @@
 //! The clothed body.
 
 use glam::{Vec2, Vec3};
-use strum::{Display, EnumString, VariantNames};
 
+use super::body_part::BodyPart;
 use super::camera::Projection;
-use super::depth::{Part, Shape, Volume};
 use super::output::ColorRole;
+use super::part::{Part, Shape, Volume};
 use super::spline::{Detail, Ellipse, trace_capsule};
 use crate::motion::Motion;
 use crate::name::{BodyItem, Limb};
@@ -19,43 +19,6 @@ const FAR_LIMB_SHADE: f32 = 20.0;
 /// Sets a sleeve apart from the trunk behind it.
 const SLEEVE_SHADE: u8 = 9;
 const SOLE_SHADE: u8 = 24;
-
-/// What a motion can highlight.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Display, EnumString, VariantNames)]
-#[strum(serialize_all = "camelCase")]
-pub enum BodyPart {
-    Neck,
-    Trunk,
-    Chest,
-    Abdomen,
-    Pelvis,
-    Shoulder,
-    Arm,
-    UpperArm,
-    Forearm,
-    Hand,
-    Leg,
-    Thigh,
-    Shank,
-    Foot,
-}
-
-impl BodyItem for BodyPart {
-    fn is_paired(self) -> bool {
-        self >= Self::Shoulder
-    }
-}
-
-impl BodyPart {
-    fn get_group(self) -> Self {
-        match self {
-            Self::Chest | Self::Abdomen => Self::Trunk,
-            Self::UpperArm | Self::Forearm => Self::Arm,
-            Self::Thigh | Self::Shank => Self::Leg,
-            _ => self,
-        }
-    }
-}
 
 /// Draws one side of a posed body.
 #[derive(Clone, Copy)]
@@ -96,12 +59,12 @@ impl BodyPainter<'_> {
         self.project_ellipsoid(bone, [0.0, -distance, 0.0], [radius; 3])
     }
 
-    fn choose_role(&self, part: BodyPart, plain: ColorRole) -> ColorRole {
+    fn choose_role(&self, part: BodyPart, default_role: ColorRole) -> ColorRole {
         let is_listed = |part: BodyPart| self.motion.highlight.contains(&part.on_limb(self.limb));
         if is_listed(part) || is_listed(part.get_group()) {
             ColorRole::Highlight
         } else {
-            plain
+            default_role
         }
     }
 
@@ -109,16 +72,34 @@ impl BodyPainter<'_> {
     fn compute_shade(&self, bone: Bone) -> u8 {
         let [working, other] =
             Limb::BOTH.map(|limb| Self { limb, ..*self }.locate_point(bone, [0.0; 3]));
-        let lead = self
+        let working_depth = self
             .projection
             .transform_point((working - other).normalize())
             .z;
-        let lag = if self.limb == Limb::Working {
-            -lead
+        let distance_behind = if self.limb == Limb::Working {
+            -working_depth
         } else {
-            lead
+            working_depth
         };
-        ((lag * 2.5 - 0.6).clamp(0.0, 1.0) * FAR_LIMB_SHADE) as u8
+        ((distance_behind * 2.5 - 0.6).clamp(0.0, 1.0) * FAR_LIMB_SHADE) as u8
+    }
+
+    /// The clothing on `bone` covers `extremity`, unless the bone points at the viewer.
+    fn choose_clothing_layer(&self, bone: Bone, extremity: Bone) -> i8 {
+        let axis = self.locate_point(extremity, [0.0; 3]) - self.locate_point(bone, [0.0; 3]);
+        let is_facing_viewer = self.projection.transform_point(axis).z > axis.length() / 2.0;
+        if is_facing_viewer { -1 } else { 1 }
+    }
+
+    fn draw_capsule(
+        &self,
+        part: BodyPart,
+        default_role: ColorRole,
+        shade: u8,
+        ends: [Ellipse; 2],
+    ) -> Shape {
+        let role = self.choose_role(part, default_role);
+        Shape::new(role, shade, trace_capsule(ends[0], ends[1]))
     }
 
     fn create_volume(&self, landmarks: &[Landmark]) -> Volume {
@@ -146,25 +127,12 @@ impl BodyPainter<'_> {
                 self.project_ellipsoid(bone, [0.0, height, 0.0], [radius; 3])
             });
 
-        let draw = |part, plain, shade, first, second| {
-            Shape::new(
-                self.choose_role(part, plain),
-                shade,
-                trace_capsule(first, second),
-            )
-        };
         let mut shapes = vec![
-            draw(
-                BodyPart::Neck,
-                self.motion.appearance.skin,
-                10,
-                neck[0],
-                neck[1],
-            ),
-            draw(BodyPart::Pelvis, ColorRole::Trousers, 0, hips, waistband),
-            draw(BodyPart::Chest, ColorRole::Top, 0, ribs, chest),
-            draw(BodyPart::Abdomen, ColorRole::Top, 0, hem, waist),
-            draw(BodyPart::Abdomen, ColorRole::Top, 0, waist, ribs),
+            self.draw_capsule(BodyPart::Neck, self.motion.appearance.skin, 10, neck),
+            self.draw_capsule(BodyPart::Pelvis, ColorRole::Trousers, 0, [hips, waistband]),
+            self.draw_capsule(BodyPart::Chest, ColorRole::Top, 0, [ribs, chest]),
+            self.draw_capsule(BodyPart::Abdomen, ColorRole::Top, 0, [hem, waist]),
+            self.draw_capsule(BodyPart::Abdomen, ColorRole::Top, 0, [waist, ribs]),
         ];
         shapes.extend(Limb::BOTH.map(|limb| Self { limb, ..*self }.draw_shoulder_girdle()));
 
@@ -205,8 +173,8 @@ impl BodyPainter<'_> {
         let trunk_role = self.choose_role(BodyPart::Chest, ColorRole::Top);
         let draw_sleeve = |part, first, second| {
             let role = self.choose_role(part, ColorRole::Top);
-            let is_plain = role == ColorRole::Top || role == trunk_role;
-            let shade = if is_plain {
+            let matches_trunk = role == ColorRole::Top || role == trunk_role;
+            let shade = if matches_trunk {
                 SLEEVE_SHADE + shade * 3 / 4
             } else {
                 shade
@@ -226,16 +194,8 @@ impl BodyPainter<'_> {
             .trace_hand()
             .map(|points| Shape::new(hand_role, shade / 2, points))
             .into();
-        let toward_hand =
-            self.locate_point(Bone::Hand, [0.0; 3]) - self.locate_point(Bone::Forearm, [0.0; 3]);
-        let is_hand_nearer = self.projection.transform_point(toward_hand).z > FOREARM_LENGTH / 2.0;
-        forearm.push(
-            draw_sleeve(BodyPart::Forearm, elbow, cuff).on_layer(if is_hand_nearer {
-                -1
-            } else {
-                1
-            }),
-        );
+        let sleeve_layer = self.choose_clothing_layer(Bone::Forearm, Bone::Hand);
+        forearm.push(draw_sleeve(BodyPart::Forearm, elbow, cuff).on_layer(sleeve_layer));
         [
             Part {
                 shapes: vec![draw_sleeve(BodyPart::UpperArm, shoulder, elbow)],
@@ -277,13 +237,8 @@ impl BodyPainter<'_> {
         } else {
             -2.2
         };
-        let draw = |part, plain, first, second| {
-            Shape::new(
-                self.choose_role(part, plain),
-                shade,
-                trace_capsule(first, second),
-            )
-        };
+        let draw =
+            |part, role, first, second| self.draw_capsule(part, role, shade, [first, second]);
         let hip = self.project_section(Bone::Thigh, 0.3, 4.9);
         let knee = self.project_section(Bone::Thigh, THIGH_LENGTH, 3.35);
         let calf = self.project_ellipsoid(Bone::Shank, [-0.35, -8.0, 0.0], [3.4, 5.0, 3.2]);
@@ -302,10 +257,7 @@ impl BodyPainter<'_> {
             ..draw(BodyPart::Foot, ColorRole::Shoes, first, second)
         };
 
-        let toward_foot =
-            self.locate_point(Bone::Foot, [0.0; 3]) - self.locate_point(Bone::Shank, [0.0; 3]);
-        let is_foot_nearer = self.projection.transform_point(toward_foot).z > SHANK_LENGTH / 2.0;
-        let trouser_layer = if is_foot_nearer { -1 } else { 1 };
+        let trouser_layer = self.choose_clothing_layer(Bone::Shank, Bone::Foot);
         let mut shank = vec![
             Shape::new(self.motion.appearance.skin, shade, ankle.trace()),
             draw(BodyPart::Foot, ColorRole::Shoes, heel, ball),

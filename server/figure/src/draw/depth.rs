@@ -2,71 +2,9 @@
 
 use glam::{Vec2, Vec3};
 
-use super::camera::{Bounds, Projection};
-use super::output::ColorRole;
-use crate::equipment::Cuboid;
-
-/// One filled spline, in view coordinates.
-#[derive(Debug, Clone)]
-pub struct Shape {
-    pub role: ColorRole,
-    pub shade: u8,
-    /// The order inside the shape's part. Equal layers keep their list order.
-    pub layer: i8,
-    pub points: Vec<Vec2>,
-}
-
-impl Shape {
-    pub fn new(role: ColorRole, shade: u8, points: Vec<Vec2>) -> Self {
-        Self {
-            role,
-            shade,
-            layer: 0,
-            points,
-        }
-    }
-
-    pub fn on_layer(self, layer: i8) -> Self {
-        Self { layer, ..self }
-    }
-}
-
-/// The space that a part occupies, in world coordinates.
-#[derive(Debug, Clone)]
-pub enum Volume {
-    /// Centres and radii.
-    Spheres(Vec<(Vec3, f32)>),
-    Box(Cuboid),
-}
-
-impl Volume {
-    /// Overlapping spheres from `start` to `end`.
-    pub fn from_segment(start: Vec3, end: Vec3, radius: f32) -> Self {
-        let step_count = (start.distance(end) / 4.0).ceil().max(1.0);
-        let centers =
-            (0..=step_count as usize).map(|step| start.lerp(end, step as f32 / step_count));
-        Self::Spheres(centers.map(|center| (center, radius)).collect())
-    }
-}
-
-/// Shapes that are ordered against the rest of the scene as one.
-#[derive(Debug, Clone)]
-pub struct Part {
-    pub shapes: Vec<Shape>,
-    pub volume: Volume,
-    /// Added to the part's depth, to settle ties with the parts that it touches.
-    pub depth_bias: f32,
-}
-
-impl Part {
-    fn get_bounds(&self) -> Bounds {
-        Bounds::enclose_points(
-            self.shapes
-                .iter()
-                .flat_map(|shape| shape.points.iter().copied()),
-        )
-    }
-}
+use super::camera::Projection;
+use super::part::{Part, Volume};
+use crate::equipment::cuboid::Cuboid;
 
 /// Returns the index of each shape, counted through all `parts`, from back to front.
 pub fn sort_shapes(parts: &[Part], projection: &Projection) -> Vec<usize> {
@@ -120,10 +58,7 @@ fn score_occlusion(first: &Part, second: &Part, projection: &Projection) -> f32 
         (Volume::Spheres(spheres), Volume::Box(cuboid)) => {
             let score_sphere = |&(center, radius): &(Vec3, f32)| {
                 let overlap = radius - measure_silhouette_distance(cuboid, center, projection);
-                let point = Cuboid {
-                    minimum: center,
-                    maximum: center,
-                };
+                let point = Cuboid::enclose_points(&[center]);
                 let sign = if is_in_front(&point, cuboid, projection) {
                     1.0
                 } else {
@@ -135,8 +70,8 @@ fn score_occlusion(first: &Part, second: &Part, projection: &Projection) -> f32 
         }
         (Volume::Box(_), Volume::Spheres(_)) => -score_occlusion(second, first, projection),
         (Volume::Box(first), Volume::Box(second)) => {
-            let count = |front, back| f32::from(u8::from(is_in_front(front, back, projection)));
-            count(first, second) - count(second, first)
+            let score = |front, back| f32::from(u8::from(is_in_front(front, back, projection)));
+            score(first, second) - score(second, first)
         }
     }
 }

@@ -4,9 +4,10 @@ use std::f32::consts::{PI, TAU};
 
 use glam::{Vec2, Vec3, vec2, vec3};
 
+use super::appearance::Appearance;
 use super::body::BodyPainter;
-use super::depth::{Part, Shape, Volume};
 use super::output::ColorRole;
+use super::part::{Part, Shape, Volume};
 use super::spline::trace_capsule;
 use crate::pose::skeleton::Bone;
 
@@ -20,38 +21,6 @@ const HAIR_CAPS: [(Vec3, f32); 3] = [
 ];
 const HAIRLINE_POINT_COUNT: usize = 9;
 const SILHOUETTE_POINT_COUNT: usize = 9;
-
-/// Who the figure is.
-#[derive(Debug, Clone, Copy)]
-pub struct Appearance {
-    pub skin: ColorRole,
-    hair: ColorRole,
-    has_bun: bool,
-}
-
-impl Appearance {
-    pub fn from_seed(seed: u8) -> Self {
-        use ColorRole::*;
-        const PEOPLE: [(ColorRole, ColorRole, bool); 10] = [
-            (SkinLight, HairGrey, true),
-            (SkinTan, HairDark, false),
-            (SkinDeep, HairDark, true),
-            (SkinLight, HairBrown, false),
-            (SkinBrown, HairGrey, false),
-            (SkinTan, HairBrown, true),
-            (SkinDeep, HairGrey, false),
-            (SkinBrown, HairDark, true),
-            (SkinLight, HairGrey, false),
-            (SkinBrown, HairDark, false),
-        ];
-        let (skin, hair, has_bun) = PEOPLE[usize::from(seed) % PEOPLE.len()];
-        Self {
-            skin,
-            hair,
-            has_bun,
-        }
-    }
-}
 
 impl BodyPainter<'_> {
     pub fn draw_head(&self) -> Part {
@@ -133,7 +102,7 @@ fn trace_spherical_cap(axis: Vec3, height: f32) -> Vec<Vec2> {
             rim_radius * angle.sin(),
         )
     };
-    let spread = |count: usize, limit: f32| {
+    let list_angles = |count: usize, limit: f32| {
         (0..count).map(move |index| limit * (2.0 * index as f32 / (count - 1) as f32 - 1.0))
     };
 
@@ -149,9 +118,9 @@ fn trace_spherical_cap(axis: Vec3, height: f32) -> Vec<Vec2> {
         vec![Vec2::X; HAIRLINE_POINT_COUNT + SILHOUETTE_POINT_COUNT]
     } else {
         let silhouette = (height / tilt).min(1.0).acos();
-        spread(HAIRLINE_POINT_COUNT, visible_rim)
+        list_angles(HAIRLINE_POINT_COUNT, visible_rim)
             .map(get_rim_point)
-            .chain(spread(SILHOUETTE_POINT_COUNT, -silhouette).map(Vec2::from_angle))
+            .chain(list_angles(SILHOUETTE_POINT_COUNT, -silhouette).map(Vec2::from_angle))
             .collect()
     };
     points

@@ -5,7 +5,8 @@ use utoipa::ToSchema;
 
 use super::outline::Outline;
 
-/// Width of the view box, except in thumbnails, where it is half as large. The origin is the top left corner and y points down.
+/// Width of the view box, except in thumbnails, where it is half as large. The origin is the top
+/// left corner and y points down.
 pub const VIEW_WIDTH: u16 = 960;
 /// Height of the view box. The aspect ratio is always 4:3.
 pub const VIEW_HEIGHT: u16 = 720;

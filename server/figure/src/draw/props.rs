@@ -1,13 +1,15 @@
-//! Equipment.
+//! Draws the props.
 
 use glam::{Quat, Vec2, Vec3, vec2};
 
 use super::camera::Projection;
-use super::depth::{Part, Shape, Volume};
 use super::output::ColorRole;
-use super::spline::{trace_capsule, trace_polygon, trace_rounded_polygon};
-use crate::equipment::{Cuboid, Prop};
-use crate::pose::landmark::{Anchor, Landmark};
+use super::part::{Part, Shape, Volume};
+use super::spline::{list_rectangle_corners, trace_capsule, trace_polygon, trace_rounded_polygon};
+use crate::equipment::cuboid::Cuboid;
+use crate::equipment::prop::Prop;
+use crate::pose::anchor::Anchor;
+use crate::pose::landmark::Landmark;
 use crate::pose::skeleton::Pose;
 
 const BAND_RADIUS: f32 = 0.6;
@@ -15,8 +17,12 @@ const STRAP_RADIUS: f32 = 1.0;
 const STICK_RADIUS: f32 = 0.75;
 const STICK_LENGTH: f32 = 52.0;
 
+fn draw_accessory(shade: u8, points: Vec<Vec2>) -> Shape {
+    Shape::new(ColorRole::Accessory, shade, points)
+}
+
 /// The faces of `cuboid` that the viewer sees, each in its own shade.
-pub fn draw_box(cuboid: &Cuboid, role: ColorRole, projection: &Projection) -> Vec<Shape> {
+fn draw_box(cuboid: &Cuboid, role: ColorRole, projection: &Projection) -> Vec<Shape> {
     let size = cuboid.maximum - cuboid.minimum;
     let draw_face = |(axis, shade): (usize, u8)| {
         let facing = projection.transform_point(Vec3::AXES[axis]).z;
@@ -55,7 +61,7 @@ impl PropPainter<'_> {
             Prop::Band { ref points } => self.draw_strap(points, &positions, BAND_RADIUS),
             Prop::Towel {
                 width: Some(width), ..
-            } => vec![self.draw_sheet(positions[0], positions[positions.len() - 1], width)],
+            } => vec![self.draw_flat_towel(positions[0], positions[positions.len() - 1], width)],
             Prop::Towel {
                 ref points,
                 radius: None,
@@ -96,11 +102,7 @@ impl PropPainter<'_> {
         let [first, second] =
             [start, end].map(|center| self.projection.project_sphere(center, radius));
         Part {
-            shapes: vec![Shape::new(
-                ColorRole::Accessory,
-                0,
-                trace_capsule(first, second),
-            )],
+            shapes: vec![draw_accessory(0, trace_capsule(first, second))],
             volume: Volume::from_segment(start, end, radius),
             depth_bias: 2.0,
         }
@@ -140,36 +142,27 @@ impl PropPainter<'_> {
             .project_point(rotation * along)
             .normalize_or(Vec2::Y);
         let half_size = vec2(width / 2.0 + 0.2, radius + thickness);
-        let corners = [(-1.0, -1.0), (1.0, -1.0), (1.0, 1.0), (-1.0, 1.0)].map(|corner| {
-            self.projection.project_point(center) + direction.rotate(Vec2::from(corner) * half_size)
-        });
+        let corners = list_rectangle_corners(half_size)
+            .map(|corner| self.projection.project_point(center) + direction.rotate(corner));
         Some(Part {
-            shapes: vec![Shape::new(
-                ColorRole::Accessory,
-                0,
-                trace_rounded_polygon(&corners, 0.6),
-            )],
+            shapes: vec![draw_accessory(0, trace_rounded_polygon(&corners, 0.6))],
             volume: Volume::Spheres(vec![(center, radius)]),
             depth_bias: 5.5,
         })
     }
 
     /// A towel that lies flat, at the height of `start`.
-    fn draw_sheet(&self, start: Vec3, end: Vec3, width: f32) -> Part {
+    fn draw_flat_towel(&self, start: Vec3, end: Vec3, width: f32) -> Part {
         let end = end.with_y(start.y);
         let across = (end - start).cross(Vec3::Y).normalize_or(Vec3::Z) * width / 2.0;
         let corners = [start - across, end - across, end + across, start + across];
-        let cuboid = Cuboid {
-            minimum: corners.into_iter().fold(Vec3::INFINITY, Vec3::min),
-            maximum: corners.into_iter().fold(Vec3::NEG_INFINITY, Vec3::max),
-        };
         let points = trace_rounded_polygon(
             &corners.map(|corner| self.projection.project_point(corner)),
             0.5,
         );
         Part {
-            shapes: vec![Shape::new(ColorRole::Accessory, 0, points)],
-            volume: Volume::Box(cuboid),
+            shapes: vec![draw_accessory(0, points)],
+            volume: Volume::Box(Cuboid::enclose_points(&corners)),
             depth_bias: 0.0,
         }
     }
@@ -187,21 +180,12 @@ impl PropPainter<'_> {
             start
         };
         let shapes = vec![
-            Shape::new(
-                ColorRole::Accessory,
+            draw_accessory(
                 0,
                 trace_capsule(project_disc(start, radius), project_disc(end, radius)),
             ),
-            Shape::new(
-                ColorRole::Accessory,
-                18,
-                project_disc(near_end, radius * 0.62).trace(),
-            ),
-            Shape::new(
-                ColorRole::Accessory,
-                0,
-                project_disc(near_end, radius * 0.32).trace(),
-            ),
+            draw_accessory(18, project_disc(near_end, radius * 0.62).trace()),
+            draw_accessory(0, project_disc(near_end, radius * 0.32).trace()),
         ];
         Part {
             shapes,
@@ -228,15 +212,11 @@ impl PropPainter<'_> {
     }
 
     fn draw_ball(&self, center: Vec3, radius: f32) -> Part {
-        let mut lit = self.projection.project_sphere(center, radius * 0.86);
-        lit.center += vec2(-0.08, 0.1) * radius;
+        let mut lit_area = self.projection.project_sphere(center, radius * 0.86);
+        lit_area.center += vec2(-0.08, 0.1) * radius;
         let shapes = vec![
-            Shape::new(
-                ColorRole::Accessory,
-                14,
-                self.projection.project_sphere(center, radius).trace(),
-            ),
-            Shape::new(ColorRole::Accessory, 0, lit.trace()),
+            draw_accessory(14, self.projection.project_sphere(center, radius).trace()),
+            draw_accessory(0, lit_area.trace()),
         ];
         Part {
             shapes,
@@ -267,11 +247,7 @@ impl PropPainter<'_> {
                 )
             });
             Part {
-                shapes: vec![Shape::new(
-                    ColorRole::Accessory,
-                    0,
-                    trace_capsule(inner, outer),
-                )],
+                shapes: vec![draw_accessory(0, trace_capsule(inner, outer))],
                 volume: Volume::Spheres(vec![(locate(4.0 * side), 2.1)]),
                 depth_bias: 2.5,
             }

@@ -1,17 +1,21 @@
 //! Assembles the floor, the equipment, the body and the arrows, and frames them.
 
-use glam::{Quat, Vec2, Vec3, Vec3Swizzles, vec2, vec3};
+use glam::{Vec2, vec2};
 
 use super::body::BodyPainter;
-use super::camera::{Bounds, Projection};
-use super::depth::{Part, Shape, sort_shapes};
+use super::bounds::Bounds;
+use super::camera::Projection;
+use super::depth::sort_shapes;
+use super::floor::draw_floor;
 use super::output::{ColorRole, VIEW_HEIGHT, VIEW_WIDTH};
+use super::part::{Part, Shape, flatten_parts, list_points};
 use super::props::PropPainter;
-use super::spline::{Detail, trace_rounded_polygon};
-use crate::equipment::Prop;
+use super::spline::Detail;
+use crate::equipment::prop::Prop;
 use crate::motion::{Motion, Playback};
 use crate::name::{Limb, Sided};
-use crate::pose::landmark::{Anchor, Landmark};
+use crate::pose::anchor::Anchor;
+use crate::pose::landmark::Landmark;
 use crate::pose::skeleton::Pose;
 use crate::pose::timeline::Timeline;
 
@@ -21,9 +25,9 @@ const FILL_RATIO: f32 = 0.92;
 /// The share of the view's height up to which a radius counts as small in a thumbnail.
 const SMALL_RADIUS_RATIO: f32 = 0.036;
 /// A part that moves less than this has no silhouette in the thumbnail.
-const GHOST_DISTANCE: f32 = 0.8;
+const MINIMUM_GHOST_DISTANCE: f32 = 0.8;
 /// Nor has one smaller than this share of the view's height.
-const GHOST_SIZE_RATIO: f32 = 0.05;
+const MINIMUM_GHOST_SIZE_RATIO: f32 = 0.05;
 
 /// A solved motion and everything about it that is the same in every frame.
 pub struct Scene<'a> {
@@ -39,10 +43,6 @@ pub struct Scene<'a> {
     arrow_unit: f32,
 }
 
-fn is_backdrop(prop: &Prop) -> bool {
-    matches!(prop, Prop::Wall { span: None, .. })
-}
-
 /// The smallest rectangle with the view box's aspect ratio that holds `subject` with a margin.
 fn fit_view(subject: Bounds) -> Bounds {
     let half_size = VIEW_SIZE * (subject.get_size() / VIEW_SIZE).max_element() / FILL_RATIO / 2.0;
@@ -52,27 +52,22 @@ fn fit_view(subject: Bounds) -> Bounds {
     }
 }
 
-fn list_points(shapes: &[Shape]) -> impl Iterator<Item = Vec2> {
-    shapes.iter().flat_map(|shape| shape.points.iter().copied())
-}
-
 impl<'a> Scene<'a> {
     pub fn new(motion: &'a Motion) -> Self {
         let timeline = Timeline::solve(motion);
-        let highest_point = timeline
-            .list_poses()
-            .flat_map(|pose| Landmark::list_solid().map(|landmark| landmark.locate_in(pose).y))
-            .fold(0.0, f32::max);
+        let landmarks = timeline.list_poses().flat_map(Pose::locate_solid_landmarks);
+        let figure_height = landmarks.map(|point| point.y).fold(0.0, f32::max);
+        // A zoomed view can extend further above the figure.
+        let wall_margin = if motion.camera.zoom.is_some() {
+            30.0
+        } else {
+            8.0
+        };
         let mut scene = Self {
             motion,
             timeline,
             projection: Projection::new(&motion.camera),
-            wall_height: highest_point
-                + if motion.camera.zoom.is_some() {
-                    30.0
-                } else {
-                    8.0
-                },
+            wall_height: figure_height + wall_margin,
             backdrop: Vec::new(),
             view: Bounds::enclose_points([]),
             arrow_unit: 1.0,
@@ -96,13 +91,12 @@ impl<'a> Scene<'a> {
     }
 
     pub fn get_start_pose(&self) -> &Pose {
-        &self.timeline.frames[0].pose
+        self.timeline.get_keyframe_pose(0)
     }
 
     pub fn get_end_pose(&self) -> &Pose {
-        &self.timeline.keyframes[self.motion.featured_keyframe]
-            .frame
-            .pose
+        self.timeline
+            .get_keyframe_pose(self.motion.featured_keyframe)
     }
 
     /// The points that must be in view in every frame.
@@ -115,15 +109,13 @@ impl<'a> Scene<'a> {
         for pose in self.timeline.list_poses() {
             for landmark in &landmarks {
                 let center = self.projection.project_point(landmark.locate_in(pose));
-                let reach = landmark.get_sphere().radius + margin;
-                points.extend([center - reach, center + reach]);
+                let extent = landmark.get_sphere().radius + margin;
+                points.extend([center - extent, center + extent]);
             }
         }
         let anchors = self.motion.props.iter().flat_map(Prop::get_anchors);
-        for anchor in anchors.filter(|anchor| matches!(anchor, Anchor::World(_))) {
-            let center = self
-                .projection
-                .project_point(anchor.locate_in(self.get_start_pose()));
+        for position in anchors.filter_map(Anchor::get_world_position) {
+            let center = self.projection.project_point(position);
             points.extend([center - margin, center + margin]);
         }
         if self.motion.camera.zoom.is_none() {
@@ -137,51 +129,9 @@ impl<'a> Scene<'a> {
     }
 
     fn draw_backdrop(&self) -> Vec<Shape> {
-        let walls = self.draw_props(self.get_start_pose(), is_backdrop);
-        let wall_shapes = walls.into_iter().flat_map(|part| part.shapes);
-        [self.draw_floor()].into_iter().chain(wall_shapes).collect()
-    }
-
-    /// A mat, or a shadow, under whatever comes near the floor.
-    fn draw_floor(&self) -> Shape {
-        let height_limit = if self.motion.has_mat { 20.0 } else { 8.0 };
-        let body = self
-            .timeline
-            .list_poses()
-            .flat_map(|pose| Landmark::list_solid().map(|landmark| landmark.locate_in(pose)));
-        let props = self.motion.props.iter().filter(|prop| !is_backdrop(prop));
-        let furniture = props
-            .clone()
-            .flat_map(Prop::list_boxes)
-            .flat_map(|cuboid| [cuboid.minimum, cuboid.maximum]);
-        let anchors = props
-            .flat_map(Prop::get_anchors)
-            .filter_map(|anchor| match anchor {
-                Anchor::World(position) => Some(*position),
-                Anchor::Body { .. } => None,
-            });
-        let low_points = body
-            .chain(furniture)
-            .chain(anchors)
-            .filter(|point| point.y < height_limit);
-        let footprint = Bounds::enclose_points(low_points.map(Vec3::xz).chain([Vec2::ZERO]));
-        let (center, half_size) = (footprint.get_center(), footprint.get_size() / 2.0);
-        let center = vec3(center.x, 0.0, center.y);
-
-        let points = if self.motion.has_mat {
-            let half_size = (half_size + vec2(5.5, 4.0)).max(vec2(30.0, 16.0));
-            let corners = [(-1.0, -1.0), (1.0, -1.0), (1.0, 1.0), (-1.0, 1.0)].map(|(x, z)| {
-                self.projection
-                    .project_point(center + vec3(x * half_size.x, 0.0, z * half_size.y))
-            });
-            trace_rounded_polygon(&corners, 1.2)
-        } else {
-            let radii = (half_size * 1.3 + 7.0).max(Vec2::splat(18.0));
-            self.projection
-                .project_ellipsoid(center, Quat::IDENTITY, vec3(radii.x, 0.0, radii.y))
-                .trace()
-        };
-        Shape::new(ColorRole::Floor, 0, points)
+        let floor = draw_floor(self.motion, &self.timeline, &self.projection);
+        let walls = self.draw_props(self.get_start_pose(), Prop::is_backdrop);
+        [vec![floor], flatten_parts(walls)].concat()
     }
 
     fn draw_props(&self, pose: &Pose, is_included: fn(&Prop) -> bool) -> Vec<Part> {
@@ -211,46 +161,36 @@ impl<'a> Scene<'a> {
     /// The body and its equipment, in an order that is the same for every pose, and their indexes
     /// from back to front.
     pub fn draw_pose(&self, pose: &Pose) -> (Vec<Shape>, Vec<usize>) {
-        let mut parts = self.draw_props(pose, |prop| !is_backdrop(prop));
+        let mut parts = self.draw_props(pose, |prop| !prop.is_backdrop());
         parts.extend(self.draw_body(pose));
         let order = sort_shapes(&parts, &self.projection);
-        (
-            parts.into_iter().flat_map(|part| part.shapes).collect(),
-            order,
-        )
+        (flatten_parts(parts), order)
     }
 
     /// The silhouette of the parts of the start pose that are elsewhere in the end pose.
     pub fn draw_ghost(&self) -> Vec<Shape> {
-        let [start, end] = [self.get_start_pose(), self.get_end_pose()].map(|pose| {
-            self.draw_body(pose)
-                .into_iter()
-                .flat_map(|part| part.shapes)
-        });
-        let has_moved = |(start, end): &(Shape, Shape)| {
-            let [start, end] =
-                [start, end].map(|shape| Bounds::enclose_points(shape.points.iter().copied()));
-            start
-                .minimum
-                .distance(end.minimum)
-                .max(start.maximum.distance(end.maximum))
-                > GHOST_DISTANCE
+        let [start, end] = [self.get_start_pose(), self.get_end_pose()]
+            .map(|pose| flatten_parts(self.draw_body(pose)));
+        let minimum_size = self.view.get_size().y * MINIMUM_GHOST_SIZE_RATIO;
+        let has_ghost = |(start, end): &(Shape, Shape)| {
+            let [start, end] = [start, end].map(Shape::get_bounds);
+            let distance = f32::max(
+                start.minimum.distance(end.minimum),
+                start.maximum.distance(end.maximum),
+            );
+            distance > MINIMUM_GHOST_DISTANCE && start.get_size().max_element() > minimum_size
         };
-        let moved = start.zip(end).filter(has_moved).filter(|(shape, _)| {
-            Bounds::enclose_points(shape.points.iter().copied())
-                .get_size()
-                .max_element()
-                > self.view.get_size().y * GHOST_SIZE_RATIO
-        });
-        moved
+        let pairs = start.into_iter().zip(end).filter(has_ghost);
+        pairs
             .map(|(shape, _)| Shape::new(ColorRole::Ghost, 0, shape.points))
             .collect()
     }
 
-    pub fn draw_effort_arrows(&self, pose: &Pose, growth: f32) -> Vec<Shape> {
-        let outlines = self.motion.arrows.iter().filter_map(|arrow| {
-            arrow.trace_effort(pose, &self.projection, self.arrow_unit, growth)
-        });
+    pub fn draw_effort_arrows(&self, pose: &Pose, scale: f32) -> Vec<Shape> {
+        let outlines =
+            self.motion.arrows.iter().filter_map(|arrow| {
+                arrow.trace_effort(pose, &self.projection, self.arrow_unit, scale)
+            });
         outlines
             .map(|points| Shape::new(ColorRole::Arrow, 0, points))
             .collect()
@@ -259,10 +199,10 @@ impl<'a> Scene<'a> {
     /// Every arrow, as a drawing of the end pose shows them.
     pub fn draw_arrows(&self) -> Vec<Shape> {
         let poses: Vec<&Pose> = self.timeline.list_poses().collect();
-        let body = Landmark::list_solid().map(|landmark| {
-            self.projection
-                .project_point(landmark.locate_in(self.get_end_pose()))
-        });
+        let body = self
+            .get_end_pose()
+            .locate_solid_landmarks()
+            .map(|point| self.projection.project_point(point));
         let body_center = Bounds::enclose_points(body).get_center();
         let last_keyframe = match self.motion.playback {
             Playback::Circular => self.motion.count_segments(),

@@ -28,10 +28,11 @@ impl Ellipse {
     /// The silhouette of an ellipsoid whose three semi-axes project to `semi_axes`.
     pub fn from_semi_axes(center: Vec2, semi_axes: [Vec2; 3], detail: Detail) -> Self {
         // The Cholesky factor of the sum of the semi-axes' outer products.
-        let sum = |get_term: fn(Vec2) -> f32| semi_axes.into_iter().map(get_term).sum::<f32>();
-        let width = sum(|axis| axis.x * axis.x).sqrt().max(1e-4);
-        let shear = sum(|axis| axis.x * axis.y) / width;
-        let height = (sum(|axis| axis.y * axis.y) - shear * shear)
+        let sum_terms =
+            |get_term: fn(Vec2) -> f32| semi_axes.into_iter().map(get_term).sum::<f32>();
+        let width = sum_terms(|axis| axis.x * axis.x).sqrt().max(1e-4);
+        let shear = sum_terms(|axis| axis.x * axis.y) / width;
+        let height = (sum_terms(|axis| axis.y * axis.y) - shear * shear)
             .max(1e-8)
             .sqrt();
         Self {
@@ -88,20 +89,21 @@ impl Ellipse {
 /// The convex hull of two ellipses.
 pub fn trace_capsule(first: Ellipse, second: Ellipse) -> Vec<Vec2> {
     const SAMPLE_COUNT: usize = 16;
-    let measure_lead = |angle: f32| second.measure_support(angle) - first.measure_support(angle);
+    let compare_supports =
+        |angle: f32| second.measure_support(angle) - first.measure_support(angle);
     let mut samples: [(f32, f32); SAMPLE_COUNT] = std::array::from_fn(|index| {
         let angle = TAU * index as f32 / SAMPLE_COUNT as f32;
-        (measure_lead(angle), angle)
+        (compare_supports(angle), angle)
     });
     samples.sort_by(|left, right| left.0.total_cmp(&right.0));
     let [(lowest, trailing), .., (highest, leading)] = samples;
     let trailing = leading + (trailing - leading).rem_euclid(TAU);
 
-    // The two common tangents are where neither ellipse leads.
+    // The two common tangents are where both ellipses have the same support.
     let find_tangent = |mut inside: f32, mut outside: f32| {
         for _ in 0..12 {
             let middle = inside.midpoint(outside);
-            if measure_lead(middle) > 0.0 {
+            if compare_supports(middle) > 0.0 {
                 inside = middle;
             } else {
                 outside = middle;
@@ -154,6 +156,11 @@ fn merge_crossed_points(points: &mut [Vec2], last_index: usize) {
     }
 }
 
+/// The corners of a rectangle that is centred on the origin.
+pub fn list_rectangle_corners(half_size: Vec2) -> [Vec2; 4] {
+    [(-1.0, -1.0), (1.0, -1.0), (1.0, 1.0), (-1.0, 1.0)].map(|signs| Vec2::from(signs) * half_size)
+}
+
 /// A polygon with sharp corners.
 pub fn trace_polygon(corners: &[Vec2]) -> Vec<Vec2> {
     corners.iter().flat_map(|&corner| [corner; 2]).collect()
@@ -165,12 +172,12 @@ pub fn trace_rounded_polygon(corners: &[Vec2], radius: f32) -> Vec<Vec2> {
     (0..count)
         .flat_map(|index| {
             let corner = corners[index];
-            let inset =
+            let move_toward =
                 |neighbor: Vec2| corner.move_towards(corner.midpoint(neighbor), radius * 2.0);
             [
-                inset(corners[(index + count - 1) % count]),
+                move_toward(corners[(index + count - 1) % count]),
                 corner,
-                inset(corners[(index + 1) % count]),
+                move_toward(corners[(index + 1) % count]),
             ]
         })
         .collect()

@@ -4,7 +4,7 @@ use std::ops::{Index, IndexMut, RangeInclusive};
 
 use strum::{Display, EnumCount, EnumIter, EnumString, IntoEnumIterator, VariantNames};
 
-use crate::name::{BodyItem, Limb, Sided};
+use crate::name::{BodyItem, Sided};
 
 /// How readily the solver changes a value. Each tier yields before the next one does.
 pub mod mobility {
@@ -80,13 +80,7 @@ impl BodyItem for Joint {
 impl Joint {
     /// Every degree of freedom, with paired joints on both sides.
     pub fn list_all() -> impl Iterator<Item = Sided<Self>> {
-        Self::iter().flat_map(|joint| {
-            let limb_count = if joint.is_paired() { 2 } else { 1 };
-            Limb::BOTH
-                .into_iter()
-                .take(limb_count)
-                .map(move |limb| joint.on_limb(limb))
-        })
+        Self::iter().flat_map(Self::list_sides)
     }
 
     /// The values that a healthy adult reaches, with help from a hand or from body weight.

@@ -1,11 +1,10 @@
 //! Named points of the body.
 
 use glam::Vec3;
-use serde::Deserialize;
 use strum::{Display, EnumIter, EnumString, IntoEnumIterator, VariantNames};
 
 use super::skeleton::{Bone, BonePoint, Pose};
-use crate::name::{BodyItem, Limb, Sided};
+use crate::name::{BodyItem, Sided};
 
 /// A sphere inside the body, or a site just off the skin where a hand can rest.
 #[derive(
@@ -74,8 +73,8 @@ pub struct Sphere {
 type SphereRow = (Bone, [f32; 3], f32);
 
 const HEEL: SphereRow = (Bone::Foot, [-1.4, -2.0, 0.0], 2.0);
-const BALL: SphereRow = (Bone::Foot, [6.2, -2.4, 0.0], 1.6);
-const OUTER_BALL: SphereRow = (Bone::Foot, [6.2, -2.4, 1.5], 1.6);
+const FOREFOOT: SphereRow = (Bone::Foot, [6.2, -2.4, 0.0], 1.6);
+const OUTER_FOREFOOT: SphereRow = (Bone::Foot, [6.2, -2.4, 1.5], 1.6);
 const TOE_TIP: SphereRow = (Bone::Toes, [2.9, -0.3, 0.0], 1.3);
 
 impl Landmark {
@@ -128,8 +127,8 @@ impl Landmark {
             Self::Calf => &[(Shank, [-0.3, -8.0, 0.0], 3.3)],
             Self::Ankle => &[(Shank, [0.0, -22.5, 0.0], 2.1)],
             Self::Heel => &[HEEL],
-            Self::Foot => &[BALL, HEEL, OUTER_BALL],
-            Self::Forefoot => &[BALL, TOE_TIP],
+            Self::Foot => &[FOREFOOT, HEEL, OUTER_FOREFOOT],
+            Self::Forefoot => &[FOREFOOT, TOE_TIP],
             Self::Toes => &[TOE_TIP],
         }
     }
@@ -148,13 +147,14 @@ impl Landmark {
         Self::iter()
             .filter(|landmark| !matches!(landmark, Self::Palm | Self::Foot))
             .filter(|landmark| landmark.get_rows()[0].2 > 0.0)
-            .flat_map(|landmark| {
-                let limb_count = if landmark.is_paired() { 2 } else { 1 };
-                Limb::BOTH
-                    .into_iter()
-                    .take(limb_count)
-                    .map(move |limb| landmark.on_limb(limb))
-            })
+            .flat_map(Self::list_sides)
+    }
+}
+
+impl Pose {
+    /// The position of each landmark of [`Landmark::list_solid`].
+    pub fn locate_solid_landmarks(&self) -> impl Iterator<Item = Vec3> {
+        Landmark::list_solid().map(|landmark| landmark.locate_in(self))
     }
 }
 
@@ -191,53 +191,6 @@ impl Sided<Landmark> {
                 offset: offset.into(),
             },
             radius,
-        }
-    }
-}
-
-/// A point on the body or in the room.
-#[derive(Debug, Clone, Copy, PartialEq, Deserialize)]
-#[serde(try_from = "AnchorFile")]
-pub enum Anchor {
-    Body {
-        landmark: Sided<Landmark>,
-        offset: Vec3,
-    },
-    World(Vec3),
-}
-
-#[derive(Deserialize)]
-#[serde(untagged, deny_unknown_fields)]
-#[serde(
-    expecting = "a landmark name, [x, y, z], or { on = landmark, offset = [forward, up, outward] }"
-)]
-enum AnchorFile {
-    Name(String),
-    World([f32; 3]),
-    Offset { on: String, offset: [f32; 3] },
-}
-
-impl TryFrom<AnchorFile> for Anchor {
-    type Error = String;
-
-    fn try_from(file: AnchorFile) -> Result<Self, String> {
-        let (name, offset) = match file {
-            AnchorFile::World(position) => return Ok(Self::World(position.into())),
-            AnchorFile::Name(name) => (name, Vec3::ZERO),
-            AnchorFile::Offset { on, offset } => (on, offset.into()),
-        };
-        Ok(Self::Body {
-            landmark: Sided::parse_one(&name)?,
-            offset,
-        })
-    }
-}
-
-impl Anchor {
-    pub fn locate_in(self, pose: &Pose) -> Vec3 {
-        match self {
-            Self::Body { landmark, offset } => pose.locate_point(landmark.offset_by(offset)),
-            Self::World(position) => position,
         }
     }
 }

@@ -56,11 +56,15 @@ impl Posture {
     /// The posture's keyframe, followed by one for each arm that has a named position.
     pub fn list_layers(&self, choice: &ArmChoice) -> Result<Vec<Keyframe>, String> {
         let mut layers = vec![self.keyframe.clone()];
-        for (limb, own) in [
+        for (limb, limb_choice) in [
             (Limb::Working, &choice.working),
             (Limb::Other, &choice.other),
         ] {
-            if let Some(name) = own.as_ref().or(choice.both.as_ref()).or(self.arms.as_ref()) {
+            if let Some(name) = limb_choice
+                .as_ref()
+                .or(choice.both.as_ref())
+                .or(self.arms.as_ref())
+            {
                 layers.push(find_entry(&LIBRARY.arms, name)?.select_limb(limb));
             }
         }

@@ -2,20 +2,19 @@
 
 use std::collections::BTreeMap;
 
-use super::contact::{
-    ContactConstraint, Contacts, Target, constrain_keyframe, constrain_transition,
-};
+use super::constraint::{ContactConstraint, constrain_keyframe, constrain_transition};
+use super::contact::{Contacts, Target};
 use super::joint::{Joint, JointValues, mobility};
 use super::keyframe::Keyframe;
 use super::landmark::Landmark;
 use super::skeleton::Pose;
 use super::solver::{Constraint, solve_pose};
-use crate::equipment::{Surface, SurfaceKind};
+use crate::equipment::surface::{Surface, SurfaceKind};
 use crate::motion::{Motion, Playback};
 use crate::name::{BodyItem, Limb, Sided};
 
 /// How far soft tissue can sink into the floor before the solver lifts it.
-const GROUND_SLACK: f32 = 0.3;
+const GROUND_TOLERANCE: f32 = 0.3;
 /// The Hermite tangent scale at which four keyframes trace a circle.
 const CIRCLE_TENSION: f32 = 0.83;
 
@@ -110,7 +109,7 @@ impl Environment {
         mobility: &JointValues,
         constraints: Vec<ContactConstraint>,
     ) -> Frame {
-        let grounding = Landmark::list_solid().map(|landmark| {
+        let ground_constraints = Landmark::list_solid().map(|landmark| {
             let sphere = landmark.get_sphere();
             let bounds = self.support.bounds;
             let footprint_point = landmark.locate_in(estimate).with_y(bounds.maximum.y);
@@ -120,16 +119,16 @@ impl Environment {
             } else {
                 &Surface::FLOOR
             };
-            let level = ground.get_resting_level(sphere.radius) - GROUND_SLACK;
+            let level = ground.get_resting_level(sphere.radius) - GROUND_TOLERANCE;
             Constraint::within(sphere.center, 1, level, f32::INFINITY)
         });
-        let all: Vec<_> = constraints
+        let all_constraints: Vec<_> = constraints
             .iter()
             .map(|&(_, constraint)| constraint)
-            .chain(grounding)
+            .chain(ground_constraints)
             .collect();
         Frame {
-            pose: solve_pose(estimate.values, mobility, &all),
+            pose: solve_pose(estimate.values, mobility, &all_constraints),
             constraints,
         }
     }
@@ -173,8 +172,12 @@ impl Timeline {
         }
     }
 
-    pub fn list_poses(&self) -> impl Iterator<Item = &Pose> + Clone {
+    pub fn list_poses(&self) -> impl Iterator<Item = &Pose> {
         self.frames.iter().map(|frame| &frame.pose)
+    }
+
+    pub fn get_keyframe_pose(&self, index: usize) -> &Pose {
+        &self.keyframes[index].frame.pose
     }
 }
 
@@ -215,9 +218,14 @@ fn solve_keyframes(motion: &Motion, environment: &Environment) -> Vec<SolvedKeyf
 fn compute_weights(motion: &Motion, time: f32) -> [f32; 4] {
     let eased = time * time * (3.0 - 2.0 * time);
     if motion.playback == Playback::Circular {
-        let leaving = CIRCLE_TENSION * time * (1.0 - time).powi(2);
-        let arriving = CIRCLE_TENSION * time * time * (time - 1.0);
-        return [-leaving, 1.0 - eased - arriving, eased + leaving, arriving];
+        let start_tangent = CIRCLE_TENSION * time * (1.0 - time).powi(2);
+        let end_tangent = CIRCLE_TENSION * time * time * (time - 1.0);
+        return [
+            -start_tangent,
+            1.0 - eased - end_tangent,
+            eased + start_tangent,
+            end_tangent,
+        ];
     }
     // The player eases a motion of one segment.
     let fraction = if motion.count_segments() == 1 {
@@ -233,14 +241,14 @@ fn solve_transition(
     weights: [f32; 4],
     environment: &Environment,
 ) -> Frame {
-    let weighted_poses = || {
+    let list_weighted_poses = || {
         neighbors
             .iter()
             .map(|keyframe| &keyframe.frame.pose)
             .zip(weights)
     };
     let values = JointValues(std::array::from_fn(|index| {
-        weighted_poses()
+        list_weighted_poses()
             .map(|(pose, weight)| pose.values.0[index] * weight)
             .sum()
     }));
@@ -250,7 +258,7 @@ fn solve_transition(
         weights[2],
         &environment.surfaces,
         |point| {
-            weighted_poses()
+            list_weighted_poses()
                 .map(|(pose, weight)| pose.locate_point(point) * weight)
                 .sum()
         },

@@ -12,8 +12,6 @@ use limbwise_catalog::{Catalog, CatalogExercise, check_exercises};
 use limbwise_figure::Palette;
 use resvg::{tiny_skia, usvg};
 
-const EXERCISES_PER_SHEET: usize = 6;
-
 #[derive(Parser)]
 #[command(
     about = "Checks exercise files and renders contact sheets. Run it from the repository root."
@@ -39,13 +37,13 @@ struct Arguments {
 fn main() -> Result<ExitCode> {
     let arguments = Arguments::parse();
     let mut exercises = Vec::new();
-    let mut failure_count = 0;
+    let mut problem_count = 0;
     for path in list_exercise_files(&arguments)? {
         match Catalog::parse_exercise_file(&path, &fs::read_to_string(&path)?) {
             Ok(exercise) => exercises.push(exercise),
             Err(error) => {
                 println!("{error}");
-                failure_count += 1;
+                problem_count += 1;
             }
         }
     }
@@ -60,11 +58,11 @@ fn main() -> Result<ExitCode> {
     }
     for problem in check_exercises(&exercises) {
         println!("{problem}");
-        failure_count += 1;
+        problem_count += 1;
     }
     write_sheets(&exercises, &arguments)?;
-    println!("{} exercises, {failure_count} problems", exercises.len());
-    Ok(if failure_count == 0 {
+    println!("{} exercises, {problem_count} problems", exercises.len());
+    Ok(if problem_count == 0 {
         ExitCode::SUCCESS
     } else {
         ExitCode::FAILURE
@@ -117,14 +115,22 @@ fn write_sheets(exercises: &[CatalogExercise], arguments: &Arguments) -> Result<
     } else {
         Palette::Dark
     };
-    let (name, sheet_size, compose): (_, _, fn(&[CatalogExercise], Palette) -> String) =
+    let (name, exercise_count, compose): (_, _, fn(&[CatalogExercise], Palette) -> String) =
         if arguments.overview {
-            ("overview", sheet::OVERVIEW_SIZE, sheet::compose_overview)
+            (
+                "overview",
+                sheet::OVERVIEW_EXERCISE_COUNT,
+                sheet::compose_overview,
+            )
         } else {
-            ("sheet", EXERCISES_PER_SHEET, sheet::compose_details)
+            (
+                "sheet",
+                sheet::DETAIL_EXERCISE_COUNT,
+                sheet::compose_details,
+            )
         };
 
-    for (index, group) in exercises.chunks(sheet_size).enumerate() {
+    for (index, group) in exercises.chunks(exercise_count).enumerate() {
         let tree = usvg::Tree::from_str(
             &compose(group, palette),
             &usvg::Options::default(),

@@ -3,7 +3,8 @@
 use limbwise_catalog::{CatalogExercise, Region};
 use limbwise_figure::{Drawing, Palette, Side};
 
-pub const OVERVIEW_SIZE: usize = 30;
+pub const DETAIL_EXERCISE_COUNT: usize = 6;
+pub const OVERVIEW_EXERCISE_COUNT: usize = 30;
 const OVERVIEW_COLUMN_COUNT: usize = 6;
 const CELL_WIDTH: usize = 280;
 const CELL_HEIGHT: usize = 210;

@@ -1,11 +1,12 @@
-//! Equipment: its file format and the space that it occupies.
+//! The props of a motion, with their boxes and surfaces.
 
 use glam::{Vec3, vec3};
 use serde::{Deserialize, Serialize};
-use strum::{Display, EnumString};
 use utoipa::ToSchema;
 
-use crate::pose::landmark::Anchor;
+use super::cuboid::Cuboid;
+use super::surface::{Surface, SurfaceKind};
+use crate::pose::anchor::Anchor;
 
 const SEAT_HEIGHT: f32 = 24.0;
 const CHAIR_BACK_HEIGHT: f32 = 51.0;
@@ -55,12 +56,9 @@ impl Direction {
     fn orient_box(self, origin: Vec3, corner: Vec3, opposite_corner: Vec3) -> Cuboid {
         let forward = self.to_vector();
         let across = forward.cross(Vec3::Y).abs();
-        let [first, second] = [corner, opposite_corner]
+        let corners = [corner, opposite_corner]
             .map(|point| origin + forward * point.x + Vec3::Y * point.y + across * point.z);
-        Cuboid {
-            minimum: first.min(second),
-            maximum: first.max(second),
-        }
+        Cuboid::enclose_points(&corners)
     }
 }
 
@@ -112,72 +110,8 @@ pub enum Prop {
     },
 }
 
-/// An axis-aligned box.
-#[derive(Debug, Clone, Copy, PartialEq)]
-pub struct Cuboid {
-    pub minimum: Vec3,
-    pub maximum: Vec3,
-}
-
-impl Cuboid {
-    /// The distance from `point` to the box, negative inside it.
-    pub fn measure_distance(&self, point: Vec3) -> f32 {
-        let outside = (self.minimum - point).max(point - self.maximum);
-        outside.max(Vec3::ZERO).length() + outside.max_element().min(0.0)
-    }
-}
-
-/// What a body part can rest on.
-#[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Display, EnumString, Deserialize)]
-#[strum(serialize_all = "camelCase")]
-#[serde(rename_all = "camelCase")]
-pub enum SurfaceKind {
-    #[default]
-    Floor,
-    Chair,
-    ChairBack,
-    Wall,
-    Step,
-    Table,
-    Towel,
-    Ball,
-}
-
-/// The face of `bounds` that points along `normal`, which is a signed coordinate axis.
-#[derive(Debug, Clone, Copy)]
-pub struct Surface {
-    pub kind: SurfaceKind,
-    pub bounds: Cuboid,
-    pub normal: Vec3,
-}
-
-impl Surface {
-    pub const FLOOR: Self = Self {
-        kind: SurfaceKind::Floor,
-        bounds: Cuboid {
-            minimum: Vec3::splat(-1e3),
-            maximum: vec3(1e3, 0.0, 1e3),
-        },
-        normal: Vec3::Y,
-    };
-
-    pub fn get_axis(&self) -> usize {
-        self.normal.abs().max_position()
-    }
-
-    /// The coordinate on [`Self::get_axis`] of the centre of a resting sphere.
-    pub fn get_resting_level(&self, radius: f32) -> f32 {
-        let axis = self.get_axis();
-        if self.normal[axis] > 0.0 {
-            self.bounds.maximum[axis] + radius
-        } else {
-            self.bounds.minimum[axis] - radius
-        }
-    }
-}
-
 impl Prop {
-    pub fn get_kind(&self) -> Equipment {
+    pub fn get_equipment(&self) -> Equipment {
         match self {
             Self::Chair { .. } => Equipment::Chair,
             Self::Wall { .. } => Equipment::Wall,
@@ -189,6 +123,11 @@ impl Prop {
             Self::Ball { .. } => Equipment::Ball,
             Self::Weight { .. } => Equipment::Weight,
         }
+    }
+
+    /// Whether the prop is drawn behind everything else.
+    pub fn is_backdrop(&self) -> bool {
+        matches!(self, Self::Wall { span: None, .. })
     }
 
     /// The points that a held or strapped prop runs through.
