@@ -1,6 +1,7 @@
 //! The movement of one exercise and its file format.
 
 use std::collections::BTreeSet;
+use std::ops::RangeInclusive;
 
 use serde::Deserialize;
 
@@ -14,6 +15,10 @@ use crate::name::{NameList, Sided};
 use crate::pose::contact::Target;
 use crate::pose::keyframe::Keyframe;
 use crate::pose::posture::{ArmChoice, Posture};
+
+/// A guided session paces each repetition by the motion's duration.
+const DEFAULT_REPETITION_MS: u32 = 4000;
+const REPETITION_RANGE_MS: RangeInclusive<u32> = 800..=12_000;
 
 #[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Deserialize)]
 #[serde(rename_all = "camelCase")]
@@ -64,7 +69,7 @@ pub struct Motion {
     pub(crate) playback: Playback,
     /// The keyframe that static drawings show as the end pose.
     pub(crate) featured_keyframe: usize,
-    pub(crate) duration_ms: Option<u32>,
+    pub(crate) duration_ms: u32,
     pub(crate) appearance: Appearance,
 }
 
@@ -88,11 +93,29 @@ impl TryFrom<MotionFile> for Motion {
             arrows: file.arrows,
             playback: file.playback,
             featured_keyframe: file.featured_keyframe.unwrap_or(default_featured_keyframe),
-            duration_ms: file.duration_ms,
+            duration_ms: resolve_duration_ms(file.duration_ms, file.playback)?,
             appearance: Appearance::from_seed(0),
         };
         motion.validate_references()?;
         Ok(motion)
+    }
+}
+
+/// The time of one pass through the frames. A reversing repetition has two passes.
+fn resolve_duration_ms(duration_ms: Option<u32>, playback: Playback) -> Result<u32, String> {
+    let pass_count = if playback == Playback::Reversing {
+        2
+    } else {
+        1
+    };
+    let range = REPETITION_RANGE_MS.start() / pass_count..=REPETITION_RANGE_MS.end() / pass_count;
+    let duration_ms = duration_ms.unwrap_or(DEFAULT_REPETITION_MS / pass_count);
+    if range.contains(&duration_ms) {
+        Ok(duration_ms)
+    } else {
+        Err(format!(
+            "durationMs must be in {range:?}, got {duration_ms}"
+        ))
     }
 }
 

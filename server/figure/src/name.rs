@@ -4,10 +4,11 @@ use std::fmt;
 use std::str::FromStr;
 
 use glam::Vec3;
-use strum::VariantNames;
+use strum::{Display, VariantNames};
 
 /// A side of the body, relative to the prescription.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Display)]
+#[strum(serialize_all = "camelCase")]
 pub enum Limb {
     Working,
     Other,
@@ -90,12 +91,10 @@ impl<T: BodyItem> Sided<T> {
 
 impl<T: BodyItem> fmt::Display for Sided<T> {
     fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
-        let prefix = match (self.item.is_paired(), self.limb) {
-            (false, _) => "",
-            (true, Limb::Working) => "working.",
-            (true, Limb::Other) => "other.",
-        };
-        write!(formatter, "{prefix}{}", self.item)
+        if self.item.is_paired() {
+            write!(formatter, "{}.", self.limb)?;
+        }
+        write!(formatter, "{}", self.item)
     }
 }
 

@@ -5,6 +5,7 @@ use super::fingerprint::Fingerprint;
 use super::kinematics::{check_authored_values, check_contacts, check_joints};
 use super::presentation::check_presentation;
 use super::report::Report;
+use super::self_collision::check_self_collisions;
 use crate::motion::Motion;
 use crate::pose::joint::Joint;
 use crate::pose::landmark::Landmark;
@@ -37,6 +38,7 @@ impl Inspection<'_> {
             let time = format!("at keyframe {keyframe_position:.1}");
             let previous_pose = &timeline.frames[index.saturating_sub(1)].pose;
             check_collisions(&frame.pose, &motion.props, &time, &mut report);
+            check_self_collisions(&frame.pose, previous_pose, &time, &mut report);
             check_contacts(frame, &time, &mut report);
             check_joints(&frame.pose, previous_pose, &time, &mut report);
         }

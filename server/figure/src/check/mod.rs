@@ -6,6 +6,7 @@ mod inspection;
 mod kinematics;
 mod presentation;
 mod report;
+mod self_collision;
 
 pub use fingerprint::Fingerprint;
 pub use inspection::Inspection;

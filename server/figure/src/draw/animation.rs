@@ -60,12 +60,11 @@ impl Motion {
             previous_splines = splines;
         }
 
-        let default_duration_ms = 800 + 700 * self.count_segments() as u32;
         Animation {
             width: VIEW_WIDTH,
             height: VIEW_HEIGHT,
             is_cyclic,
-            duration_ms: self.duration_ms.unwrap_or(default_duration_ms),
+            duration_ms: self.duration_ms,
             shapes,
             frames,
         }

@@ -238,16 +238,23 @@ impl PropPainter<'_> {
         let locate = |distance: f32| {
             anchor.locate_in(self.pose) + rotation * (palm_offset + Vec3::X * distance)
         };
+        let is_thumb_nearer = self.projection.transform_point(rotation * Vec3::X).z > 0.0;
         let draw_head = |side: f32| {
-            let [inner, outer] = [3.2, 4.8].map(|distance| {
-                self.projection.project_ellipsoid(
-                    locate(distance * side),
-                    rotation,
-                    Vec3::new(0.6, 2.1, 2.1),
-                )
-            });
+            let project_disc = |offset: f32, radius: f32| {
+                let radii = Vec3::new(0.3, radius, radius);
+                self.projection
+                    .project_ellipsoid(locate(4.0 * side + offset), rotation, radii)
+            };
+            // The darker face tells the heads apart when one is in front of the other.
+            let face = project_disc(if is_thumb_nearer { 1.1 } else { -1.1 }, 1.9);
             Part {
-                shapes: vec![draw_accessory(0, trace_capsule(inner, outer))],
+                shapes: vec![
+                    draw_accessory(
+                        0,
+                        trace_capsule(project_disc(-1.1, 2.1), project_disc(1.1, 2.1)),
+                    ),
+                    draw_accessory(18, face.trace()),
+                ],
                 volume: Volume::Spheres(vec![(locate(4.0 * side), 2.1)]),
                 depth_bias: 2.5,
             }

@@ -25,6 +25,9 @@ struct Arguments {
     /// Render only the thumbnails, 30 to a sheet, to compare neighbours.
     #[arg(long)]
     overview: bool,
+    /// Print the problems and write no sheet.
+    #[arg(long)]
+    check: bool,
     /// Use the light palette in place of the dark one.
     #[arg(long)]
     light: bool,
@@ -60,7 +63,9 @@ fn main() -> Result<ExitCode> {
         println!("{problem}");
         problem_count += 1;
     }
-    write_sheets(&exercises, &arguments)?;
+    if !arguments.check {
+        write_sheets(&exercises, &arguments)?;
+    }
     println!("{} exercises, {problem_count} problems", exercises.len());
     Ok(if problem_count == 0 {
         ExitCode::SUCCESS
