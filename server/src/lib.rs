@@ -1,6 +1,7 @@
 //! The Limbwise server.
 
 pub mod auth;
+pub mod batch;
 pub mod blocking;
 pub mod casing;
 pub mod catalog;

@@ -6,7 +6,14 @@ use ipnet::IpNet;
 use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
 
-use crate::{auth::PasswordHasher, clock::Clock, mail::Mailer, push::PushSender, realtime::Hub};
+use crate::{
+    auth::{self, AuthenticatedQuery, PasswordHasher},
+    clock::Clock,
+    mail::Mailer,
+    push::PushSender,
+    realtime::Hub,
+    services::{log_storage::LogWriter, logs, programs},
+};
 
 /// The parts that differ between production, development and tests.
 pub struct Dependencies {
@@ -27,6 +34,26 @@ pub struct SharedState {
     pub trusted_proxies: Vec<IpNet>,
     pub hub: Hub,
     pub password_hasher: PasswordHasher,
+    pub batches: Batches,
+}
+
+/// The statements that concurrent requests share. See [`crate::batch`].
+pub struct Batches {
+    pub caller: AuthenticatedQuery<0>,
+    pub active_program: AuthenticatedQuery<1>,
+    pub log_target: AuthenticatedQuery<2>,
+    pub log_writer: LogWriter,
+}
+
+impl Batches {
+    fn start(db: &DatabaseConnection) -> Self {
+        Self {
+            caller: auth::start_caller_query(db),
+            active_program: AuthenticatedQuery::start(db, programs::select_active_program),
+            log_target: AuthenticatedQuery::start(db, logs::select_log_target),
+            log_writer: LogWriter::start(db),
+        }
+    }
 }
 
 /// A handle to [`SharedState`]. axum clones it for each request, at the cost of one reference count.
@@ -36,6 +63,7 @@ pub struct AppState(Arc<SharedState>);
 impl AppState {
     pub fn new(dependencies: Dependencies) -> Self {
         Self(Arc::new(SharedState {
+            batches: Batches::start(&dependencies.db),
             db: dependencies.db,
             clock: dependencies.clock,
             mailer: dependencies.mailer,

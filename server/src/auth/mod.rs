@@ -10,7 +10,7 @@ use uuid::Uuid;
 
 pub use self::{
     password::PasswordHasher,
-    query::{AuthenticatedQuery, authenticate},
+    query::{AuthenticatedQuery, authenticate, start_caller_query},
     token::{BearerToken, TOKEN_IDLE_TIMEOUT, generate_token},
 };
 use crate::{

@@ -1,31 +1,23 @@
 //! Queries that check the bearer token in the same round trip as their own work.
 
-use std::sync::LazyLock;
-
 use chrono::{DateTime, TimeDelta, Utc};
 use sea_orm::{
-    ColumnTrait, ConnectionTrait, DbBackend, EntityTrait, ExprTrait, FromQueryResult, JoinType,
-    QueryFilter, QueryResult, QuerySelect, QueryTrait, RelationTrait, Statement, Value,
+    ColumnTrait, ConnectionTrait, DatabaseConnection, DbBackend, DbErr, EntityTrait,
+    FromQueryResult, QueryFilter, QueryResult, Statement, Value,
     sea_query::{Expr, PostgresQueryBuilder, SelectStatement},
 };
 use uuid::Uuid;
 
 use super::{BearerToken, CurrentUser, TOKEN_IDLE_TIMEOUT};
 use crate::{
-    entities::{
-        auth_tokens,
-        users::{self, Role},
-    },
+    batch::Batcher,
+    entities::{auth_tokens, users::Role},
     error::{ApiError, ApiResult, ErrorCode},
     state::AppState,
 };
 
 /// `last_used_at` is written at most this often, so that reads stay reads.
 const LAST_USED_RESOLUTION: TimeDelta = TimeDelta::hours(12);
-/// `$1` is the token's hash, and `$2` the time before which its last use is too old.
-const TOKEN_PARAMETER_COUNT: usize = 2;
-
-static CALLER_SQL: LazyLock<String> = LazyLock::new(|| render_sql(&select_caller()));
 
 #[derive(FromQueryResult)]
 struct CallerRow {
@@ -34,40 +26,40 @@ struct CallerRow {
     caller_last_used_at: DateTime<Utc>,
 }
 
-/// A `SELECT` for a hot route. Its SQL is rendered once, and it saves the round trip of
-/// [`authenticate`]. It does not authorize: the caller checks the user's access to the rows.
-pub struct AuthenticatedQuery {
-    sql: String,
+struct Lookup<const ID_COUNT: usize> {
+    token_hash: Vec<u8>,
+    ids: [Uuid; ID_COUNT],
 }
 
-impl AuthenticatedQuery {
-    /// `select` holds no values, only placeholders from [`Self::build_placeholder`].
-    pub fn new(mut select: SelectStatement) -> Self {
-        select.expr(Expr::cust("caller.*")).join_subquery(
-            JoinType::InnerJoin,
-            select_caller(),
-            "caller",
-            Expr::Constant(true.into()),
-        );
+/// A `SELECT` for a hot route, with `ID_COUNT` ids as its parameters. It saves the round trip of
+/// [`authenticate`], and concurrent requests share one statement. It does not authorize: the caller
+/// checks the user's access to the rows.
+pub struct AuthenticatedQuery<const ID_COUNT: usize> {
+    batcher: Batcher<Lookup<ID_COUNT>, Vec<QueryResult>>,
+}
+
+impl<const ID_COUNT: usize> AuthenticatedQuery<ID_COUNT> {
+    /// `build_select` gets an expression for each id of [`Self::fetch_rows`].
+    pub fn start(
+        db: &DatabaseConnection,
+        build_select: impl FnOnce([Expr; ID_COUNT]) -> SelectStatement,
+    ) -> Self {
+        let ids = std::array::from_fn(|index| Expr::cust(format!("lookup.id_{index}")));
+        let sql = render_sql(&build_select(ids), ID_COUNT);
+        let db = db.clone();
         Self {
-            sql: render_sql(&select),
+            batcher: Batcher::start(move |lookups| run_lookups(db.clone(), sql.clone(), lookups)),
         }
     }
 
-    /// Stands for `values[index]` of [`Self::fetch_rows`].
-    pub fn build_placeholder(index: usize) -> Expr {
-        Expr::cust(format!("${}", TOKEN_PARAMETER_COUNT + index + 1))
-    }
-
-    /// Returns the token's user and the rows, or 401 if the token is not valid.
+    /// Returns the token's user and the rows in no given order, or 401 if the token is not valid.
     pub async fn fetch_rows(
         &self,
         state: &AppState,
         token: &BearerToken,
-        values: impl IntoIterator<Item = Value>,
+        ids: [Uuid; ID_COUNT],
     ) -> ApiResult<(CurrentUser, Vec<QueryResult>)> {
-        let statement = bind_token(&self.sql, state, token, values);
-        let rows = state.db.query_all_raw(statement).await?;
+        let rows = self.submit_lookup(token, ids).await?;
         let user = match rows.first() {
             Some(row) => accept_caller(state, token, row).await?,
             // Either the token or the `SELECT` matched nothing.
@@ -75,51 +67,72 @@ impl AuthenticatedQuery {
         };
         Ok((user, rows))
     }
+
+    async fn submit_lookup(
+        &self,
+        token: &BearerToken,
+        ids: [Uuid; ID_COUNT],
+    ) -> Result<Vec<QueryResult>, DbErr> {
+        let token_hash = token.hash.clone();
+        self.batcher.submit(Lookup { token_hash, ids }).await
+    }
+}
+
+/// Starts the query of [`authenticate`], which selects nothing but the caller.
+pub fn start_caller_query(db: &DatabaseConnection) -> AuthenticatedQuery<0> {
+    AuthenticatedQuery::start(db, |[]| SelectStatement::new())
 }
 
 pub async fn authenticate(state: &AppState, token: &BearerToken) -> ApiResult<CurrentUser> {
-    let statement = bind_token(&CALLER_SQL, state, token, []);
-    let row = state.db.query_one_raw(statement).await?.ok_or_else(|| {
-        let message = "the token is unknown, revoked or expired";
-        ApiError::new(ErrorCode::Unauthenticated, message)
-    })?;
-    accept_caller(state, token, &row).await
+    let rows = state.batches.caller.submit_lookup(token, []).await?;
+    let row = rows.first().ok_or_else(build_refusal)?;
+    accept_caller(state, token, row).await
 }
 
-/// Selects the [`CallerRow`] of a valid token.
-fn select_caller() -> SelectStatement {
-    use auth_tokens::Column::{LastUsedAt, TokenHash};
-
-    auth_tokens::Entity::find()
-        .select_only()
-        .column_as(users::Column::Id, "caller_id")
-        .column_as(users::Column::Role, "caller_role")
-        .column_as(LastUsedAt, "caller_last_used_at")
-        .join(JoinType::InnerJoin, auth_tokens::Relation::User.def())
-        .filter(TokenHash.into_expr().eq(Expr::cust("$1")))
-        .filter(LastUsedAt.into_expr().gt(Expr::cust("$2")))
-        .into_query()
+/// Renders a statement that runs `select` for each element of its arrays: the token hashes in `$1`,
+/// and an array for each id after it.
+fn render_sql(select: &SelectStatement, id_count: usize) -> String {
+    let id_arrays: String = (0..id_count)
+        .map(|index| format!(", ${}::uuid[]", index + 2))
+        .collect();
+    let id_names: String = (0..id_count).map(|index| format!("id_{index}, ")).collect();
+    let select = select.to_string(PostgresQueryBuilder);
+    // OFFSET 0 keeps each subquery an index lookup, whatever the size of its tables when planned.
+    format!(
+        "SELECT lookup_number, caller.*, selected.*
+         FROM unnest($1::bytea[]{id_arrays}) WITH ORDINALITY lookup (token_hash, {id_names}lookup_number),
+         LATERAL (
+             SELECT users.id AS caller_id, role AS caller_role, last_used_at AS caller_last_used_at
+             FROM auth_tokens JOIN users ON users.id = user_id
+             WHERE auth_tokens.token_hash = lookup.token_hash OFFSET 0
+         ) caller,
+         LATERAL ({select} OFFSET 0) selected"
+    )
 }
 
-fn render_sql(select: &SelectStatement) -> String {
-    select.to_string(PostgresQueryBuilder)
+/// Returns the rows of each lookup.
+async fn run_lookups<const ID_COUNT: usize>(
+    db: DatabaseConnection,
+    sql: String,
+    lookups: Vec<Lookup<ID_COUNT>>,
+) -> Result<Vec<Vec<QueryResult>>, DbErr> {
+    let mut rows_by_lookup: Vec<Vec<QueryResult>> = lookups.iter().map(|_| Vec::new()).collect();
+    let id_arrays: [Vec<Uuid>; ID_COUNT] =
+        std::array::from_fn(|index| lookups.iter().map(|lookup| lookup.ids[index]).collect());
+    let token_hashes: Vec<Vec<u8>> = lookups
+        .into_iter()
+        .map(|lookup| lookup.token_hash)
+        .collect();
+    let values = std::iter::once(token_hashes.into()).chain(id_arrays.map(Value::from));
+    let statement = Statement::from_sql_and_values(DbBackend::Postgres, sql, values);
+    for row in db.query_all_raw(statement).await? {
+        let lookup_number: i64 = row.try_get("", "lookup_number")?;
+        rows_by_lookup[lookup_number as usize - 1].push(row);
+    }
+    Ok(rows_by_lookup)
 }
 
-fn bind_token(
-    sql: &str,
-    state: &AppState,
-    token: &BearerToken,
-    values: impl IntoIterator<Item = Value>,
-) -> Statement {
-    let token_values: [Value; TOKEN_PARAMETER_COUNT] = [
-        token.hash.clone().into(),
-        (state.clock.now() - TOKEN_IDLE_TIMEOUT).into(),
-    ];
-    let values = token_values.into_iter().chain(values);
-    Statement::from_sql_and_values(DbBackend::Postgres, sql, values)
-}
-
-/// Reads the user from `row` and records the use of their token.
+/// Reads the user from `row` unless their token has expired, and records its use.
 async fn accept_caller(
     state: &AppState,
     token: &BearerToken,
@@ -127,7 +140,11 @@ async fn accept_caller(
 ) -> ApiResult<CurrentUser> {
     let caller = CallerRow::from_query_result(row, "")?;
     let now = state.clock.now();
-    if now - caller.caller_last_used_at > LAST_USED_RESOLUTION {
+    let idle_time = now - caller.caller_last_used_at;
+    if idle_time >= TOKEN_IDLE_TIMEOUT {
+        return Err(build_refusal());
+    }
+    if idle_time > LAST_USED_RESOLUTION {
         auth_tokens::Entity::update_many()
             .col_expr(auth_tokens::Column::LastUsedAt, Expr::value(now))
             .filter(auth_tokens::Column::TokenHash.eq(token.hash.clone()))
@@ -138,4 +155,9 @@ async fn accept_caller(
         id: caller.caller_id,
         role: caller.caller_role,
     })
+}
+
+fn build_refusal() -> ApiError {
+    let message = "the token is unknown, revoked or expired";
+    ApiError::new(ErrorCode::Unauthenticated, message)
 }

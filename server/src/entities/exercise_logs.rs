@@ -17,7 +17,7 @@ pub enum SkipReason {
 }
 
 /// The outcome of one prescription in one session.
-#[derive(Clone, Debug, PartialEq, Eq, DeriveEntityModel)]
+#[derive(Clone, Debug, PartialEq, Eq, DeriveEntityModel, Serialize)]
 #[sea_orm(table_name = "exercise_logs")]
 pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]

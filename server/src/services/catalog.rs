@@ -1,4 +1,7 @@
-//! Copies the built-in catalog into the `exercises` table.
+//! The built-in exercises as rows of the `exercises` table, and as responses.
+
+use std::collections::HashMap;
+use std::sync::LazyLock;
 
 use chrono::{DateTime, Utc};
 use limbwise_catalog::CatalogExercise;
@@ -7,9 +10,28 @@ use sea_orm::{
     ColumnTrait, DatabaseConnection, DbErr, EntityTrait, IntoActiveModel, Iterable, QueryFilter,
 };
 use serde::Serialize;
+use uuid::Uuid;
 
 use crate::catalog::get_catalog;
+use crate::contract::exercises::Exercise;
 use crate::entities::exercises::{Column, Entity, Model};
+
+static BUILT_IN_EXERCISES: LazyLock<HashMap<Uuid, Exercise>> = LazyLock::new(|| {
+    let exercises = get_catalog().exercises.iter();
+    exercises
+        .map(|exercise| {
+            (
+                exercise.id,
+                build_catalog_row(exercise, DateTime::UNIX_EPOCH).into(),
+            )
+        })
+        .collect()
+});
+
+/// Returns this release's built-in exercises by id. Reading them takes no query.
+pub fn get_built_in_exercises() -> &'static HashMap<Uuid, Exercise> {
+    &BUILT_IN_EXERCISES
+}
 
 /// Inserts or updates each built-in exercise, and archives those that left the catalog, since
 /// programs still refer to them. Instances that start together write the same rows in the same

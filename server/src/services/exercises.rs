@@ -1,15 +1,17 @@
 //! The exercise library: listing, visibility and custom exercises.
 
+use std::collections::HashMap;
+
 use chrono::{DateTime, Utc};
 use sea_orm::sea_query::{Expr, SelectStatement};
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, Condition, ConnectionTrait, EntityTrait, ExprTrait,
-    IntoActiveModel, JoinType, PaginatorTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait,
-    RelationTrait, TransactionTrait,
+    IntoActiveModel, JoinType, PaginatorTrait, QueryFilter, QuerySelect, QueryTrait, RelationTrait,
+    TransactionTrait,
 };
 use uuid::Uuid;
 
-use super::catalog::{build_catalog_row, get_variant_name};
+use super::catalog::{build_catalog_row, get_built_in_exercises, get_variant_name};
 use super::{access, accounts, media};
 use crate::auth::CurrentUser;
 use crate::catalog::find_catalog_exercise;
@@ -49,18 +51,45 @@ fn select_assigned_exercise_ids(user: CurrentUser) -> SelectStatement {
         .into_query()
 }
 
+/// Returns the built-in exercises and the clinician's own, ordered by name.
 pub async fn list_exercises(
     db: &impl ConnectionTrait,
     clinician_id: Uuid,
 ) -> ApiResult<Vec<Exercise>> {
-    let rows = Entity::find()
-        .filter(build_library_condition(clinician_id))
+    let own_rows = Entity::find()
+        .filter(Column::OwnerId.eq(clinician_id))
         .filter(Column::ArchivedAt.is_null())
-        .order_by_asc(Column::Name)
-        .order_by_asc(Column::Id)
         .all(db)
         .await?;
-    Ok(rows.into_iter().map(Exercise::from).collect())
+    let mut exercises: Vec<Exercise> = own_rows.into_iter().map(Exercise::from).collect();
+    exercises.extend(get_built_in_exercises().values().cloned());
+    exercises.sort_by_cached_key(|exercise| (exercise.name.to_lowercase(), exercise.id));
+    Ok(exercises)
+}
+
+/// Returns the exercise of each id, in the same order, with no check of visibility. Only those that
+/// are not in this release's catalog take a query.
+pub async fn load_exercises(db: &impl ConnectionTrait, ids: &[Uuid]) -> ApiResult<Vec<Exercise>> {
+    let built_in = get_built_in_exercises();
+    let stored_ids: Vec<Uuid> = ids
+        .iter()
+        .copied()
+        .filter(|id| !built_in.contains_key(id))
+        .collect();
+    let mut stored: HashMap<Uuid, Exercise> = HashMap::new();
+    if !stored_ids.is_empty() {
+        let select = Entity::find().filter(Column::Id.eq_any(stored_ids));
+        let rows = select.all(db).await?;
+        stored.extend(rows.into_iter().map(|row| (row.id, row.into())));
+    }
+    ids.iter()
+        .map(|id| {
+            let exercise = built_in.get(id).or_else(|| stored.get(id));
+            exercise
+                .cloned()
+                .ok_or_else(|| ApiError::not_found("exercise"))
+        })
+        .collect()
 }
 
 pub async fn get_exercise(

@@ -1,18 +1,19 @@
-use std::sync::LazyLock;
+//! Saves exercise logs with their effects, and reads them.
 
 use chrono::{DateTime, Utc};
-use sea_orm::sea_query::OnConflict;
+use sea_orm::sea_query::{Expr, SelectStatement};
 use sea_orm::{
     ColumnTrait, ConnectionTrait, DbErr, DerivePartialModel, EntityTrait, ExprTrait,
-    FromQueryResult, IntoActiveModel, JoinType, PartialModelTrait, QueryFilter, QuerySelect,
-    QueryTrait, RelationTrait, Select, SqlErr, TransactionTrait,
+    FromQueryResult, JoinType, PartialModelTrait, QueryFilter, QuerySelect, QueryTrait,
+    RelationTrait, Select, SqlErr, TransactionTrait,
 };
 use uuid::Uuid;
 
 use super::access::build_id_conflict;
 use super::alerts::{self, HighScore, ScoreSource};
+use super::log_storage::{StoredLog, store_log};
 use super::{access, recommendation_updates};
-use crate::auth::{AuthenticatedQuery, BearerToken};
+use crate::auth::BearerToken;
 use crate::contract::sessions::{ExerciseLog, SaveLogRequest, SavedLog};
 use crate::entities::exercise_logs::{self, Column};
 use crate::entities::exercises;
@@ -43,8 +44,8 @@ struct LogTarget {
     patient_id: Uuid,
 }
 
-static LOG_TARGET: LazyLock<AuthenticatedQuery> = LazyLock::new(|| {
-    let [session_id, prescription_id] = [0, 1].map(AuthenticatedQuery::build_placeholder);
+/// Selects a [`LogTarget`].
+pub fn select_log_target([session_id, prescription_id]: [Expr; 2]) -> SelectStatement {
     let sessions_of_program = prescriptions::Entity::belongs_to(sessions::Entity)
         .from(prescriptions::Column::ProgramId)
         .to(sessions::Column::ProgramId);
@@ -54,8 +55,8 @@ static LOG_TARGET: LazyLock<AuthenticatedQuery> = LazyLock::new(|| {
         .join(JoinType::InnerJoin, sessions_of_program.into())
         .filter(sessions::Column::Id.into_expr().eq(session_id))
         .filter(prescriptions::Column::Id.into_expr().eq(prescription_id));
-    AuthenticatedQuery::new(LogTarget::select_cols(select).into_query())
-});
+    LogTarget::select_cols(select).into_query()
+}
 
 /// Authenticates `token`, and creates or replaces the one log of a session and prescription.
 pub async fn save_log(
@@ -143,8 +144,12 @@ async fn get_target(
     token: &BearerToken,
     request: &SaveLogRequest,
 ) -> ApiResult<LogTarget> {
-    let ids = [request.session_id.into(), request.prescription_id.into()];
-    let (user, rows) = LOG_TARGET.fetch_rows(state, token, ids).await?;
+    let ids = [request.session_id, request.prescription_id];
+    let (user, rows) = state
+        .batches
+        .log_target
+        .fetch_rows(state, token, ids)
+        .await?;
     user.require_role(Role::Patient)?;
     rows.first()
         .map(|row| LogTarget::from_query_result(row, ""))
@@ -163,9 +168,9 @@ async fn commit_log(
     if log.pain.is_some_and(is_high_pain) || target.session_status == SessionStatus::Completed {
         return store_with_side_effects(state, now, target, log).await;
     }
-    // An ordinary log is one statement, with no lock.
-    let stored = store_log(&state.db, log).await;
-    Ok((stored.map_err(convert_store_error)?.log, false))
+    // An ordinary log takes no lock.
+    let stored = state.batches.log_writer.write_log(log).await;
+    Ok((stored.map_err(convert_store_error)?, false))
 }
 
 /// Stores the log in one transaction with its alert and its effect on recommendations.
@@ -204,64 +209,12 @@ async fn store_with_side_effects(
     Ok((log, clinician_notified))
 }
 
-struct StoredLog {
-    log: exercise_logs::Model,
-    /// False if the write was a replay, which changed nothing.
-    is_new_revision: bool,
-}
-
-async fn store_log(
-    db: &impl ConnectionTrait,
-    log: &exercise_logs::Model,
-) -> Result<StoredLog, DbErr> {
-    match upsert_log(db, log.clone()).await {
-        Ok(log) => Ok(StoredLog {
-            log,
-            is_new_revision: true,
-        }),
-        Err(DbErr::RecordNotInserted | DbErr::RecordNotFound(_)) => {
-            let log = exercise_logs::Entity::find()
-                .filter(Column::SessionId.eq(log.session_id))
-                .filter(Column::PrescriptionId.eq(log.prescription_id))
-                .require_one(db)
-                .await?;
-            Ok(StoredLog {
-                log,
-                is_new_revision: false,
-            })
-        }
-        Err(error) => Err(error),
-    }
-}
-
 fn convert_store_error(error: DbErr) -> ApiError {
     if matches!(error.sql_err(), Some(SqlErr::UniqueConstraintViolation(_))) {
         build_id_conflict()
     } else {
         error.into()
     }
-}
-
-async fn upsert_log(
-    db: &impl ConnectionTrait,
-    log: exercise_logs::Model,
-) -> Result<exercise_logs::Model, DbErr> {
-    let on_conflict = OnConflict::columns([Column::SessionId, Column::PrescriptionId])
-        .update_columns([
-            Column::Revision,
-            Column::Completed,
-            Column::Rpe,
-            Column::Pain,
-            Column::Note,
-            Column::SkipReason,
-            Column::LoggedAt,
-        ])
-        .action_and_where(Column::Revision.lt(log.revision))
-        .to_owned();
-    exercise_logs::Entity::insert(log.into_active_model())
-        .on_conflict(on_conflict)
-        .exec_with_returning(db)
-        .await
 }
 
 fn build_log(log: exercise_logs::Model, target: LogTarget) -> ExerciseLog {

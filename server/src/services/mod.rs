@@ -12,6 +12,7 @@ pub mod files;
 pub mod invites;
 pub mod journal;
 pub mod links;
+pub mod log_storage;
 pub mod logs;
 pub mod media;
 pub mod messages;

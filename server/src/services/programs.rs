@@ -1,35 +1,32 @@
 //! Reads program versions with their prescriptions and exercises.
 
-use std::sync::LazyLock;
-
-use sea_orm::sea_query::{Expr, IntoCondition};
+use sea_orm::sea_query::{Expr, IntoCondition, SelectStatement};
 use sea_orm::{
-    ColumnTrait, Condition, ConnectionTrait, DbErr, EntityTrait, ExprTrait, FromQueryResult,
-    JoinType, PartialModelTrait, QueryFilter, QueryOrder, QueryResult, QuerySelect, QueryTrait,
+    ColumnTrait, Condition, ConnectionTrait, EntityTrait, ExprTrait, FromQueryResult, JoinType,
+    PartialModelTrait, QueryFilter, QueryOrder, QueryResult, QuerySelect, QueryTrait,
     RelationTrait, Select,
 };
 use uuid::Uuid;
 
 use super::access::require_patient_access;
+use super::exercises::load_exercises;
 use super::sql::equals_literal;
-use crate::auth::{AuthenticatedQuery, BearerToken};
+use crate::auth::BearerToken;
+use crate::contract::exercises::Exercise;
 use crate::contract::programs::{Prescription, Program};
 use crate::entities::programs::{self, ProgramStatus};
-use crate::entities::{exercises, prescriptions, users};
+use crate::entities::{prescriptions, users};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Cursor, Page, PageQuery};
 use crate::state::AppState;
 
 const PROGRAM_PREFIX: &str = "p_";
-const EXERCISE_PREFIX: &str = "e_";
 
-static ACTIVE_PROGRAM: LazyLock<AuthenticatedQuery> = LazyLock::new(|| {
-    let patient_id = AuthenticatedQuery::build_placeholder(0);
-    let select = select_prescriptions()
+pub fn select_active_program([patient_id]: [Expr; 1]) -> SelectStatement {
+    select_prescriptions()
         .filter(is_active_program_of(patient_id))
-        .order_by_asc(prescriptions::Column::SortOrder);
-    AuthenticatedQuery::new(select.into_query())
-});
+        .into_query()
+}
 
 pub async fn get_program(db: &impl ConnectionTrait, program_id: Uuid) -> ApiResult<Program> {
     let mut programs = load_programs(db, programs::Column::Id.eq(program_id)).await?;
@@ -42,11 +39,10 @@ pub async fn find_active_program(
     token: &BearerToken,
     patient_id: Uuid,
 ) -> ApiResult<Option<Program>> {
-    let (user, rows) = ACTIVE_PROGRAM
-        .fetch_rows(state, token, [patient_id.into()])
-        .await?;
+    let query = &state.batches.active_program;
+    let (user, rows) = query.fetch_rows(state, token, [patient_id]).await?;
     require_patient_access(&state.db, user, patient_id).await?;
-    Ok(decode_programs(&rows)?.pop())
+    Ok(decode_programs(&state.db, &rows).await?.pop())
 }
 
 pub async fn list_programs(
@@ -79,7 +75,7 @@ pub fn is_active_program_of(patient_id: impl Into<Expr>) -> Condition {
         ))
 }
 
-/// Loads the matching programs in one query, newest first.
+/// Loads the matching programs, newest first.
 async fn load_programs(
     db: &impl ConnectionTrait,
     condition: impl IntoCondition,
@@ -88,29 +84,33 @@ async fn load_programs(
         .filter(condition)
         .order_by_desc(programs::Column::CreatedAt)
         .order_by_desc(programs::Column::Id)
-        .order_by_asc(prescriptions::Column::SortOrder)
         .into_query();
-    Ok(decode_programs(&db.query_all(&select).await?)?)
+    decode_programs(db, &db.query_all(&select).await?).await
 }
 
-/// Selects a row for each prescription, with its exercise and its program.
+/// Selects a row for each prescription, with its program.
 fn select_prescriptions() -> Select<prescriptions::Entity> {
     let select = prescriptions::Entity::find()
         .column_as(users::Column::DisplayName, "clinician_name")
         .join(JoinType::InnerJoin, prescriptions::Relation::Program.def())
-        .join(JoinType::InnerJoin, prescriptions::Relation::Exercise.def())
         .join(JoinType::LeftJoin, programs::Relation::Clinician.def());
-    let select = programs::Model::select_cols_nested(select, Some(PROGRAM_PREFIX), None);
-    exercises::Model::select_cols_nested(select, Some(EXERCISE_PREFIX), None)
+    programs::Model::select_cols_nested(select, Some(PROGRAM_PREFIX), None)
 }
 
-/// Reads rows of [`select_prescriptions`] that are grouped by program, and each program only once.
-fn decode_programs(rows: &[QueryResult]) -> Result<Vec<Program>, DbErr> {
+/// Reads rows of [`select_prescriptions`] that are grouped by program, and adds their exercises.
+async fn decode_programs(
+    db: &impl ConnectionTrait,
+    rows: &[QueryResult],
+) -> ApiResult<Vec<Program>> {
+    let models: Vec<prescriptions::Model> = rows
+        .iter()
+        .map(|row| prescriptions::Model::from_query_result(row, ""))
+        .collect::<Result<_, _>>()?;
+    let exercise_ids: Vec<Uuid> = models.iter().map(|model| model.exercise_id).collect();
+    let exercises = load_exercises(db, &exercise_ids).await?;
     let mut programs: Vec<Program> = Vec::new();
-    for row in rows {
-        let model = prescriptions::Model::from_query_result(row, "")?;
+    for ((row, model), exercise) in rows.iter().zip(models).zip(exercises) {
         let program_id = model.program_id;
-        let exercise = exercises::Model::from_query_result(row, EXERCISE_PREFIX)?;
         let prescription = build_prescription(model, exercise);
         match programs.last_mut() {
             Some(program) if program.id == program_id => program.prescriptions.push(prescription),
@@ -120,6 +120,11 @@ fn decode_programs(rows: &[QueryResult]) -> Result<Vec<Program>, DbErr> {
                 prescription,
             )),
         }
+    }
+    for program in &mut programs {
+        program
+            .prescriptions
+            .sort_by_key(|prescription| prescription.order);
     }
     Ok(programs)
 }
@@ -148,10 +153,7 @@ fn build_program(
     }
 }
 
-fn build_prescription(
-    prescription: prescriptions::Model,
-    exercise: exercises::Model,
-) -> Prescription {
+fn build_prescription(prescription: prescriptions::Model, exercise: Exercise) -> Prescription {
     Prescription {
         id: prescription.id,
         prescription_key: prescription.prescription_key,
@@ -165,6 +167,6 @@ fn build_prescription(
         rest_seconds: prescription.rest_seconds,
         note: prescription.note,
         progression_enabled: prescription.progression_enabled,
-        exercise: exercise.into(),
+        exercise,
     }
 }

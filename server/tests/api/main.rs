@@ -4,6 +4,7 @@ mod access;
 mod accounts;
 mod alerts;
 mod bad_input;
+mod batches;
 mod clinic;
 mod contention;
 mod conversations;
