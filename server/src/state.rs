@@ -12,7 +12,7 @@ use crate::{
     mail::Mailer,
     push::PushSender,
     realtime::Hub,
-    services::{log_storage::LogWriter, logs, programs},
+    services::{log_storage::LogWriter, logs, prescription_cache::PrescriptionCache, programs},
 };
 
 /// The parts that differ between production, development and tests.
@@ -35,6 +35,7 @@ pub struct SharedState {
     pub hub: Hub,
     pub password_hasher: PasswordHasher,
     pub batches: Batches,
+    pub prescription_cache: PrescriptionCache,
 }
 
 /// The statements that concurrent requests share. See [`crate::batch`].
@@ -71,6 +72,7 @@ impl AppState {
             file_store: dependencies.file_store,
             trusted_proxies: dependencies.trusted_proxies,
             hub: Hub::default(),
+            prescription_cache: PrescriptionCache::default(),
             password_hasher: PasswordHasher::default(),
         }))
     }

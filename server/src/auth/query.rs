@@ -31,15 +31,15 @@ struct Lookup<const ID_COUNT: usize> {
     ids: [Uuid; ID_COUNT],
 }
 
-/// A `SELECT` for a hot route, with `ID_COUNT` ids as its parameters. It saves the round trip of
-/// [`authenticate`], and concurrent requests share one statement. It does not authorize: the caller
-/// checks the user's access to the rows.
+/// A `SELECT` of at most one row for a hot route, with `ID_COUNT` ids as its parameters. It saves
+/// the round trip of [`authenticate`], and concurrent requests share one statement. It does not
+/// authorize: the caller checks the user's access to the row.
 pub struct AuthenticatedQuery<const ID_COUNT: usize> {
-    batcher: Batcher<Lookup<ID_COUNT>, Vec<QueryResult>>,
+    batcher: Batcher<Lookup<ID_COUNT>, Option<QueryResult>>,
 }
 
 impl<const ID_COUNT: usize> AuthenticatedQuery<ID_COUNT> {
-    /// `build_select` gets an expression for each id of [`Self::fetch_rows`].
+    /// `build_select` gets an expression for each id of [`Self::fetch_row`].
     pub fn start(
         db: &DatabaseConnection,
         build_select: impl FnOnce([Expr; ID_COUNT]) -> SelectStatement,
@@ -52,27 +52,28 @@ impl<const ID_COUNT: usize> AuthenticatedQuery<ID_COUNT> {
         }
     }
 
-    /// Returns the token's user and the rows in no given order, or 401 if the token is not valid.
-    pub async fn fetch_rows(
+    /// Returns the token's user and the row, or 401 if the token is not valid.
+    pub async fn fetch_row<Row: FromQueryResult>(
         &self,
         state: &AppState,
         token: &BearerToken,
         ids: [Uuid; ID_COUNT],
-    ) -> ApiResult<(CurrentUser, Vec<QueryResult>)> {
-        let rows = self.submit_lookup(token, ids).await?;
-        let user = match rows.first() {
-            Some(row) => accept_caller(state, token, row).await?,
+    ) -> ApiResult<(CurrentUser, Option<Row>)> {
+        Ok(match self.submit_lookup(token, ids).await? {
+            Some(row) => (
+                accept_caller(state, token, &row).await?,
+                Some(Row::from_query_result(&row, "")?),
+            ),
             // Either the token or the `SELECT` matched nothing.
-            None => authenticate(state, token).await?,
-        };
-        Ok((user, rows))
+            None => (authenticate(state, token).await?, None),
+        })
     }
 
     async fn submit_lookup(
         &self,
         token: &BearerToken,
         ids: [Uuid; ID_COUNT],
-    ) -> Result<Vec<QueryResult>, DbErr> {
+    ) -> Result<Option<QueryResult>, DbErr> {
         let token_hash = token.hash.clone();
         self.batcher.submit(Lookup { token_hash, ids }).await
     }
@@ -84,9 +85,8 @@ pub fn start_caller_query(db: &DatabaseConnection) -> AuthenticatedQuery<0> {
 }
 
 pub async fn authenticate(state: &AppState, token: &BearerToken) -> ApiResult<CurrentUser> {
-    let rows = state.batches.caller.submit_lookup(token, []).await?;
-    let row = rows.first().ok_or_else(build_refusal)?;
-    accept_caller(state, token, row).await
+    let row = state.batches.caller.submit_lookup(token, []).await?;
+    accept_caller(state, token, &row.ok_or_else(build_refusal)?).await
 }
 
 /// Renders a statement that runs `select` for each element of its arrays: the token hashes in `$1`,
@@ -110,13 +110,13 @@ fn render_sql(select: &SelectStatement, id_count: usize) -> String {
     )
 }
 
-/// Returns the rows of each lookup.
+/// Returns the row of each lookup.
 async fn run_lookups<const ID_COUNT: usize>(
     db: DatabaseConnection,
     sql: String,
     lookups: Vec<Lookup<ID_COUNT>>,
-) -> Result<Vec<Vec<QueryResult>>, DbErr> {
-    let mut rows_by_lookup: Vec<Vec<QueryResult>> = lookups.iter().map(|_| Vec::new()).collect();
+) -> Result<Vec<Option<QueryResult>>, DbErr> {
+    let mut rows: Vec<Option<QueryResult>> = lookups.iter().map(|_| None).collect();
     let id_arrays: [Vec<Uuid>; ID_COUNT] =
         std::array::from_fn(|index| lookups.iter().map(|lookup| lookup.ids[index]).collect());
     let token_hashes: Vec<Vec<u8>> = lookups
@@ -127,9 +127,9 @@ async fn run_lookups<const ID_COUNT: usize>(
     let statement = Statement::from_sql_and_values(DbBackend::Postgres, sql, values);
     for row in db.query_all_raw(statement).await? {
         let lookup_number: i64 = row.try_get("", "lookup_number")?;
-        rows_by_lookup[lookup_number as usize - 1].push(row);
+        rows[lookup_number as usize - 1] = Some(row);
     }
-    Ok(rows_by_lookup)
+    Ok(rows)
 }
 
 /// Reads the user from `row` unless their token has expired, and records its use.

@@ -1,3 +1,5 @@
+use std::borrow::Cow;
+
 use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
@@ -59,7 +61,7 @@ pub struct Prescription {
     #[schema(required)]
     pub note: Option<String>,
     pub progression_enabled: bool,
-    pub exercise: Exercise,
+    pub exercise: Cow<'static, Exercise>,
 }
 
 #[derive(Debug, Serialize, ToSchema)]

@@ -53,7 +53,7 @@ async fn list_programs(
     ValidQuery(query): ValidQuery<PageQuery>,
 ) -> ApiResult<Json<Page<Program>>> {
     access::require_patient_access(&state.db, user, patient_id).await?;
-    programs::list_programs(&state.db, patient_id, &query)
+    programs::list_programs(&state, patient_id, &query)
         .await
         .map(Json)
 }
@@ -89,7 +89,7 @@ async fn get_program(
     user: CurrentUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Program>> {
-    let program = programs::get_program(&state.db, id).await?;
+    let program = programs::get_program(&state, id).await?;
     access::require_record_access(&state.db, user, program.patient_id, "program").await?;
     Ok(Json(program))
 }

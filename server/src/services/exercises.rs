@@ -1,5 +1,6 @@
 //! The exercise library: listing, visibility and custom exercises.
 
+use std::borrow::Cow;
 use std::collections::HashMap;
 
 use chrono::{DateTime, Utc};
@@ -55,21 +56,25 @@ fn select_assigned_exercise_ids(user: CurrentUser) -> SelectStatement {
 pub async fn list_exercises(
     db: &impl ConnectionTrait,
     clinician_id: Uuid,
-) -> ApiResult<Vec<Exercise>> {
+) -> ApiResult<Vec<Cow<'static, Exercise>>> {
     let own_rows = Entity::find()
         .filter(Column::OwnerId.eq(clinician_id))
         .filter(Column::ArchivedAt.is_null())
         .all(db)
         .await?;
-    let mut exercises: Vec<Exercise> = own_rows.into_iter().map(Exercise::from).collect();
-    exercises.extend(get_built_in_exercises().values().cloned());
+    let own = own_rows.into_iter().map(|row| Cow::Owned(row.into()));
+    let built_in = get_built_in_exercises().values().map(Cow::Borrowed);
+    let mut exercises: Vec<Cow<'static, Exercise>> = own.chain(built_in).collect();
     exercises.sort_by_cached_key(|exercise| (exercise.name.to_lowercase(), exercise.id));
     Ok(exercises)
 }
 
 /// Returns the exercise of each id, in the same order, with no check of visibility. Only those that
 /// are not in this release's catalog take a query.
-pub async fn load_exercises(db: &impl ConnectionTrait, ids: &[Uuid]) -> ApiResult<Vec<Exercise>> {
+pub async fn load_exercises(
+    db: &impl ConnectionTrait,
+    ids: &[Uuid],
+) -> ApiResult<Vec<Cow<'static, Exercise>>> {
     let built_in = get_built_in_exercises();
     let stored_ids: Vec<Uuid> = ids
         .iter()
@@ -84,9 +89,9 @@ pub async fn load_exercises(db: &impl ConnectionTrait, ids: &[Uuid]) -> ApiResul
     }
     ids.iter()
         .map(|id| {
-            let exercise = built_in.get(id).or_else(|| stored.get(id));
+            let exercise = built_in.get(id).map(Cow::Borrowed);
             exercise
-                .cloned()
+                .or_else(|| stored.get(id).cloned().map(Cow::Owned))
                 .ok_or_else(|| ApiError::not_found("exercise"))
         })
         .collect()

@@ -3,9 +3,9 @@
 use chrono::{DateTime, Utc};
 use sea_orm::sea_query::{Expr, SelectStatement};
 use sea_orm::{
-    ColumnTrait, ConnectionTrait, DbErr, DerivePartialModel, EntityTrait, ExprTrait,
-    FromQueryResult, JoinType, PartialModelTrait, QueryFilter, QuerySelect, QueryTrait,
-    RelationTrait, Select, SqlErr, TransactionTrait,
+    ColumnTrait, ConnectionTrait, DbErr, DerivePartialModel, EntityTrait, ExprTrait, JoinType,
+    PartialModelTrait, QueryFilter, QuerySelect, QueryTrait, RelationTrait, Select, SqlErr,
+    TransactionTrait,
 };
 use uuid::Uuid;
 
@@ -145,15 +145,10 @@ async fn get_target(
     request: &SaveLogRequest,
 ) -> ApiResult<LogTarget> {
     let ids = [request.session_id, request.prescription_id];
-    let (user, rows) = state
-        .batches
-        .log_target
-        .fetch_rows(state, token, ids)
-        .await?;
+    let query = &state.batches.log_target;
+    let (user, target) = query.fetch_row::<LogTarget>(state, token, ids).await?;
     user.require_role(Role::Patient)?;
-    rows.first()
-        .map(|row| LogTarget::from_query_result(row, ""))
-        .transpose()?
+    target
         .filter(|target| target.patient_id == user.id)
         .ok_or_else(|| ApiError::not_found("session with this prescription"))
 }

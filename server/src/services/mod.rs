@@ -20,6 +20,7 @@ pub mod passwords;
 pub mod patients;
 pub mod pdfs;
 pub mod personal_data;
+pub mod prescription_cache;
 pub mod program_assignment;
 pub mod program_versions;
 pub mod programs;

@@ -48,7 +48,8 @@ pub async fn assign_program(
         save.store(&txn, request.program, active.as_ref(), None)
             .await?;
     }
-    commit_and_get_program(txn, request.id).await
+    txn.commit().await?;
+    get_program(state, request.id).await
 }
 
 /// Creates the next version of the program that `program_id` is a version of.
@@ -79,7 +80,8 @@ pub async fn revise_program(
         save.store(&txn, request.program, Some(&base), Some(&base))
             .await?;
     }
-    commit_and_get_program(txn, request.id).await
+    txn.commit().await?;
+    get_program(state, request.id).await
 }
 
 /// Fails unless every exercise is built in or the clinician's own. `get_field` names an index.
@@ -237,10 +239,4 @@ fn build_prescriptions(
 fn build_conflict(field: &str) -> ApiError {
     let message = format!("{field} is not the patient's active program version");
     ApiError::new(ErrorCode::VersionConflict, message).with_field(field)
-}
-
-async fn commit_and_get_program(txn: DatabaseTransaction, program_id: Uuid) -> ApiResult<Program> {
-    let program = get_program(&txn, program_id).await?;
-    txn.commit().await?;
-    Ok(program)
 }

@@ -1,10 +1,11 @@
 //! Reads program versions with their prescriptions and exercises.
 
-use sea_orm::sea_query::{Expr, IntoCondition, SelectStatement};
+use std::borrow::Cow;
+
+use sea_orm::sea_query::{Expr, SelectStatement};
 use sea_orm::{
-    ColumnTrait, Condition, ConnectionTrait, EntityTrait, ExprTrait, FromQueryResult, JoinType,
-    PartialModelTrait, QueryFilter, QueryOrder, QueryResult, QuerySelect, QueryTrait,
-    RelationTrait, Select,
+    ColumnTrait, Condition, EntityTrait, ExprTrait, FromQueryResult, JoinType, QueryFilter,
+    QuerySelect, QueryTrait, RelationTrait, Select,
 };
 use uuid::Uuid;
 
@@ -14,23 +15,24 @@ use super::sql::equals_literal;
 use crate::auth::BearerToken;
 use crate::contract::exercises::Exercise;
 use crate::contract::programs::{Prescription, Program};
-use crate::entities::programs::{self, ProgramStatus};
+use crate::entities::programs::{self, Column, ProgramStatus};
 use crate::entities::{prescriptions, users};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Cursor, Page, PageQuery};
 use crate::state::AppState;
 
-const PROGRAM_PREFIX: &str = "p_";
-
-pub fn select_active_program([patient_id]: [Expr; 1]) -> SelectStatement {
-    select_prescriptions()
-        .filter(is_active_program_of(patient_id))
-        .into_query()
+#[derive(FromQueryResult)]
+struct ProgramRow {
+    #[sea_orm(nested)]
+    program: programs::Model,
+    clinician_name: Option<String>,
 }
 
-pub async fn get_program(db: &impl ConnectionTrait, program_id: Uuid) -> ApiResult<Program> {
-    let mut programs = load_programs(db, programs::Column::Id.eq(program_id)).await?;
-    programs.pop().ok_or_else(|| ApiError::not_found("program"))
+pub async fn get_program(state: &AppState, program_id: Uuid) -> ApiResult<Program> {
+    let select = select_programs().filter(Column::Id.eq(program_id));
+    let rows = select.into_model().all(&state.db).await?;
+    let program = complete_programs(state, rows).await?.pop();
+    program.ok_or_else(|| ApiError::not_found("program"))
 }
 
 /// Authenticates `token` and returns the active program if its user may read the patient.
@@ -40,26 +42,20 @@ pub async fn find_active_program(
     patient_id: Uuid,
 ) -> ApiResult<Option<Program>> {
     let query = &state.batches.active_program;
-    let (user, rows) = query.fetch_rows(state, token, [patient_id]).await?;
+    let (user, row) = query.fetch_row(state, token, [patient_id]).await?;
     require_patient_access(&state.db, user, patient_id).await?;
-    Ok(decode_programs(&state.db, &rows).await?.pop())
+    Ok(complete_programs(state, Vec::from_iter(row)).await?.pop())
 }
 
 pub async fn list_programs(
-    db: &impl ConnectionTrait,
+    state: &AppState,
     patient_id: Uuid,
     query: &PageQuery,
 ) -> ApiResult<Page<Program>> {
-    let select = programs::Entity::find()
-        .select_only()
-        .column(programs::Column::Id)
-        .filter(programs::Column::PatientId.eq(patient_id));
-    let program_ids: Vec<Uuid> = query
-        .apply(select, programs::Column::CreatedAt, programs::Column::Id)
-        .into_tuple()
-        .all(db)
-        .await?;
-    let programs = load_programs(db, programs::Column::Id.eq_any(program_ids)).await?;
+    let select = select_programs().filter(Column::PatientId.eq(patient_id));
+    let select = query.apply(select, Column::CreatedAt, Column::Id);
+    let rows = select.into_model().all(&state.db).await?;
+    let programs = complete_programs(state, rows).await?;
     Ok(query.build_page(programs, |program| Cursor {
         time: program.created_at,
         id: program.id,
@@ -68,79 +64,50 @@ pub async fn list_programs(
 
 pub fn is_active_program_of(patient_id: impl Into<Expr>) -> Condition {
     Condition::all()
-        .add(programs::Column::PatientId.into_expr().eq(patient_id))
-        .add(equals_literal(
-            programs::Column::Status,
-            ProgramStatus::Active,
-        ))
+        .add(Column::PatientId.into_expr().eq(patient_id))
+        .add(equals_literal(Column::Status, ProgramStatus::Active))
 }
 
-/// Loads the matching programs, newest first.
-async fn load_programs(
-    db: &impl ConnectionTrait,
-    condition: impl IntoCondition,
-) -> ApiResult<Vec<Program>> {
-    let select = select_prescriptions()
-        .filter(condition)
-        .order_by_desc(programs::Column::CreatedAt)
-        .order_by_desc(programs::Column::Id)
-        .into_query();
-    decode_programs(db, &db.query_all(&select).await?).await
+/// The query of [`find_active_program`].
+pub fn select_active_program([patient_id]: [Expr; 1]) -> SelectStatement {
+    select_programs()
+        .filter(is_active_program_of(patient_id))
+        .into_query()
 }
 
-/// Selects a row for each prescription, with its program.
-fn select_prescriptions() -> Select<prescriptions::Entity> {
-    let select = prescriptions::Entity::find()
+/// Selects the columns of [`ProgramRow`].
+fn select_programs() -> Select<programs::Entity> {
+    programs::Entity::find()
         .column_as(users::Column::DisplayName, "clinician_name")
-        .join(JoinType::InnerJoin, prescriptions::Relation::Program.def())
-        .join(JoinType::LeftJoin, programs::Relation::Clinician.def());
-    programs::Model::select_cols_nested(select, Some(PROGRAM_PREFIX), None)
+        .join(JoinType::LeftJoin, programs::Relation::Clinician.def())
 }
 
-/// Reads rows of [`select_prescriptions`] that are grouped by program, and adds their exercises.
-async fn decode_programs(
-    db: &impl ConnectionTrait,
-    rows: &[QueryResult],
-) -> ApiResult<Vec<Program>> {
-    let models: Vec<prescriptions::Model> = rows
+/// Adds the prescriptions and their exercises to each row.
+async fn complete_programs(state: &AppState, rows: Vec<ProgramRow>) -> ApiResult<Vec<Program>> {
+    let programs: Vec<&programs::Model> = rows.iter().map(|row| &row.program).collect();
+    let cache = &state.prescription_cache;
+    let prescription_lists = cache.load_prescriptions(&state.db, &programs).await?;
+    let exercise_ids: Vec<Uuid> = prescription_lists
         .iter()
-        .map(|row| prescriptions::Model::from_query_result(row, ""))
-        .collect::<Result<_, _>>()?;
-    let exercise_ids: Vec<Uuid> = models.iter().map(|model| model.exercise_id).collect();
-    let exercises = load_exercises(db, &exercise_ids).await?;
-    let mut programs: Vec<Program> = Vec::new();
-    for ((row, model), exercise) in rows.iter().zip(models).zip(exercises) {
-        let program_id = model.program_id;
-        let prescription = build_prescription(model, exercise);
-        match programs.last_mut() {
-            Some(program) if program.id == program_id => program.prescriptions.push(prescription),
-            _ => programs.push(build_program(
-                programs::Model::from_query_result(row, PROGRAM_PREFIX)?,
-                row.try_get("", "clinician_name")?,
-                prescription,
-            )),
-        }
-    }
-    for program in &mut programs {
-        program
-            .prescriptions
-            .sort_by_key(|prescription| prescription.order);
-    }
-    Ok(programs)
+        .flat_map(|list| list.iter().map(|prescription| prescription.exercise_id))
+        .collect();
+    let mut exercises = load_exercises(&state.db, &exercise_ids).await?.into_iter();
+    let programs = rows.into_iter().zip(prescription_lists).map(|(row, list)| {
+        let prescriptions = list.iter().zip(&mut exercises).map(build_prescription);
+        build_program(row, prescriptions.collect())
+    });
+    Ok(programs.collect())
 }
 
-fn build_program(
-    program: programs::Model,
-    clinician_name: Option<String>,
-    first_prescription: Prescription,
-) -> Program {
+fn build_program(row: ProgramRow, prescriptions: Vec<Prescription>) -> Program {
+    let program = row.program;
     Program {
         id: program.id,
         series_id: program.series_id,
         version: program.version,
         patient_id: program.patient_id,
         clinician_id: program.clinician_id,
-        clinician_name,
+        clinician_name: row.clinician_name,
         status: program.status,
         name: program.name,
         weekdays: program.weekdays,
@@ -149,11 +116,13 @@ fn build_program(
         start_date: program.start_date,
         effective_from: program.effective_from,
         created_at: program.created_at,
-        prescriptions: vec![first_prescription],
+        prescriptions,
     }
 }
 
-fn build_prescription(prescription: prescriptions::Model, exercise: Exercise) -> Prescription {
+fn build_prescription(
+    (prescription, exercise): (&prescriptions::Model, Cow<'static, Exercise>),
+) -> Prescription {
     Prescription {
         id: prescription.id,
         prescription_key: prescription.prescription_key,
@@ -163,9 +132,9 @@ fn build_prescription(prescription: prescriptions::Model, exercise: Exercise) ->
         reps: prescription.reps,
         hold_seconds: prescription.hold_seconds,
         body_side: prescription.body_side,
-        resistance: prescription.resistance,
+        resistance: prescription.resistance.clone(),
         rest_seconds: prescription.rest_seconds,
-        note: prescription.note,
+        note: prescription.note.clone(),
         progression_enabled: prescription.progression_enabled,
         exercise,
     }
