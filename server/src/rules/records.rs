@@ -12,6 +12,12 @@ pub fn is_high_pain(pain: i16) -> bool {
     pain >= HIGH_PAIN_THRESHOLD
 }
 
+/// The threshold of `isCountingSession` in the app, which owns adherence. The server needs it only
+/// to decide whether today stays scheduled when a program ends.
+pub fn has_enough_exercises_to_count(completed_count: i16, exercise_count: i16) -> bool {
+    2 * completed_count >= exercise_count
+}
+
 /// Reports a session in progress with no activity for 12 hours as partial.
 pub fn resolve_session_status(
     stored_status: SessionStatus,

@@ -16,7 +16,7 @@ use crate::contract::progress::{Progress, SessionSummary};
 use crate::entities::programs::{self, Column};
 use crate::entities::sessions::SessionStatus;
 use crate::error::ApiResult;
-use crate::rules::records::resolve_session_status;
+use crate::rules::records::{has_enough_exercises_to_count, resolve_session_status};
 
 const SESSION_SUMMARIES: &str = "
     SELECT s.id, s.patient_id, s.program_id, s.scheduled_date, s.status, s.started_at,
@@ -90,7 +90,7 @@ pub async fn load_progress(
     Ok(progress_by_patient)
 }
 
-/// Whether a session on `date` has at least half of its exercises completed.
+/// Whether a session on `date` counts, or will when it ends.
 pub async fn has_counting_session(
     db: &impl ConnectionTrait,
     now: DateTime<Utc>,
@@ -99,7 +99,8 @@ pub async fn has_counting_session(
 ) -> ApiResult<bool> {
     let summaries = load_summaries(db, now, vec![patient_id], date).await?;
     Ok(summaries.iter().any(|(_, summary)| {
-        summary.scheduled_date == date && 2 * summary.completed_count >= summary.exercise_count
+        summary.scheduled_date == date
+            && has_enough_exercises_to_count(summary.completed_count, summary.exercise_count)
     }))
 }
 
