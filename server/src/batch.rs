@@ -7,7 +7,7 @@ use tokio::sync::{Semaphore, mpsc, oneshot};
 
 const MAX_BATCH_SIZE: usize = 64;
 /// While this many batches run, new inputs collect into the next one.
-const MAX_RUNNING_BATCHES: usize = 2;
+const MAX_RUNNING_BATCHES: usize = 4;
 /// A batch that waits on a lock or a dead connection stops counting as running after this time.
 const SLOW_BATCH_TIMEOUT: Duration = Duration::from_millis(20);
 

@@ -1,9 +1,12 @@
 //! Exercises and stars.
 
+use std::borrow::Cow;
+
 use chrono::{DateTime, Utc};
 use garde::Validate;
 use limbwise_catalog::{Dose, Equipment, Position, Region};
 use serde::{Deserialize, Deserializer, Serialize};
+use serde_json::value::{RawValue, to_raw_value};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -45,6 +48,14 @@ pub struct Exercise {
     #[schema(required)]
     pub thumbnail_url: Option<String>,
     pub archived: bool,
+}
+
+/// A serialized [`Exercise`]. Cues are most of a program's bytes, so a built-in exercise is
+/// serialized once and then borrowed.
+pub type ExerciseJson = Cow<'static, RawValue>;
+
+pub fn serialize_exercise(row: exercises::Model) -> Box<RawValue> {
+    to_raw_value(&Exercise::from(row)).expect("an exercise has no value that JSON cannot hold")
 }
 
 /// During an upgrade, a row can name a value or a figure that only another release knows. Such a

@@ -1,5 +1,3 @@
-use std::borrow::Cow;
-
 use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
@@ -7,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::dates::{validate_date, validate_weekdays};
-use super::exercises::Exercise;
+use super::exercises::{Exercise, ExerciseJson};
 use super::text::{deserialize_optional_text, deserialize_text};
 use crate::entities::prescriptions::BodySide;
 use crate::entities::programs::ProgramStatus;
@@ -61,7 +59,8 @@ pub struct Prescription {
     #[schema(required)]
     pub note: Option<String>,
     pub progression_enabled: bool,
-    pub exercise: Cow<'static, Exercise>,
+    #[schema(value_type = Exercise)]
+    pub exercise: ExerciseJson,
 }
 
 #[derive(Debug, Serialize, ToSchema)]

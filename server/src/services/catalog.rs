@@ -1,5 +1,6 @@
 //! The built-in exercises as rows of the `exercises` table, and as responses.
 
+use std::borrow::Cow;
 use std::collections::HashMap;
 use std::sync::LazyLock;
 
@@ -10,27 +11,24 @@ use sea_orm::{
     ColumnTrait, DatabaseConnection, DbErr, EntityTrait, IntoActiveModel, Iterable, QueryFilter,
 };
 use serde::Serialize;
+use serde_json::value::RawValue;
 use uuid::Uuid;
 
 use crate::catalog::get_catalog;
-use crate::contract::exercises::Exercise;
+use crate::contract::exercises::{ExerciseJson, serialize_exercise};
 use crate::entities::exercises::{Column, Entity, Model};
 
-static BUILT_IN_EXERCISES: LazyLock<HashMap<Uuid, Exercise>> = LazyLock::new(|| {
+static BUILT_IN_JSON: LazyLock<HashMap<Uuid, Box<RawValue>>> = LazyLock::new(|| {
     let exercises = get_catalog().exercises.iter();
     exercises
-        .map(|exercise| {
-            (
-                exercise.id,
-                build_catalog_row(exercise, DateTime::UNIX_EPOCH).into(),
-            )
-        })
+        .map(|exercise| build_catalog_row(exercise, DateTime::UNIX_EPOCH))
+        .map(|row| (row.id, serialize_exercise(row)))
         .collect()
 });
 
-/// Returns this release's built-in exercises by id. Reading them takes no query.
-pub fn get_built_in_exercises() -> &'static HashMap<Uuid, Exercise> {
-    &BUILT_IN_EXERCISES
+/// Returns an exercise of this release's catalog, without a query.
+pub fn find_built_in_json(id: Uuid) -> Option<ExerciseJson> {
+    BUILT_IN_JSON.get(&id).map(|json| Cow::Borrowed(&**json))
 }
 
 /// Inserts or updates each built-in exercise, and archives those that left the catalog, since

@@ -12,11 +12,11 @@ use sea_orm::{
 };
 use uuid::Uuid;
 
-use super::catalog::{build_catalog_row, get_built_in_exercises, get_variant_name};
+use super::catalog::{build_catalog_row, find_built_in_json, get_variant_name};
 use super::{access, accounts, media};
 use crate::auth::CurrentUser;
-use crate::catalog::find_catalog_exercise;
-use crate::contract::exercises::{Exercise, SaveExerciseRequest};
+use crate::catalog::{find_catalog_exercise, get_catalog};
+use crate::contract::exercises::{Exercise, ExerciseJson, SaveExerciseRequest, serialize_exercise};
 use crate::entities::exercises::{Column, Entity, Model};
 use crate::entities::users::Role;
 use crate::entities::{prescriptions, programs};
@@ -56,42 +56,55 @@ fn select_assigned_exercise_ids(user: CurrentUser) -> SelectStatement {
 pub async fn list_exercises(
     db: &impl ConnectionTrait,
     clinician_id: Uuid,
-) -> ApiResult<Vec<Cow<'static, Exercise>>> {
+) -> ApiResult<Vec<ExerciseJson>> {
     let own_rows = Entity::find()
         .filter(Column::OwnerId.eq(clinician_id))
         .filter(Column::ArchivedAt.is_null())
         .all(db)
         .await?;
-    let own = own_rows.into_iter().map(|row| Cow::Owned(row.into()));
-    let built_in = get_built_in_exercises().values().map(Cow::Borrowed);
-    let mut exercises: Vec<Cow<'static, Exercise>> = own.chain(built_in).collect();
-    exercises.sort_by_cached_key(|exercise| (exercise.name.to_lowercase(), exercise.id));
-    Ok(exercises)
+    let own = own_rows.iter().map(|row| (&row.name, row.id));
+    let built_in = get_catalog()
+        .exercises
+        .iter()
+        .map(|exercise| (&exercise.name, exercise.id));
+    let mut names_and_ids: Vec<(&String, Uuid)> = own.chain(built_in).collect();
+    names_and_ids.sort_by_cached_key(|(name, id)| (name.to_lowercase(), *id));
+    let ids: Vec<Uuid> = names_and_ids.into_iter().map(|(_, id)| id).collect();
+    serialize_exercises(&ids, own_rows)
 }
 
-/// Returns the exercise of each id, in the same order, with no check of visibility. Only those that
-/// are not in this release's catalog take a query.
+/// Returns the exercise of each id, with no check of visibility. Only those that are not in this
+/// release's catalog take a query.
 pub async fn load_exercises(
     db: &impl ConnectionTrait,
     ids: &[Uuid],
-) -> ApiResult<Vec<Cow<'static, Exercise>>> {
-    let built_in = get_built_in_exercises();
+) -> ApiResult<Vec<ExerciseJson>> {
     let stored_ids: Vec<Uuid> = ids
         .iter()
         .copied()
-        .filter(|id| !built_in.contains_key(id))
+        .filter(|id| find_built_in_json(*id).is_none())
         .collect();
-    let mut stored: HashMap<Uuid, Exercise> = HashMap::new();
-    if !stored_ids.is_empty() {
-        let select = Entity::find().filter(Column::Id.eq_any(stored_ids));
-        let rows = select.all(db).await?;
-        stored.extend(rows.into_iter().map(|row| (row.id, row.into())));
-    }
+    let stored_rows = if stored_ids.is_empty() {
+        Vec::new()
+    } else {
+        Entity::find()
+            .filter(Column::Id.eq_any(stored_ids))
+            .all(db)
+            .await?
+    };
+    serialize_exercises(ids, stored_rows)
+}
+
+/// Takes the exercise of each id from the catalog, or else from `stored_rows`.
+fn serialize_exercises(ids: &[Uuid], stored_rows: Vec<Model>) -> ApiResult<Vec<ExerciseJson>> {
+    let stored: HashMap<Uuid, ExerciseJson> = stored_rows
+        .into_iter()
+        .map(|row| (row.id, Cow::Owned(serialize_exercise(row))))
+        .collect();
     ids.iter()
         .map(|id| {
-            let exercise = built_in.get(id).map(Cow::Borrowed);
-            exercise
-                .or_else(|| stored.get(id).cloned().map(Cow::Owned))
+            find_built_in_json(*id)
+                .or_else(|| stored.get(id).cloned())
                 .ok_or_else(|| ApiError::not_found("exercise"))
         })
         .collect()

@@ -1,7 +1,5 @@
 //! Reads program versions with their prescriptions and exercises.
 
-use std::borrow::Cow;
-
 use sea_orm::sea_query::{Expr, SelectStatement};
 use sea_orm::{
     ColumnTrait, Condition, EntityTrait, ExprTrait, FromQueryResult, JoinType, QueryFilter,
@@ -13,7 +11,7 @@ use super::access::require_patient_access;
 use super::exercises::load_exercises;
 use super::sql::equals_literal;
 use crate::auth::BearerToken;
-use crate::contract::exercises::Exercise;
+use crate::contract::exercises::ExerciseJson;
 use crate::contract::programs::{Prescription, Program};
 use crate::entities::programs::{self, Column, ProgramStatus};
 use crate::entities::{prescriptions, users};
@@ -121,7 +119,7 @@ fn build_program(row: ProgramRow, prescriptions: Vec<Prescription>) -> Program {
 }
 
 fn build_prescription(
-    (prescription, exercise): (&prescriptions::Model, Cow<'static, Exercise>),
+    (prescription, exercise): (&prescriptions::Model, ExerciseJson),
 ) -> Prescription {
     Prescription {
         id: prescription.id,

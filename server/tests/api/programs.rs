@@ -2,6 +2,7 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::clinic::*;
+use crate::support::{assign_exercise, build_exercise_body, parse_id};
 
 #[tokio::test]
 async fn the_patient_reads_the_assigned_program_with_its_optional_fields() {
@@ -153,4 +154,49 @@ async fn a_start_date_is_fixed_once_it_has_passed() {
         response.expect_error(422, "validation_failed")["fields"],
         json!(["program.startDate"])
     );
+}
+
+#[tokio::test]
+async fn another_instance_reads_the_same_program() {
+    let clinic = Clinic::start_with_program().await;
+    let other_instance = clinic.app.start_second_instance().await;
+    let mut patient = other_instance.anonymous();
+    patient.token = clinic.patient.token.clone();
+
+    let active = patient
+        .get(&clinic.build_path("/program"))
+        .await
+        .expect_ok();
+
+    assert_eq!(active["program"], clinic.get_program().await);
+}
+
+#[tokio::test]
+async fn a_program_shows_the_latest_edit_of_a_custom_exercise() {
+    let clinic = Clinic::start().await;
+    let exercise = clinic.clinician.create_exercise(json!({})).await;
+    assign_exercise(&clinic.clinician, &clinic.patient, &exercise).await;
+
+    let path = format!("/exercises/{}", parse_id(&exercise["id"]));
+    let body = build_exercise_body(json!({ "name": "Renamed" }));
+    clinic.clinician.put(&path, body).await.expect_ok();
+
+    let program = clinic.get_program().await;
+    assert_eq!(program["prescriptions"][0]["exercise"]["name"], "Renamed");
+}
+
+#[tokio::test]
+async fn the_id_of_a_deleted_program_does_not_reveal_its_prescriptions() {
+    let clinic = Clinic::start_with_program().await;
+    let deleted = clinic.get_program().await;
+    let other_clinic = clinic.start_other_clinic().await;
+    clinic.patient.delete("/me").await.expect_ok();
+    let prescriptions = json!({ "prescriptions": [{ "dose": build_dose("heel-slide") }] });
+    let input = merge(other_clinic.build_program_input(), prescriptions);
+
+    let body = json!({ "id": deleted["id"], "program": input });
+    let path = other_clinic.build_path("/programs");
+    let program = other_clinic.clinician.post(&path, body).await.expect_ok();
+
+    assert_eq!(pluck(&program["prescriptions"], "order"), json!([0]));
 }
