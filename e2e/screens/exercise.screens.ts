@@ -70,6 +70,10 @@ test("add to a program", async ({ api, openApp, capture }) => {
   await capture(page, "add-to-program-full");
   await page.getByLabel("Search patients").last().fill("nobody");
   await capture(page, "add-to-program-no-match");
+  await page.getByLabel("Search patients").last().fill("Jonas");
+  await page.getByRole("button", { name: "Jonas Weber" }).last().click();
+  await waitForHeading(page, "Edit program");
+  await capture(page, "add-to-program-builder");
 
   const emptyPage = await openApp(await api.createClinician());
   await openPatientChoice(emptyPage);

@@ -82,6 +82,7 @@ test("session with a long name and no picture", async ({ api, openApp, capture }
   await api.assignProgram(clinician, patient, { prescriptions: [{ exercise: name }] });
   const page = await openApp(patient);
   await pressButton(page, "Start session");
+  await capture(page, "session-intro-no-picture");
   await pressButton(page, "Start exercise");
   await freezeTimeAfter(page, 13_000);
   await capture(page, "session-long-name");

@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getCachedTempo } from "../../../api/figures";
+import type { BodySide, Exercise } from "../../../api/generated";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
 import { CueList } from "../../../components/CueList";
+import { ExerciseCues } from "../../../components/exercises/ExerciseCues";
 import { IconButton } from "../../../components/IconButton";
 import { PrecautionsBanner } from "../../../components/program/PrecautionsBanner";
 import { SectionLabel } from "../../../components/SectionLabel";
@@ -26,7 +28,6 @@ import { SessionFrame, type StageProps } from "./SessionFrame";
 export function IntroStage({ onExit }: StageProps): ReactElement {
   const { t } = useTranslation("session");
   const { dispatch } = useSessionStore();
-  const isCompact = useIsCompact();
   const { exercise, bodySide, note } = useSession(getPrescription);
   const outcome = useSession(({ state }) => getSavedOutcome(state));
   const precautions = useSession(({ program, state }) =>
@@ -45,14 +46,32 @@ export function IntroStage({ onExit }: StageProps): ReactElement {
       )}
       <PrecautionsBanner precautions={precautions} />
       {note ? <Banner icon="message-circle" title={t("intro.note")} message={note} /> : null}
-      <SessionDemo exercise={exercise} side={bodySide} minHeight={isCompact ? 150 : 200} />
+      <Instructions exercise={exercise} side={bodySide} />
+    </SessionFrame>
+  );
+}
+
+/** The demonstration and the set-up cues. Without a picture, the words describe the movement too. */
+function Instructions({
+  exercise,
+  side,
+}: {
+  exercise: Exercise;
+  side: BodySide | null;
+}): ReactElement {
+  const { t } = useTranslation("session");
+  const isCompact = useIsCompact();
+  if (!exercise.mediaId && !exercise.figureId) return <ExerciseCues exercise={exercise} />;
+  return (
+    <>
+      <SessionDemo exercise={exercise} side={side} minHeight={isCompact ? 150 : 200} />
       {exercise.setupCues.length > 0 && (
         <Card>
           <SectionLabel>{t("intro.setup")}</SectionLabel>
           <CueList cues={exercise.setupCues} />
         </Card>
       )}
-    </SessionFrame>
+    </>
   );
 }
 

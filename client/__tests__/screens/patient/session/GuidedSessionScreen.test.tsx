@@ -9,7 +9,7 @@ import { playHaptic } from "../../../../services/haptics";
 import { speakCue } from "../../../../services/speech";
 import { emitAppState } from "../../../support/appState";
 import { buildUser } from "../../../support/builders";
-import { ANIMATION } from "../../../support/exerciseBuilders";
+import { ANIMATION, buildExercise } from "../../../support/exerciseBuilders";
 import { mockApi } from "../../../support/mockApi";
 import { mockFigures } from "../../../support/mockFigures";
 import { renderScreen } from "../../../support/render";
@@ -82,6 +82,11 @@ beforeEach(() => {
   jest.clearAllMocks();
   mockFigures();
   mockRecordRoutes(user);
+});
+
+it("introduces an exercise without a picture with its performance cues", async () => {
+  await renderSession([{ exercise: buildExercise({ figureId: null }) }]);
+  expect(screen.getByText("Slide it back slowly.")).toBeOnTheScreen();
 });
 
 describe("run", () => {
