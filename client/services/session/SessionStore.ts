@@ -1,5 +1,3 @@
-import { randomUUID } from "expo-crypto";
-
 import {
   applySessionEvent,
   type ActiveSession,
@@ -18,6 +16,7 @@ import {
 } from "../../lib/session/sessionState";
 import { buildLogWrite, buildSessionWrite } from "../../lib/session/sessionWrites";
 import type { Outcome, Write } from "../../lib/writes";
+import { generateTimeOrderedId } from "../ids";
 import { Store } from "../Store";
 import type { SessionStorage } from "./sessionStorage";
 
@@ -56,7 +55,12 @@ export class SessionStore extends Store<SessionSnapshot> {
     return this.runCommit(async () => {
       if (this.getOpenSession()) return;
       const exerciseCount = program.prescriptions.length;
-      const state = createSessionState(exerciseCount, scheduledDate, Date.now(), randomUUID);
+      const state = createSessionState(
+        exerciseCount,
+        scheduledDate,
+        Date.now(),
+        generateTimeOrderedId,
+      );
       await this.dependencies.storage.saveSession({ program, state });
       this.publishSession({ program, state });
     });

@@ -58,6 +58,11 @@ it("queues the session and its log when the log is saved, before Finish", async 
   ]);
 });
 
+it("gives the session and its logs time-ordered ids", async () => {
+  await logExercise(await beginSession());
+  expect(writes.map(({ id }) => id.split("-")[2][0])).toEqual(["7", "7"]);
+});
+
 it("dates a session that runs from Monday 23:55 to 00:10 on Monday", async () => {
   jest.setSystemTime(Date.parse("2027-03-01T23:55:00Z"));
   const store = await beginSession([{}]);
