@@ -4,7 +4,14 @@ import type { Page } from "@playwright/test";
 
 import type { Exercise } from "../../client/api/generated";
 import { getDateInZone } from "../../client/lib/timeZones";
-import { failRequests, openTab, pressButton, setOffline, stallRequests } from "../support/app";
+import {
+  failRequests,
+  openTab,
+  pressButton,
+  scrollToTop,
+  setOffline,
+  stallRequests,
+} from "../support/app";
 import { recordSession } from "../support/history";
 import { expect, test } from "../support/screens";
 import { LONG_NOTE, refetchStaleData } from "../support/screenStates";
@@ -15,7 +22,7 @@ const SESSION_REQUEST = /\/sessions\/[^/]+$/;
 async function openSession(page: Page, name: RegExp = /of \d+ exercises/) {
   await openTab(page, "Progress");
   await page.getByRole("button", { name }).first().click();
-  await expect(page.getByText("Average effort")).toBeVisible();
+  await expect(page.getByText(/exercises done$/)).toBeVisible();
 }
 
 /** The screen requests a session by its id only once the loaded history no longer has it. */
@@ -24,7 +31,7 @@ async function removeFromHistory(page: Page) {
     route.fulfill({ headers: CORS_HEADERS, json: { items: [], nextCursor: null } }),
   );
   await refetchStaleData(page);
-  await expect(page.getByText("Average effort")).toBeHidden();
+  await expect(page.getByText(/exercises done$/)).toBeHidden();
 }
 
 test("Session detail", async ({ api, openApp, capture }) => {
@@ -32,6 +39,7 @@ test("Session detail", async ({ api, openApp, capture }) => {
   await openSession(page);
   await capture(page, "session-detail-full");
   await setOffline(page, true);
+  await scrollToTop(page.getByRole("heading", { name: "Exercises", exact: true }));
   await capture(page, "session-detail-offline");
 });
 

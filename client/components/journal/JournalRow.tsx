@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { JournalEntry } from "../../api/generated";
 import { Spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import { formatDateTime } from "../../lib/dateFormat";
 import type { CalendarDate } from "../../lib/dates";
 import { JOURNAL_SCORE_KINDS } from "../../lib/journal";
@@ -23,11 +24,12 @@ interface JournalRowProps {
 
 export function JournalRow({ entry, timeZone, today, onEdit }: JournalRowProps): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
+  const hasLargeText = useHasLargeText();
   const dateTime = formatDateTime(entry.createdAt, timeZone, today);
   return (
     <View style={styles.row}>
-      <View style={styles.header}>
-        <View style={styles.heading}>
+      <View style={hasLargeText ? styles.stackedHeader : styles.header}>
+        <View style={[styles.heading, !hasLargeText && styles.fill]}>
           <Text variant="bodyStrong">{dateTime}</Text>
           <SyncStateLabel recordId={entry.id} hideWhenSent={!onEdit} />
         </View>
@@ -42,9 +44,12 @@ export function JournalRow({ entry, timeZone, today, onEdit }: JournalRowProps):
           />
         )}
       </View>
-      <View style={styles.scores}>
+      {/* One row or one column: bars of different widths could not be compared. */}
+      <View style={hasLargeText ? styles.scoreColumn : styles.scoreRow}>
         {JOURNAL_SCORE_KINDS.map((kind) => (
-          <ScoreMeter key={kind} kind={kind} value={entry[kind]} />
+          <View key={kind} style={!hasLargeText && styles.fill}>
+            <ScoreMeter kind={kind} value={entry[kind]} />
+          </View>
         ))}
       </View>
       {entry.notes ? <Text>{entry.notes}</Text> : null}
@@ -55,6 +60,9 @@ export function JournalRow({ entry, timeZone, today, onEdit }: JournalRowProps):
 const styles = StyleSheet.create({
   row: { padding: ROW_PADDING, gap: Spacing.md },
   header: { flexDirection: "row", alignItems: "center", gap: Spacing.md },
-  heading: { flex: 1, gap: 2 },
-  scores: { flexDirection: "row", flexWrap: "wrap", columnGap: Spacing.lg, rowGap: Spacing.sm },
+  stackedHeader: { alignItems: "flex-start", gap: Spacing.sm },
+  heading: { gap: 2 },
+  fill: { flex: 1 },
+  scoreRow: { flexDirection: "row", alignItems: "flex-end", gap: Spacing.md },
+  scoreColumn: { gap: Spacing.sm },
 });

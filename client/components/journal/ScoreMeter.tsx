@@ -5,12 +5,9 @@ import { View } from "react-native";
 import { MAX_SCORE, SCORE_COLOR_TOKENS, type ScoreKind } from "../../constants/scores";
 import { Radius, Spacing } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/createThemedStyles";
-import { useFontScale } from "../../hooks/useFontScale";
 import { useTheme } from "../../hooks/useTheme";
 import { isHighPain } from "../../lib/pain";
 import { Text } from "../Text";
-
-const MIN_WIDTH = 72;
 
 interface ScoreMeterProps {
   kind: ScoreKind;
@@ -21,7 +18,6 @@ interface ScoreMeterProps {
 export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
   const { colors } = useTheme();
-  const fontScale = useFontScale();
   const styles = useStyles();
   const name = t(`common:scores.${kind}.name`);
   const isAlertScore = kind === "pain" && isHighPain(value);
@@ -31,7 +27,7 @@ export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
       accessible
       role="img"
       aria-label={t("row.score", { name, value, max: MAX_SCORE })}
-      style={[styles.meter, { flexBasis: MIN_WIDTH * fontScale }]}
+      style={styles.meter}
     >
       <View style={styles.labels}>
         <Text variant="secondary">{name}</Text>
@@ -52,8 +48,8 @@ export function ScoreMeter({ kind, value }: ScoreMeterProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  meter: { flexGrow: 1, gap: Spacing.xs },
-  labels: { flexDirection: "row", alignItems: "baseline", gap: Spacing.sm },
+  meter: { gap: Spacing.xs },
+  labels: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
   track: { height: 5, borderRadius: Radius.pill, backgroundColor: colors.controlFill },
   bar: { height: "100%", borderRadius: Radius.pill },
 }));

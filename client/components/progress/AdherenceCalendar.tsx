@@ -10,7 +10,7 @@ import type { CalendarDate } from "../../lib/dates";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { DayGrid } from "./DayGrid";
-import { DayMarker } from "./DayMarker";
+import { DayMarker, MAX_CALENDAR_FONT_SCALE } from "./DayMarker";
 
 const LEGEND_STATES = ["done", "missed", "due", "upcoming", "extra"] as const;
 const LEGEND_MARKER_SIZE = 14;
@@ -37,7 +37,13 @@ export function AdherenceCalendar({ facts, today }: AdherenceCalendarProps): Rea
           disabled={!hasEarlierPage}
           onPress={() => setPageIndex(pageIndex + 1)}
         />
-        <Text variant="secondaryStrong" align="center" aria-live="polite" style={styles.range}>
+        <Text
+          variant="secondaryStrong"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+          style={styles.range}
+        >
           {t("dates.range", {
             from: formatShortDate(firstDate),
             to: formatShortDate(lastDate, today),

@@ -11,6 +11,7 @@ import { PainBadge } from "../../components/PainBadge";
 import { RowNote } from "../../components/RowNote";
 import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import { describeDose, formatDoseDetails } from "../../lib/dose";
 import { formatScores, formatSkip } from "../../lib/outcomeFormat";
 
@@ -22,6 +23,7 @@ interface LogRowProps {
 
 export function LogRow({ log, exercise }: LogRowProps): ReactElement {
   const { t } = useTranslation("progress");
+  const hasLargeText = useHasLargeText();
   const skipLabel = formatSkip(log.skipReason);
   const labelParts = [
     log.exerciseName,
@@ -35,10 +37,12 @@ export function LogRow({ log, exercise }: LogRowProps): ReactElement {
       <ListRow
         title={log.exerciseName}
         leading={
-          <ExerciseThumbnail
-            {...(exercise ? { exercise } : { exerciseId: log.exerciseId })}
-            side={log.bodySide}
-          />
+          !hasLargeText && (
+            <ExerciseThumbnail
+              {...(exercise ? { exercise } : { exerciseId: log.exerciseId })}
+              side={log.bodySide}
+            />
+          )
         }
         accessibilityLabel={labelParts.filter(Boolean).join(", ")}
         trailing={log.completed && <Icon name="check-circle" color="accent" />}

@@ -55,7 +55,7 @@ export function SessionSummaryCard({
 
   return (
     <Card>
-      <View>
+      <View style={styles.heading}>
         {patientName ? <Text variant="label">{patientName}</Text> : null}
         <View style={styles.row}>
           <Text role="heading" variant="title">
@@ -80,9 +80,11 @@ export function SessionSummaryCard({
         />
         {isUncounted && <Text variant="secondary">{t("session.notCounted")}</Text>}
       </View>
-      <View style={styles.scores}>
-        <ScoreStats rpe={rpe} pain={pain} />
-      </View>
+      {session.logs.length > 0 && (
+        <View style={styles.scores}>
+          <ScoreStats rpe={rpe} pain={pain} />
+        </View>
+      )}
     </Card>
   );
 }
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: Spacing.md,
   },
+  heading: { gap: 2 },
   completion: { gap: Spacing.sm },
   scores: { flexDirection: "row", flexWrap: "wrap", columnGap: Spacing.xxl, rowGap: Spacing.sm },
 });

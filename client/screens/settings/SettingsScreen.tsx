@@ -10,6 +10,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import type { StackScreenProps } from "../../navigation/routes";
 import { AccountSection } from "./AccountSection";
 import { ClinicianSection } from "./ClinicianSection";
@@ -22,6 +23,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
   const { t } = useTranslation("settings");
   const queryClient = useQueryClient();
   const { displayName, email, role } = useCurrentUser();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Screen
@@ -38,7 +40,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
               <Text variant="secondary">{email}</Text>
             </>
           }
-          leading={<Avatar name={displayName} />}
+          leading={!hasLargeText && <Avatar name={displayName} />}
           trailing={
             <Icon name="edit-2" size={18} color="textSubtle" accessibilityLabel={t("name.edit")} />
           }
