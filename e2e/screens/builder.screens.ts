@@ -10,11 +10,11 @@ import {
   setOffline,
   waitForRequestState,
 } from "../support/app";
-import { openBuilder } from "../support/library";
+import { findFigures, openBuilder } from "../support/library";
 import { expect, test } from "../support/screens";
 
 function waitForThumbnail(page: Page, name: RegExp) {
-  return expect(page.getByRole("button", { name }).locator("svg").first()).toBeVisible();
+  return expect(findFigures(page.getByRole("button", { name })).first()).toBeVisible();
 }
 
 test("the builder's pickers", async ({ api, openApp, capture }) => {
