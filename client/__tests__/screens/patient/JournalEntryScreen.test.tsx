@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { journalKeys } from "../../../api/journal";
-import { progressArea } from "../../../navigation/screens/progress";
+import { progressArea } from "../../../navigation/areas/progress";
 import { JournalScreen } from "../../../screens/patient/journal/JournalScreen";
 import { JournalEntryScreen } from "../../../screens/patient/journalEntry/JournalEntryScreen";
 import { readJournalDraft } from "../../../services/journalDraftStore";
