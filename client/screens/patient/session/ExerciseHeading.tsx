@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { Size, Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession } from "../../../hooks/useSessionStore";
 import { describeDose, formatDoseDetails } from "../../../lib/dose";
@@ -25,7 +26,8 @@ export function ExerciseHeading({ isDoseInWords = false }: ExerciseHeadingProps)
   const programId = useSession(({ program }) => program.id);
   const prescription = useSession(getPrescription);
   const { name } = prescription.exercise;
-  const isSmall = useIsCompact() || name.length > MAX_TITLE_LENGTH;
+  const hasLargeText = useHasLargeText();
+  const isSmall = useIsCompact() || hasLargeText || name.length > MAX_TITLE_LENGTH;
 
   return (
     <View style={styles.row}>

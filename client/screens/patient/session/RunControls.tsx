@@ -6,6 +6,7 @@ import { Button } from "../../../components/Button";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { IconButton } from "../../../components/IconButton";
 import { Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { isBreak, type Phase } from "../../../lib/exerciseTimeline";
@@ -34,8 +35,9 @@ function listActions(breakPhase: Phase | null, isPaused: boolean): [Action, Acti
 export function RunControls(): ReactElement {
   const { t } = useTranslation("session");
   const { dispatch } = useSessionStore();
-  // A short screen needs the second row's height for the figure.
-  const isSingleRow = useIsCompact();
+  const hasLargeText = useHasLargeText();
+  // A short screen or large text needs the other rows' height for the figure and the timer.
+  const isSingleRow = useIsCompact() || hasLargeText;
   const isPaused = useSession(({ state }) => getRun(state)?.pausedAt !== null);
   const breakPhase = useSession((session) => {
     const step = getCurrentStep(session);

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/Text";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession } from "../../../hooks/useSessionStore";
 import { isBreak, type Phase, type Step } from "../../../lib/exerciseTimeline";
@@ -46,17 +47,21 @@ export function RunStage({ onExit }: StageProps): ReactElement {
 function RunContent(): ReactElement | null {
   const run = useSession(({ state }) => getRun(state));
   const step = useSession(getCurrentStep);
+  // Large text makes the stage scroll, and the timer is the part that must stay in view.
+  const isTimerFirst = useHasLargeText();
   if (!run || !step) return null;
+  const demo = <RunDemo run={run} step={step} minHeight={isTimerFirst ? 200 : 90} />;
+  const timer = <RunTimer run={run} step={step} />;
   return (
     <>
-      <RunDemo run={run} step={step} />
+      {isTimerFirst ? timer : demo}
       <RunCaption step={step} />
-      <RunTimer run={run} step={step} />
+      {isTimerFirst ? demo : timer}
     </>
   );
 }
 
-function RunDemo({ run, step }: RunProps): ReactElement {
+function RunDemo({ run, step, minHeight }: RunProps & { minHeight: number }): ReactElement {
   const { t } = useTranslation("session");
   const { exercise } = useSession(getPrescription);
   const [from, to] = POSE_RANGES[step.phase];
@@ -67,7 +72,7 @@ function RunDemo({ run, step }: RunProps): ReactElement {
       side={step.side}
       progress={progress}
       isVideoPaused={run.pausedAt !== null || isBreak(step)}
-      minHeight={90}
+      minHeight={minHeight}
       label={step.side && t(`run.side.${step.side}`)}
     />
   );

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { AccessibilityInfo } from "react-native";
 
+import * as fontScale from "../../../../hooks/useFontScale";
 import * as exerciseHeading from "../../../../screens/patient/session/ExerciseHeading";
 import { GuidedSessionScreen } from "../../../../screens/patient/session/GuidedSessionScreen";
 import { useRunProgress } from "../../../../screens/patient/session/useRunProgress";
@@ -164,6 +165,18 @@ describe("run", () => {
   ])("for a log with completed %s, offers %s", async (completed, name) => {
     await renderSession(undefined, [buildLogEvent({ completed }), { type: "previous" }]);
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [false, /^Demonstration/],
+    [true, /^Get ready/],
+  ])("with large text %s, shows %s first", async (hasLargeText, expectedName) => {
+    const spy = jest.spyOn(fontScale, "useHasLargeText").mockReturnValue(hasLargeText);
+    await renderSession();
+    await pressButton("Start exercise");
+    const [first] = screen.getAllByLabelText(/^(Demonstration|Get ready)/);
+    expect(first).toHaveAccessibleName(expectedName);
+    spy.mockRestore();
   });
 
   it("offers more rest and skip rest after Set done", async () => {
