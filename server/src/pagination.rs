@@ -2,7 +2,10 @@
 
 use chrono::{DateTime, Utc};
 use garde::Validate;
-use sea_orm::{ColumnTrait, Condition, QueryFilter, QueryOrder, QuerySelect};
+use sea_orm::sea_query::{Expr, ExprTrait, Func};
+use sea_orm::{
+    ColumnTrait, Condition, EntityTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait, Select,
+};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
@@ -96,6 +99,27 @@ impl PageQuery {
             .order_by_desc(time_column)
             .order_by_desc(id_column)
             .limit(u64::from(self.page_size()) + 1)
+    }
+
+    /// Matches the rows of `select` that are new enough to be on this page. An index that ends in
+    /// `time_column` answers this alone, so a query that merges several ranges of that index reads
+    /// only a page of rows from the table.
+    pub fn build_time_bound<E: EntityTrait>(
+        &self,
+        select: Select<E>,
+        time_column: E::Column,
+    ) -> Expr {
+        let before_cursor = self.cursor.map(|cursor| time_column.lt(cursor.time));
+        let time_after_page = select
+            .select_only()
+            .column(time_column)
+            .filter(Condition::all().add_option(before_cursor))
+            .order_by_desc(time_column)
+            .offset(u64::from(self.page_size()))
+            .limit(1)
+            .into_query();
+        let bound = Func::coalesce([time_after_page.into(), Expr::cust("'-infinity'")]);
+        time_column.into_expr().gte(bound)
     }
 
     /// Builds the page from the rows of a query that went through [`Self::apply`].

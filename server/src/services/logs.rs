@@ -101,8 +101,16 @@ pub async fn list_prescription_logs(
     prescription_key: Uuid,
     query: &PageQuery,
 ) -> ApiResult<Page<ExerciseLog>> {
+    let has_key = prescriptions::Column::PrescriptionKey.eq(prescription_key);
+    let history = exercise_logs::Entity::find()
+        .join(
+            JoinType::InnerJoin,
+            exercise_logs::Relation::Prescription.def(),
+        )
+        .filter(has_key.clone());
     let select = select_logs()
-        .filter(prescriptions::Column::PrescriptionKey.eq(prescription_key))
+        .filter(has_key)
+        .filter(query.build_time_bound(history, Column::LoggedAt))
         .filter(Column::PatientId.eq(patient_id));
     let logs: Vec<ExerciseLog> = query
         .apply(select, Column::LoggedAt, Column::Id)

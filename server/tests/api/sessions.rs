@@ -213,6 +213,31 @@ async fn the_history_of_a_prescription_spans_versions() {
 }
 
 #[tokio::test]
+async fn pages_hold_each_log_of_a_prescription_once_even_with_equal_times() {
+    let clinic = Clinic::start_with_program().await;
+    for (pain, delay_minutes) in [(0, 0), (1, 1), (2, 0), (3, 0), (4, 1), (5, 1)] {
+        clinic.app.clock.advance(TimeDelta::minutes(delay_minutes));
+        let session = clinic.start_session().await;
+        let log = clinic.save_log(&session, 0, json!({ "pain": pain })).await;
+        log.expect_ok();
+    }
+    let key = parse_id(&clinic.get_program().await["prescriptions"][0]["prescriptionKey"]);
+    let path = format!("/prescriptions/{key}/logs");
+
+    let mut page = clinic.read(&format!("{path}?limit=1")).await;
+    let mut logs = vec![page["items"][0].clone()];
+    while let Some(cursor) = page["nextCursor"].as_str() {
+        page = clinic
+            .read(&format!("{path}?limit=1&cursor={cursor}"))
+            .await;
+        logs.push(page["items"][0].clone());
+    }
+
+    assert_eq!(logs.len(), 6);
+    assert_eq!(json!(logs), clinic.read(&path).await["items"]);
+}
+
+#[tokio::test]
 async fn pages_hold_each_session_once_even_with_equal_start_times() {
     let clinic = Clinic::start_with_program().await;
     let mut expected = Vec::new();
