@@ -57,6 +57,10 @@ test("a new program", async ({ api, openApp, capture }) => {
   for (const name of ["Monday", "Wednesday", "Friday"]) {
     await page.getByRole("checkbox", { name }).click();
   }
+  await pressButton(page, /^Starts /);
+  await capture(page, "builder-start-date");
+  await pressButton(page, "Done");
+
   await pressButton(page, "Add exercises");
   for (const name of ["Heel Slide", "Glute Bridge", "Straight Leg Raise"]) {
     await page.getByLabel("Search exercises").fill(name);

@@ -15,7 +15,7 @@ import {
   waitForHeading,
   waitForRequestState,
 } from "../support/app";
-import { recordSession } from "../support/history";
+import { createPairWithLongHistory, recordSession } from "../support/history";
 import { expect, test } from "../support/screens";
 
 const CLINICIAN_NAME = "Dana Okafor";
@@ -135,6 +135,19 @@ for (const [state, interceptRequests] of REQUEST_STATES) {
     await waitForRequestState(page, state);
     await capture(page, `exercise-history-${state}`);
   });
+
+  // Only this route opens an exercise that is not already cached.
+  test(`exercise detail from its history, ${state}`, async ({ api, openApp, capture }) => {
+    const page = await openApp(await api.signInDemo(CLINICIAN_NAME), {
+      before: (newPage) => interceptRequests(newPage, /\/exercises(\/[^/]+)?$/),
+    });
+    await openPatient(page, "Helen Brandt");
+    await openFirstExercise(page);
+    await expect(page.getByRole("heading", { name: "Every log" })).toBeVisible();
+    await page.getByRole("button", { name: /×.*Helen/ }).click();
+    await waitForRequestState(page, state);
+    await capture(page, `exercise-detail-${state}`);
+  });
 }
 
 test("patient detail", async ({ api, openApp, capture }) => {
@@ -147,6 +160,20 @@ test("patient detail", async ({ api, openApp, capture }) => {
     await scrollToTop(page.getByRole("tab", { name: section }));
     await capture(page, `patient-detail-${section.toLowerCase()}`);
   }
+});
+
+test("patient detail over two years", async ({ api, clock, openApp, capture }) => {
+  const { clinician, patient } = await createPairWithLongHistory(api, clock);
+  const page = await openApp(clinician);
+  await openPatient(page, patient.user.displayName);
+  await expect(page.getByRole("button", { name: "Copy summary" })).toBeVisible();
+  await capture(page, "patient-detail-two-years");
+  await page.getByRole("radio", { name: "All" }).first().click();
+  await scrollToTop(page.getByRole("tab", { name: "Charts" }));
+  await capture(page, "patient-detail-two-years-charts");
+  await openTab(page, "Sessions");
+  await scrollToTop(page.getByRole("tab", { name: "Sessions" }));
+  await capture(page, "patient-detail-two-years-sessions");
 });
 
 test("exercise history", async ({ api, openApp, capture }) => {

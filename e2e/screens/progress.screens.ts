@@ -1,5 +1,3 @@
-import { addCalendarDays, listDates } from "../../client/lib/dates";
-import { getDateInZone } from "../../client/lib/timeZones";
 import {
   failRequests,
   openTab,
@@ -8,7 +6,7 @@ import {
   setOffline,
   stallRequests,
 } from "../support/app";
-import { recordSession } from "../support/history";
+import { createPairWithLongHistory } from "../support/history";
 import { expect, test } from "../support/screens";
 import { failRefetch } from "../support/screenStates";
 
@@ -70,18 +68,7 @@ test("Progress before the first session", async ({ api, openApp, capture }) => {
 });
 
 test("Progress over two years", async ({ api, clock, openApp, capture }) => {
-  const { clinician, patient } = await api.createLinkedPair();
-  const today = getDateInZone(clock.now(), patient.user.timeZone);
-  const startDate = addCalendarDays(today, -730);
-  const now = clock.now().toISOString();
-  await clock.set(`${startDate}T07:00:00Z`);
-  const program = await api.assignProgram(clinician, patient, { sessionsPerDay: 2 });
-  await clock.set(now);
-  for (const [index, date] of listDates(startDate, addCalendarDays(today, -1)).entries()) {
-    const pain = Math.round(4.5 - index / 240 + Math.sin(index / 25));
-    await recordSession(patient, program, date, [{ pain, rpe: pain + 1 + (index % 3) }]);
-  }
-
+  const { patient } = await createPairWithLongHistory(api, clock);
   const page = await openApp(patient);
   await openTab(page, "Progress");
   await expect(page.getByRole("img", { name: "730-day streak" })).toBeVisible();

@@ -23,7 +23,7 @@ interface OpenAppOptions extends BrowserContextOptions {
   before?: (page: Page) => Promise<unknown>;
 }
 
-interface TestClock {
+export interface TestClock {
   /** Moves the server and every open page to `time`. The clocks keep running from there. */
   set(time: string): Promise<void>;
   now(): Date;
