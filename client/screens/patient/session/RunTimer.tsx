@@ -10,6 +10,7 @@ import { useSession } from "../../../hooks/useSessionStore";
 import { isBreak, isRepetitionStart, type Step } from "../../../lib/exerciseTimeline";
 import { getPrescription } from "../../../lib/session/activeSession";
 import type { Run } from "../../../lib/session/exerciseRun";
+import { announceMessage } from "../../../services/screenReader";
 import { useRemainingSeconds } from "./useRemainingSeconds";
 import { useRunProgress } from "./useRunProgress";
 
@@ -70,15 +71,31 @@ function TimerReadout({ run, step, holdSeconds, ringSize }: TimerReadoutProps): 
   const value = isCountdown ? seconds : movementValue;
   const phase = t(isPaused ? "run.paused" : `run.phase.${step.phase}`);
   const fontSize = ringSize * (value < 100 ? 0.44 : 0.34);
+  const status = isCountdown ? t("run.timer.remaining", { phase, count: seconds }) : phase;
+  const announceStatus = (): void => announceMessage(status);
+
+  // A screen reader re-reads the focused element whenever its label changes, so the label is
+  // constant throughout a set, a break or a pause.
+  function getLabel(): string {
+    if (isPaused) return status;
+    if (isBreak(step)) return t("run.timer.break", { phase, count: run.durationMs / 1000 });
+    return holdSeconds > 0 ? t("run.timer.hold", { count: holdSeconds }) : t("run.timer.name");
+  }
 
   return (
     <View
       accessible
       role="timer"
-      accessibilityLabel={isCountdown ? t("run.timer", { phase, count: seconds }) : phase}
+      accessibilityLabel={getLabel()}
+      accessibilityHint={t("run.timer.hint")}
+      // A double tap arrives as onAccessibilityTap on iOS, and as the activate action on Android.
+      onAccessibilityTap={announceStatus}
+      accessibilityActions={[{ name: "activate", label: t("run.timer.action") }]}
+      onAccessibilityAction={announceStatus}
       style={styles.readout}
     >
       <Text
+        aria-hidden
         variant="label"
         color={isPaused || isBreak(step) ? "text" : "accent"}
         allowFontScaling={false}
@@ -87,6 +104,7 @@ function TimerReadout({ run, step, holdSeconds, ringSize }: TimerReadoutProps): 
         {phase}
       </Text>
       <Text
+        aria-hidden
         variant="numberLarge"
         color={isHoldIdle || isPaused ? "textSubtle" : "text"}
         allowFontScaling={false}
