@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 
 import type { ColorToken } from "../constants/palettes";
 import { Size, Spacing } from "../constants/theme";
+import { useHasLargeText } from "../hooks/useFontScale";
 import { useTheme } from "../hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
@@ -33,6 +34,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   size?: keyof typeof SIZE_METRICS;
+  /** Omitted when text is large, to leave its width to the label. */
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -53,6 +55,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { content, fill, border } = VARIANT_COLORS[variant];
   const { minHeight, fontSize } = SIZE_METRICS[size];
 
@@ -72,7 +75,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
-        icon && <Icon name={icon} size={fontSize + 2} color={content} />
+        icon && !hasLargeText && <Icon name={icon} size={fontSize + 2} color={content} />
       )}
       <Text
         variant="bodyStrong"

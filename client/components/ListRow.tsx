@@ -13,6 +13,8 @@ export interface ListRowProps {
   title: string;
   subtitle?: ReactNode;
   leading?: ReactNode;
+  /** Shown at the start of the row, or above the title when text is large. */
+  thumbnail?: ReactNode;
   icon?: IconName;
   trailing?: ReactNode;
   /** Shown at the end of the row, or under the subtitle when text is large. */
@@ -32,6 +34,7 @@ export function ListRow({
   title,
   subtitle,
   leading,
+  thumbnail,
   icon,
   trailing,
   badges,
@@ -49,8 +52,10 @@ export function ListRow({
   const content = (
     <>
       {leading}
+      {!hasLargeText && thumbnail}
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.body}>
+        {hasLargeText && thumbnail}
         <Text
           variant="bodyStrong"
           color={color}
@@ -85,7 +90,7 @@ export function ListRow({
       </View>
     );
   }
-  const hasElements = [leading, subtitle, badges, trailing].some(isValidElement);
+  const hasElements = [leading, thumbnail, subtitle, badges, trailing].some(isValidElement);
   const joinedTexts = hasElements ? undefined : [title, subtitle, value].filter(Boolean).join(", ");
   return (
     <PressableScale

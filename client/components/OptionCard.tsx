@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Radius, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
+import { useHasLargeText } from "../hooks/useFontScale";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
@@ -24,6 +25,7 @@ export function OptionCard({
   onPress,
 }: OptionCardProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <PressableScale
       role="radio"
@@ -38,7 +40,7 @@ export function OptionCard({
         variant={selected ? "accent" : "plain"}
         style={[styles.card, selected && styles.selectedCard]}
       >
-        {icon && (
+        {icon && !hasLargeText && (
           <View style={styles.icon}>
             <Icon name={icon} color={selected ? "accent" : "text"} />
           </View>

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Dimensions, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 
 import { BottomSheet } from "../../components/BottomSheet";
 import { Text } from "../../components/Text";
+import { setFontScale } from "../support/fontScale";
 import { renderScreen } from "../support/render";
 
 test.each([
@@ -25,7 +26,7 @@ test.each([
   [1, false],
   [2, true],
 ])("at font scale %d, the title scrolls with the content: %s", async (fontScale, expected) => {
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+  setFontScale(fontScale);
   await renderScreen(
     <BottomSheet visible title="Options" onClose={jest.fn()}>
       <Text>Content</Text>

@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 
 import { CountBadge } from "../../components/CountBadge";
 import { ListRow } from "../../components/ListRow";
+import { Text } from "../../components/Text";
+import { setFontScale } from "../support/fontScale";
 import { renderScreen } from "../support/render";
 
 function renderRow(fontScale) {
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+  setFontScale(fontScale);
   return renderScreen(<ListRow title="Reminder time" titleLines={1} value="18:00" />);
 }
 
@@ -22,6 +23,17 @@ test("at 200% the value stands under the whole title", async () => {
   const title = screen.getByText("Reminder time");
   expect(title.props.numberOfLines).toBeUndefined();
   expect(title.parent).toContainElement(screen.getByText("18:00"));
+});
+
+test.each([
+  [1, false],
+  [2, true],
+])("at font scale %d, the thumbnail is in the title's column: %s", async (fontScale, expected) => {
+  setFontScale(fontScale);
+  await renderScreen(<ListRow title="Heel Slide" thumbnail={<Text>Figure</Text>} />);
+  expect(screen.getByText("Figure").parent === screen.getByText("Heel Slide").parent).toBe(
+    expected,
+  );
 });
 
 test("a row of plain texts is labelled with them in order", async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Exercise } from "../../api/generated";
 import { Spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import { formatDoseDetails } from "../../lib/dose";
 import { formatChange, type DoseChange, type KeyedDose } from "../../lib/programDiff";
 import { Badge } from "../Badge";
@@ -30,13 +31,14 @@ export function PrescriptionRow({
   onPress,
 }: PrescriptionRowProps): ReactElement {
   const { t } = useTranslation("today");
+  const hasLargeText = useHasLargeText();
   const { exercise, bodySide, note } = prescription;
   const badges = isNew ? [t("program.new")] : changes.map(formatChange);
 
   return (
     <ListRow
       title={exercise.name}
-      leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
+      thumbnail={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
       subtitle={
         <>
           <View style={styles.details}>
@@ -46,7 +48,7 @@ export function PrescriptionRow({
             ))}
           </View>
           {note ? (
-            <Text variant="secondary" color="text" numberOfLines={2}>
+            <Text variant="secondary" color="text" numberOfLines={hasLargeText ? undefined : 2}>
               {t("program.note", { note })}
             </Text>
           ) : null}

@@ -6,6 +6,7 @@ import { useHasLargeText } from "../../hooks/useFontScale";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { Card } from "../Card";
 import { Text } from "../Text";
+import { Title } from "../Title";
 
 /** Longer titles take the smaller type, so that the action stays on the first screen. */
 const MAX_TITLE_LENGTH = 40;
@@ -16,7 +17,7 @@ interface ProgramHeroProps {
   subtitle: string;
   /** "accent" when the card asks for action now. */
   variant?: "accent" | "plain";
-  /** Stands beside the title, except on a small screen. */
+  /** Stands beside the title, except on a small screen or with large text. */
   trailing?: ReactNode;
   children?: ReactNode;
 }
@@ -39,15 +40,10 @@ export function ProgramHero({
           <Text variant="label" style={styles.eyebrow}>
             {eyebrow}
           </Text>
-          <Text
-            variant={hasLargeText || title.length > MAX_TITLE_LENGTH ? "heading" : "title"}
-            role="heading"
-          >
-            {title}
-          </Text>
+          <Title isSmall={title.length > MAX_TITLE_LENGTH}>{title}</Title>
           <Text color="textSubtle">{subtitle}</Text>
         </View>
-        {!isCompact && trailing}
+        {!isCompact && !hasLargeText && trailing}
       </View>
       {children}
     </Card>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import type { DayProgress } from "../../lib/adherence";
 import { formatWeekday } from "../../lib/dateFormat";
 import { type CalendarDate, DAYS_PER_WEEK, parseCalendarDate, WEEKDAYS } from "../../lib/dates";
@@ -19,6 +20,7 @@ interface DayGridProps {
 }
 
 export function DayGrid({ days, today, variant }: DayGridProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const weeks = Array.from({ length: days.length / DAYS_PER_WEEK }, (_, index) =>
     days.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),
   );
@@ -33,7 +35,7 @@ export function DayGrid({ days, today, variant }: DayGridProps): ReactElement {
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
             >
-              {formatWeekday(weekday, variant === "week" ? "short" : "narrow")}
+              {formatWeekday(weekday, variant === "week" && !hasLargeText ? "short" : "narrow")}
             </Text>
           </View>
         ))}

@@ -16,6 +16,7 @@ import { Card } from "../Card";
 import { Divider } from "../Divider";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
+import { Title } from "../Title";
 
 const APPEARANCES = {
   sent: { icon: "check-circle", color: "accent" },
@@ -63,9 +64,7 @@ export function HighPainNotice({ recordId, pain }: HighPainNoticeProps): ReactEl
 
   return (
     <>
-      <Text variant={isCompact ? "heading" : "title"} role="heading">
-        {t("highPain.score", { pain })}
-      </Text>
+      <Title isSmall={isCompact}>{t("highPain.score", { pain })}</Title>
       <Card variant="danger">
         <View style={styles.row}>
           <Icon name={icon} size={24} color={color} />

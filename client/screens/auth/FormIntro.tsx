@@ -2,14 +2,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../components/Text";
+import { Title } from "../../components/Title";
 import { Spacing } from "../../constants/theme";
 
 export function FormIntro({ heading, text }: { heading: string; text?: string }): ReactElement {
   return (
     <View style={styles.intro}>
-      <Text variant="title" role="heading">
-        {heading}
-      </Text>
+      <Title>{heading}</Title>
       {text ? <Text color="textSubtle">{text}</Text> : null}
     </View>
   );

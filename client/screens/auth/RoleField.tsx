@@ -30,6 +30,8 @@ export function RoleField({ control, onFocus }: RoleFieldProps): ReactElement {
 
   return (
     <View style={styles.column}>
+      {/* Above the options, because large text pushes their end out of view. */}
+      <FieldError message={fieldState.error?.message} />
       <View role="radiogroup" accessibilityLabel={t("signUp.roleLabel")} style={styles.column}>
         {ROLE_OPTIONS.map(({ role, icon }) => (
           <OptionCard
@@ -42,7 +44,6 @@ export function RoleField({ control, onFocus }: RoleFieldProps): ReactElement {
           />
         ))}
       </View>
-      <FieldError message={fieldState.error?.message} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { Logo } from "../../components/Logo";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { Spacing } from "../../constants/theme";
+import { useHasLargeText } from "../../hooks/useFontScale";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import type { StackScreenProps } from "../../navigation/routes";
 import { FeatureRow } from "./FeatureRow";
@@ -21,6 +22,8 @@ const FEATURES = [
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
+  const isInline = isCompact && !hasLargeText;
   return (
     <Screen
       footer={
@@ -37,9 +40,9 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
         </>
       }
     >
-      <View style={[styles.hero, isCompact && styles.compactHero]}>
+      <View style={[styles.hero, isInline && styles.inlineHero]}>
         <Logo size={isCompact ? 64 : 96} />
-        <View style={!isCompact && styles.centered}>
+        <View style={!isInline && styles.centered}>
           <Text
             variant={isCompact ? "title" : "display"}
             role="heading"
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: Spacing.lg,
   },
-  compactHero: { flexDirection: "row", flexWrap: "wrap", alignContent: "center", gap: Spacing.sm },
+  inlineHero: { flexDirection: "row", flexWrap: "wrap", alignContent: "center", gap: Spacing.sm },
   centered: { alignItems: "center" },
   features: { gap: Spacing.lg },
 });

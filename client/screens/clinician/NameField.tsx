@@ -25,7 +25,6 @@ export function NameField<Values extends { name: string }>({
       ref={ref}
       variant="title"
       multiline
-      maxFontSizeMultiplier={1.5}
       scrollEnabled={false}
       submitBehavior="blurAndSubmit"
       returnKeyType="done"

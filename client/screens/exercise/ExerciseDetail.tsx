@@ -11,7 +11,7 @@ import { DemoCard } from "../../components/exercises/DemoCard";
 import { ExerciseCues } from "../../components/exercises/ExerciseCues";
 import { RegionLabel } from "../../components/exercises/RegionLabel";
 import { PrecautionsBanner } from "../../components/program/PrecautionsBanner";
-import { Text } from "../../components/Text";
+import { Title } from "../../components/Title";
 import { Spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { AboutCard } from "./AboutCard";
@@ -44,9 +44,7 @@ export function ExerciseDetail({
   return (
     <>
       <View style={styles.heading}>
-        <Text variant="title" role="heading">
-          {exercise.name}
-        </Text>
+        <Title>{exercise.name}</Title>
         <RegionLabel region={exercise.region} detail={setup.filter(Boolean).join(" · ")} />
       </View>
       {isClinician && exercise.archived && <Banner icon="archive" message={t("detail.archived")} />}

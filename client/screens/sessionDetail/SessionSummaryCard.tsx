@@ -10,6 +10,7 @@ import { ScoreStats } from "../../components/progress/ScoreStats";
 import { ProgressBar } from "../../components/ProgressBar";
 import { SyncStateLabel } from "../../components/sync/SyncStateLabel";
 import { Text } from "../../components/Text";
+import { Title } from "../../components/Title";
 import { Spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useToday } from "../../hooks/useToday";
@@ -58,9 +59,7 @@ export function SessionSummaryCard({
       <View style={styles.heading}>
         {patientName ? <Text variant="label">{patientName}</Text> : null}
         <View style={styles.row}>
-          <Text role="heading" variant="title">
-            {formatDate(session.scheduledDate, today)}
-          </Text>
+          <Title>{formatDate(session.scheduledDate, today)}</Title>
           <Badge label={t(`status.${session.status}`)} {...STATUS_BADGES[session.status]} />
         </View>
         <Text>{program}</Text>

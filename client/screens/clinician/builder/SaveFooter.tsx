@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { getErrorMessage } from "../../../api/errorMessages";
 import { Banner } from "../../../components/Banner";
@@ -13,6 +14,8 @@ import type { ProgramSaveState } from "./useProgramSave";
 export function SaveFooter({ save }: { save: ProgramSaveState }): ReactElement {
   const { t } = useTranslation("builder");
   const hasLargeText = useHasLargeText();
+  // The footer rises with the keyboard, where a large hint would cover the focused field.
+  const isHintHidden = useKeyboardState(({ isVisible }) => isVisible) && hasLargeText;
   const { editor, patientName } = useBuilder();
   const [first, second, third] = listMissingFields(editor.values).map((field) =>
     t(`missing.${field}`),
@@ -24,8 +27,8 @@ export function SaveFooter({ save }: { save: ProgramSaveState }): ReactElement {
   return (
     <>
       {save.error && <Banner tone="danger" message={getErrorMessage(save.error)} />}
-      {hint && (
-        <Text variant="secondary" align="center" maxFontSizeMultiplier={1.5}>
+      {hint && !isHintHidden && (
+        <Text variant="secondary" align="center">
           {hint}
         </Text>
       )}

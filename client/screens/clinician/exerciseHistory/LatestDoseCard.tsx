@@ -39,7 +39,7 @@ export function LatestDoseCard({
         subtitle={t(item.isCurrent ? "exerciseHistory.prescribed" : "exerciseHistory.ended", {
           name: getFirstName(patient.displayName),
         })}
-        leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
+        thumbnail={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
         onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}
       />
     </Card>

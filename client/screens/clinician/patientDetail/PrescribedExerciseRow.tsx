@@ -36,7 +36,7 @@ export function PrescribedExerciseRow({
     <ListRow
       title={exercise.name}
       subtitle={subtitle}
-      leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
+      thumbnail={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
       badges={
         pain !== null && (
           <PainBadge pain={pain} accessibilityLabel={t("row.latestPain", { pain })} />

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
+import { Title } from "../../../components/Title";
 import { Size, Spacing } from "../../../constants/theme";
-import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession } from "../../../hooks/useSessionStore";
 import { describeDose, formatDoseDetails } from "../../../lib/dose";
@@ -26,15 +26,12 @@ export function ExerciseHeading({ isDoseInWords = false }: ExerciseHeadingProps)
   const programId = useSession(({ program }) => program.id);
   const prescription = useSession(getPrescription);
   const { name } = prescription.exercise;
-  const hasLargeText = useHasLargeText();
-  const isSmall = useIsCompact() || hasLargeText || name.length > MAX_TITLE_LENGTH;
+  const isSmall = useIsCompact() || name.length > MAX_TITLE_LENGTH;
 
   return (
     <View style={styles.row}>
       <View style={styles.titles}>
-        <Text variant={isSmall ? "heading" : "title"} role="heading">
-          {name}
-        </Text>
+        <Title isSmall={isSmall}>{name}</Title>
         <Text color="textSubtle" accessibilityLabel={describeDose(prescription)}>
           {isDoseInWords ? describeDose(prescription) : formatDoseDetails(prescription)}
         </Text>

@@ -11,7 +11,9 @@ import { SaveError } from "../../../components/SaveError";
 import { ScoreSlider } from "../../../components/ScoreSlider";
 import { Text } from "../../../components/Text";
 import { TextField } from "../../../components/TextField";
+import { Title } from "../../../components/Title";
 import { Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession, useSessionStore } from "../../../hooks/useSessionStore";
 import { getFirstName } from "../../../lib/names";
@@ -30,6 +32,7 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
   );
   const link = useMyLinkQuery().data;
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   if (!draft) return null;
 
   const { name } = exercise;
@@ -41,11 +44,9 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
   return (
     <SessionFrame onExit={onExit} footer={<RatingControls isCompleted={draft.completed} />}>
       <View style={styles.heading}>
-        <ExerciseThumbnail exercise={exercise} side={bodySide} />
+        {!hasLargeText && <ExerciseThumbnail exercise={exercise} side={bodySide} />}
         <View style={styles.titles}>
-          <Text variant={isCompact ? "heading" : "title"} role="heading">
-            {t(draft.completed ? "rating.title" : "skip.title")}
-          </Text>
+          <Title isSmall={isCompact}>{t(draft.completed ? "rating.title" : "skip.title")}</Title>
           <Text color="textSubtle">
             {draft.completed ? t("rating.setsDone", { name, count: sets }) : name}
           </Text>
@@ -74,7 +75,20 @@ export function RatingStage({ onExit }: StageProps): ReactElement | null {
         value={draft.note ?? ""}
         onChangeText={(note) => editDraft({ note })}
       />
+      {draft.completed && hasLargeText && <NextExercise />}
     </SessionFrame>
+  );
+}
+
+function NextExercise({ numberOfLines }: { numberOfLines?: number }): ReactElement {
+  const { t } = useTranslation("session");
+  const nextName = useSession(
+    ({ program, state }) => program.prescriptions[state.exerciseIndex + 1]?.exercise.name,
+  );
+  return (
+    <Text variant="secondary" align="center" numberOfLines={numberOfLines}>
+      {nextName ? t("rating.next", { name: nextName }) : t("rating.last")}
+    </Text>
   );
 }
 
@@ -82,18 +96,12 @@ function RatingControls({ isCompleted }: { isCompleted: boolean }): ReactElement
   const { t } = useTranslation("session");
   const store = useSessionStore();
   const save = useMutation({ mutationFn: () => store.saveLog() });
-  const nextName = useSession(
-    ({ program, state }) => program.prescriptions[state.exerciseIndex + 1]?.exercise.name,
-  );
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
       <SaveError visible={save.isError} />
-      {isCompleted && (
-        <Text variant="secondary" align="center" numberOfLines={1}>
-          {nextName ? t("rating.next", { name: nextName }) : t("rating.last")}
-        </Text>
-      )}
+      {isCompleted && !hasLargeText && <NextExercise numberOfLines={1} />}
       <ButtonRow>
         {!isCompleted && (
           <Button

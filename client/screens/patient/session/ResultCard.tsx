@@ -9,6 +9,7 @@ import { Divider } from "../../../components/Divider";
 import { ScoreStats } from "../../../components/progress/ScoreStats";
 import { Stat } from "../../../components/Stat";
 import { Text } from "../../../components/Text";
+import { Title } from "../../../components/Title";
 import { Spacing } from "../../../constants/theme";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { useToday } from "../../../hooks/useToday";
@@ -48,9 +49,9 @@ export function ResultCard({ session }: { session: ActiveSession }): ReactElemen
     <Card variant="accent">
       <View style={styles.hero}>
         <RewardRing fraction={fraction} isCelebrating={isCounting && !hasHighPain} />
-        <Text variant="title" role="heading" align="center">
+        <Title align="center">
           {t(`summary.title.${hasHighPain ? "highPain" : getTitleKey(fraction, isCounting)}`)}
-        </Text>
+        </Title>
         <Text variant="bodyLarge" color="textSubtle" align="center">
           {t("summary.exercises", { completedCount, count: exerciseCount })}
         </Text>

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Text } from "../../../components/Text";
-import { Fonts } from "../../../constants/theme";
+import { Fonts, Spacing } from "../../../constants/theme";
+import { useFontScale } from "../../../hooks/useFontScale";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { useSession } from "../../../hooks/useSessionStore";
 import { isBreak, isRepetitionStart, type Step } from "../../../lib/exerciseTimeline";
@@ -16,6 +17,8 @@ import { useRunProgress } from "./useRunProgress";
 
 const RING_SIZE = 196;
 const COMPACT_RING_SIZE = 128;
+/** The width of a two-digit counter at the default text size. */
+const MIN_COUNTER_WIDTH = 38;
 
 interface RunTimerProps {
   run: Run;
@@ -34,10 +37,16 @@ export function RunTimer({ run, step }: RunTimerProps): ReactElement {
   );
 }
 
+function useRingSize(): number {
+  const countersWidth = 2 * MIN_COUNTER_WIDTH * useFontScale();
+  const availableWidth = useWindowDimensions().width - 2 * Spacing.lg - countersWidth;
+  return Math.min(useIsCompact() ? COMPACT_RING_SIZE : RING_SIZE, availableWidth);
+}
+
 /** The ring fills while the patient moves, then empties over the hold, the return or the break. */
 function TimerRing({ run, step }: RunTimerProps): ReactElement {
   const { holdSeconds } = useSession(getPrescription);
-  const size = useIsCompact() ? COMPACT_RING_SIZE : RING_SIZE;
+  const size = useRingSize();
   const isAfterHold = step.phase === "release" && holdSeconds > 0;
   const isFilling = isRepetitionStart(step);
   const progress = useRunProgress(run, isFilling || isAfterHold ? 0 : 1, isFilling ? 1 : 0);

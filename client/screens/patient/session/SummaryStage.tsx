@@ -79,7 +79,7 @@ function OutcomeRow({ prescription, outcome }: OutcomeRowProps): ReactElement {
     <ListRow
       title={exercise.name}
       subtitle={subtitle}
-      leading={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
+      thumbnail={<ExerciseThumbnail exercise={exercise} side={bodySide} />}
       trailing={
         <Icon
           name={isCompleted ? "check-circle" : "minus-circle"}

@@ -14,7 +14,9 @@ import { FormTextField } from "../../../components/FormTextField";
 import { Illustration } from "../../../components/Illustration";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
+import { Title } from "../../../components/Title";
 import { Fonts, Spacing } from "../../../constants/theme";
+import { useHasLargeText } from "../../../hooks/useFontScale";
 import { useToast } from "../../../hooks/useToast";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { hasErrorCode } from "../../../lib/apiError";
@@ -33,6 +35,7 @@ export function LinkClinician({
   const { t } = useTranslation("today");
   const showToast = useToast();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const redeem = useRedeemInviteMutation();
   const schema = z.object({
     code: z.string().overwrite(normalizeCode).length(CODE_LENGTH, t("link.incomplete")),
@@ -57,9 +60,7 @@ export function LinkClinician({
       {children}
       <View style={styles.heading}>
         {!isCompact && <Illustration name="link" width={176} />}
-        <Text variant="title" role="heading" align="center">
-          {t("link.title")}
-        </Text>
+        <Title align="center">{t("link.title")}</Title>
         <Text color="textSubtle" align="center">
           {t("link.message")}
         </Text>
@@ -75,7 +76,7 @@ export function LinkClinician({
           autoCorrect={false}
           spellCheck={false}
           returnKeyType="done"
-          style={styles.code}
+          style={[styles.code, hasLargeText && styles.smallCode]}
         />
         {isCompact ? (
           <Text variant="secondary">{t("link.consent")}</Text>
@@ -102,4 +103,6 @@ const styles = StyleSheet.create({
     letterSpacing: 6,
     textAlign: "center",
   },
+  // At 200%, all six characters still fit the field on a 320-point screen.
+  smallCode: { fontSize: 22 },
 });

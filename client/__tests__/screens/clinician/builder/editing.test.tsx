@@ -1,7 +1,9 @@
 import { fireEvent, screen, userEvent, within } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { addCalendarDays } from "../../../../lib/dates";
 import { getDateInZone } from "../../../../lib/timeZones";
+import { setFontScale } from "../../../support/fontScale";
 import { pressControl } from "../../../support/formActions";
 import {
   ACTIVE_PROGRAM,
@@ -32,6 +34,29 @@ describe("a new program", () => {
 
     await pressControl("Monday", "checkbox");
     expect(getSaveButton()).toBeEnabled();
+  });
+
+  it.each([
+    [1, true, true],
+    [2, false, true],
+    [2, true, false],
+  ])(
+    "at font scale %d with the keyboard open %s, shows the Save hint: %s",
+    async (fontScale, isVisible, expected) => {
+      setFontScale(fontScale);
+      await useKeyboardState.withImplementation(
+        (select) => select({ isVisible }),
+        async () => {
+          await renderBuilder("new");
+          expect(screen.queryByText(/^To save/) !== null).toBe(expected);
+        },
+      );
+    },
+  );
+
+  it("scales the name to 200%", async () => {
+    await renderBuilder("new");
+    expect(screen.getByLabelText("Name")).toHaveProp("maxFontSizeMultiplier", 2);
   });
 
   it("does not accept spaces as a name", async () => {

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 
-import * as fontScale from "../../../../hooks/useFontScale";
 import * as exerciseHeading from "../../../../screens/patient/session/ExerciseHeading";
 import { GuidedSessionScreen } from "../../../../screens/patient/session/GuidedSessionScreen";
 import { useRunProgress } from "../../../../screens/patient/session/useRunProgress";
@@ -11,6 +10,7 @@ import { listAnnouncements } from "../../../support/announcements";
 import { emitAppState } from "../../../support/appState";
 import { buildUser } from "../../../support/builders";
 import { ANIMATION, buildExercise } from "../../../support/exerciseBuilders";
+import { setFontScale } from "../../../support/fontScale";
 import { mockApi } from "../../../support/mockApi";
 import { mockFigures } from "../../../support/mockFigures";
 import { renderScreen } from "../../../support/render";
@@ -175,16 +175,28 @@ describe("run", () => {
   });
 
   it.each([
-    [false, /^Demonstration/],
-    [true, /^Get ready/],
-  ])("with large text %s, shows %s first", async (hasLargeText, expectedName) => {
-    const spy = jest.spyOn(fontScale, "useHasLargeText").mockReturnValue(hasLargeText);
+    [1, /^Demonstration/],
+    [2, /^Get ready/],
+  ])("at font scale %d, shows %s first", async (fontScale, expectedName) => {
+    setFontScale(fontScale);
     await renderSession();
     await pressButton("Start exercise");
     const [first] = screen.getAllByLabelText(/^(Demonstration|Get ready)/);
     expect(first).toHaveAccessibleName(expectedName);
-    spy.mockRestore();
   });
+
+  it.each([
+    [1, 196],
+    [2, 176],
+  ])(
+    "at font scale %d and width 360, sizes the timer's digits for a ring of %d",
+    async (fontScale, ringSize) => {
+      setFontScale(fontScale, 360);
+      await renderSession();
+      await pressButton("Start exercise");
+      expect(screen.getByText("8", { hidden: true })).toHaveStyle({ fontSize: ringSize * 0.44 });
+    },
+  );
 
   it("offers more rest and skip rest after Set done", async () => {
     await startHold();
@@ -297,6 +309,18 @@ describe("screen reader", () => {
 });
 
 describe("rating", () => {
+  it.each([
+    [1, 1],
+    [2, undefined],
+  ])(
+    "at font scale %d, limits the next exercise's name to %s lines",
+    async (fontScale, expected) => {
+      setFontScale(fontScale);
+      await renderSession(undefined, FINISH_SETS);
+      expect(screen.getByText(/^Next: /).props.numberOfLines).toBe(expected);
+    },
+  );
+
   it("sends unset scores as null", async () => {
     await renderSession(undefined, FINISH_SETS);
     await pressButton("Save and continue");

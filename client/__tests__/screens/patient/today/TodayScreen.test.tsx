@@ -5,6 +5,7 @@ import { createQueueStorage } from "../../../../services/queue/queueStorage";
 import { buildFinishedSessionWrite } from "../../../support/adherenceFacts";
 import { emitAppState } from "../../../support/appState";
 import { buildUser } from "../../../support/builders";
+import { setFontScale } from "../../../support/fontScale";
 import { mockFigures } from "../../../support/mockFigures";
 import { buildErrorReply, mockApi } from "../../../support/mockApi";
 import { renderScreen } from "../../../support/render";
@@ -51,6 +52,12 @@ describe("with a program", () => {
     expect(await screen.findByText("3 × 10, hold 30 s")).toBeOnTheScreen();
     expect(screen.getByText("3 × 10 · right")).toBeOnTheScreen();
     expect(screen.getByText("No kneeling")).toBeOnTheScreen();
+  });
+
+  it("does not truncate a prescription's note at 200%", async () => {
+    setFontScale(2);
+    await renderToday({ program: buildSessionProgram([{ note: "Keep it small" }]) });
+    expect((await screen.findByText(/Keep it small/)).props.numberOfLines).toBeUndefined();
   });
 
   it("opens the guided session on Start session", async () => {
