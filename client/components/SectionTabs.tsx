@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { useRef, type ComponentRef, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import { TAB_ROLE } from "../constants/accessibility";
 import { Radius, Size, Spacing } from "../constants/theme";
 import { createThemedStyles } from "../hooks/createThemedStyles";
 import { useHasLargeText } from "../hooks/useFontScale";
+import { useIsMotionReduced } from "../hooks/useIsMotionReduced";
 import { useIsNarrow } from "../hooks/useIsNarrow";
 import { PressableScale } from "./PressableScale";
 import { Text } from "./Text";
@@ -26,9 +27,20 @@ export function SectionTabs<Value extends string>({
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrow();
+  const isMotionReduced = useIsMotionReduced();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const tabOffsets = useRef(new Map<Value, number>());
+
+  /** Scrolls the tab into view, with the end of the previous one beside it. */
+  function selectTab(value: Value): void {
+    const x = Math.max(0, (tabOffsets.current.get(value) ?? 0) - Size.touchTarget);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    onSelect(value);
+  }
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
@@ -44,7 +56,8 @@ export function SectionTabs<Value extends string>({
               aria-selected={isSelected}
               accessibilityLabel={label}
               haptic="selection"
-              onPress={() => onSelect(value)}
+              onLayout={({ nativeEvent }) => tabOffsets.current.set(value, nativeEvent.layout.x)}
+              onPress={() => selectTab(value)}
               style={[styles.tab, hasLargeText && styles.wideTab]}
             >
               <Text

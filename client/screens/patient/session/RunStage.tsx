@@ -35,10 +35,14 @@ interface RunProps {
 }
 
 export function RunStage({ onExit }: StageProps): ReactElement {
+  const isCompact = useIsCompact();
+  // On a short screen, a heading in large text would push the timer out of view.
+  const isHeadingLast = useHasLargeText() && isCompact;
   return (
     <SessionFrame onExit={onExit} footer={<RunControls />}>
-      <ExerciseHeading />
+      {!isHeadingLast && <ExerciseHeading />}
       <RunContent />
+      {isHeadingLast && <ExerciseHeading />}
     </SessionFrame>
   );
 }

@@ -191,12 +191,23 @@ describe("run", () => {
   ])(
     "at font scale %d and width 360, sizes the timer's digits for a ring of %d",
     async (fontScale, ringSize) => {
-      setFontScale(fontScale, 360);
+      setFontScale(fontScale, { width: 360 });
       await renderSession();
       await pressButton("Start exercise");
       expect(screen.getByText("8", { hidden: true })).toHaveStyle({ fontSize: ringSize * 0.44 });
     },
   );
+
+  it.each([
+    [844, /^3 sets of 10/],
+    [568, /^Get ready/],
+  ])("at font scale 2 and height %d, shows %s first", async (height, expectedName) => {
+    setFontScale(2, { height });
+    await renderSession();
+    await pressButton("Start exercise");
+    const [first] = screen.getAllByLabelText(/^(3 sets of 10|Get ready)/);
+    expect(first).toHaveAccessibleName(expectedName);
+  });
 
   it("offers more rest and skip rest after Set done", async () => {
     await startHold();
