@@ -4,7 +4,10 @@ jest.mock("../registerApp", () => ({ registerApp: jest.fn() }));
 jest.mock("../services/notifications", () => ({
   createNotificationService: () => "notifications",
 }));
-jest.mock("../services/crashReporter", () => ({ createCrashReporter: () => "crash reporter" }));
+jest.mock("../services/crashReporter", () => ({
+  createCrashReporter: () => "crash reporter",
+  reportUnhandledRejections: jest.fn(),
+}));
 
 function startApp(apiUrl) {
   jest.resetModules();
@@ -23,6 +26,12 @@ test("starts the app with the configured address and the real services", () => {
     mediaPicker: require("../services/mediaPicker").mediaPicker,
     DateTimePicker: require("../components/NativeDateTimePicker").NativeDateTimePicker,
   });
+});
+
+test("sends unhandled rejections to the crash reporter", () => {
+  startApp("https://api.example.com");
+  const { reportUnhandledRejections } = require("../services/crashReporter");
+  expect(reportUnhandledRejections).toHaveBeenCalledWith("crash reporter");
 });
 
 test.each([undefined, "http://api.example.com"])("refuses the API address %s", (apiUrl) => {

@@ -3,6 +3,14 @@ import Constants from "expo-constants";
 import { ApiError } from "../lib/apiError";
 import type { CrashReporter } from "./types";
 
+/** Declared in React Native's `flow/HermesInternalType.js`, but not in its TypeScript types. */
+interface HermesRuntime {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, reason: unknown): void;
+  }): void;
+}
+
 function describeError(error: unknown): string {
   if (error instanceof ApiError) return `ApiError ${error.code} ${error.status}`;
   return error instanceof Error ? error.name : typeof error;
@@ -23,6 +31,18 @@ function redactError(error: unknown, operation: string): Error {
   const redacted = new Error(`${operation}: ${describeError(error)}`);
   redacted.stack = [`Error: ${redacted.message}`, ...getStackFrames(error)].join("\n");
   return redacted;
+}
+
+/**
+ * React Native tracks the rejections of Hermes promises only in development, and Crashlytics
+ * tracks only those of the `promise` polyfill, which is not in use on Hermes.
+ */
+export function reportUnhandledRejections(crashReporter: CrashReporter): void {
+  const { HermesInternal: hermes } = globalThis as { HermesInternal?: HermesRuntime };
+  hermes?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_id, reason) => crashReporter.recordError(reason, "unhandledRejection"),
+  });
 }
 
 export function createCrashReporter(): CrashReporter {

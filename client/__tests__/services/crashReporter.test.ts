@@ -5,7 +5,7 @@ import { AxiosError } from "axios";
 import Constants from "expo-constants";
 
 import { parseErrorResponse } from "../../lib/apiError";
-import { createCrashReporter } from "../../services/crashReporter";
+import { createCrashReporter, reportUnhandledRejections } from "../../services/crashReporter";
 
 jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));
 jest.mock("@react-native-firebase/crashlytics", () => ({
@@ -62,4 +62,25 @@ test("a build without Firebase logs the redacted error instead", () => {
   expect(logError).toHaveBeenCalledWith(new Error("render: Error"));
   expect(recordError).not.toHaveBeenCalled();
   logError.mockRestore();
+});
+
+describe("an unhandled rejection", () => {
+  afterEach(() => delete globalThis.HermesInternal);
+
+  test("is reported with its type and without its message", () => {
+    const enablePromiseRejectionTracker = jest.fn();
+    globalThis.HermesInternal = { enablePromiseRejectionTracker };
+    reportUnhandledRejections(createCrashReporter());
+    const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.calls[0];
+
+    onUnhandled(1, new RangeError(PRIVATE_TEXT));
+
+    expect(allRejections).toBe(true);
+    expect(recordError.mock.calls[0][1].message).toBe("unhandledRejection: RangeError");
+    expect(dump(recordError.mock.calls)).not.toMatch(PRIVATE_PATTERN);
+  });
+
+  test("is not tracked on an engine other than Hermes", () => {
+    expect(() => reportUnhandledRejections(createCrashReporter())).not.toThrow();
+  });
 });
