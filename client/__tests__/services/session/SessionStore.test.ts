@@ -124,6 +124,14 @@ it("ends the session when Exit comes while a log is being saved", async () => {
   ]);
 });
 
+it("gives a commit its own result when the commit before it fails", async () => {
+  const store = await beginSession();
+  enqueueWrites.mockRejectedValueOnce(new Error("disk full"));
+  const results = await Promise.allSettled([logExercise(store), store.endSession()]);
+  expect(results.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
+  expect(writes.at(-1).body.status).toBe("partial");
+});
+
 it("keeps the draft when the queue cannot store it, and never reuses its revision", async () => {
   const store = await beginSession();
   enqueueWrites.mockRejectedValueOnce(new Error("disk full"));
