@@ -57,6 +57,27 @@ test("an edit made in time offline syncs days later", async ({ api, clock, openA
     .toMatchObject({ items: [{ notes: "Second version" }] });
 });
 
+test("an unsaved edit survives a restart", async ({ api, openApp }) => {
+  const patient = await api.createPatient();
+  await recordJournalEntry(patient, "2027-03-01T08:00:00Z", { notes: "First version" });
+  const page = await openApp(patient);
+  await openTab(page, "Journal");
+  await page.getByRole("button", { name: "Edit entry" }).click();
+  await page.getByRole("textbox", { name: "Notes" }).fill("Second version");
+
+  await page.reload();
+  await openTab(page, "Journal");
+  await pressButton(page, "Continue editing");
+  await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue("Second version");
+  await pressButton(page, "Save changes");
+
+  await expect
+    .poll(() => patient.get(`/patients/${patient.user.id}/journal`))
+    .toMatchObject({ items: [{ notes: "Second version" }] });
+  await expect(page.getByRole("button", { name: "New entry" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Continue editing" })).toHaveCount(0);
+});
+
 test("a deleted entry leaves the journal and the server", async ({ api, openApp }) => {
   const patient = await api.createPatient();
   await recordJournalEntry(patient, "2027-03-01T08:00:00Z");

@@ -1,6 +1,6 @@
 import { createContext } from "react";
 
-import type { User } from "../api/generated";
+import type { Role, User } from "../api/generated";
 import type { Credentials } from "../services/credentialStore";
 import type { Services } from "../services/types";
 
@@ -8,6 +8,7 @@ export type SignOutReason = "signOut" | "expired" | "deleted";
 
 export interface CleanUpContext {
   userId: string;
+  role: Role;
   reason: SignOutReason;
   services: Services;
 }

@@ -53,7 +53,7 @@ export function AuthProvider({ cleanUp, children }: AuthProviderProps): ReactEle
     const { user, reason } = state.previous;
     setAuthToken(null);
     pendingCleanUp.current = pendingCleanUp.current.then(() =>
-      cleanUp({ userId: user.id, reason, services }),
+      cleanUp({ userId: user.id, role: user.role, reason, services }),
     );
   }, [state, services, cleanUp]);
 

@@ -1,4 +1,11 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 
 import { useIsScreenReaderOn } from "../hooks/useIsScreenReaderOn";
 import { playHaptic } from "../services/haptics";
@@ -13,6 +20,8 @@ export interface ToastOptions {
   message: string;
   tone?: "neutral" | "success" | "error";
   action?: { label: string; onPress: () => void };
+  /** Runs while the toast is current, and returns the unsubscribe function. */
+  subscribeToDismissal?: (dismiss: () => void) => () => void;
 }
 
 /** Separate contexts, so that callers of `useToast` do not re-render when the toast changes. */
@@ -30,6 +39,8 @@ function getTimeoutMs({ action, tone }: ToastOptions, isScreenReaderOn: boolean)
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const isScreenReaderOn = useIsScreenReaderOn();
+
+  useLayoutEffect(() => toast?.subscribeToDismissal?.(() => setToast(null)), [toast]);
 
   useEffect(() => {
     if (!toast) return;

@@ -41,3 +41,7 @@ export function buildJournalInput(entry: JournalEntry | undefined): JournalFormI
     notes: entry?.notes ?? "",
   };
 }
+
+export function isSameJournalInput(first: JournalFormInput, second: JournalFormInput): boolean {
+  return journalInputSchema.keyof().options.every((field) => first[field] === second[field]);
+}

@@ -110,6 +110,24 @@ test("Journal: editing an entry", async ({ api, clock, openApp, capture }) => {
   await capture(page, "journal-entry-expired");
 });
 
+test("Journal: unfinished edit", async ({ api, clock, openApp, capture }) => {
+  const patient = await api.createPatient();
+  await recordJournalEntry(patient, clock.now().toISOString());
+  const page = await openApp(patient);
+  await openTab(page, "Journal");
+  await page.getByRole("button", { name: "Edit entry" }).click();
+  await page.getByRole("textbox", { name: "Notes" }).fill(LONG_NOTE);
+
+  await page.reload();
+  await openTab(page, "Journal");
+  await expect(page.getByRole("button", { name: "Continue editing" })).toBeVisible();
+  await capture(page, "journal-unfinished-edit");
+
+  await pressButton(page, "Continue editing");
+  await expect(page.getByText("We kept your unsaved changes")).toBeVisible();
+  await capture(page, "journal-entry-restored-edit");
+});
+
 test("Journal over two years", async ({ api, clock, openApp, capture }) => {
   const patient = await api.createPatient();
   const today = getDateInZone(clock.now(), patient.user.timeZone);

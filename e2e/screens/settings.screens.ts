@@ -76,6 +76,11 @@ test("Settings for a clinician", async ({ api, openApp, capture }) => {
   await openSettings(page);
   await capture(page, "settings-clinician");
 
+  await pressLastButton(page, "Sign out");
+  await capture(page, "settings-sign-out-clinician");
+  await pressLastButton(page, "Cancel");
+  await expect(page.getByRole("button", { name: "Cancel" })).toBeHidden();
+
   await pressLastButton(page, "Edit name");
   await capture(page, "settings-name");
   await pressLastButton(page, "Back");

@@ -27,6 +27,8 @@ interface RenderOptions {
   user?: User;
   /** The route params of the screen under test. */
   params?: object;
+  /** Rendered beside the navigator, so that it stays mounted when the screen closes. */
+  overlay?: ReactNode;
   services?: ReturnType<typeof createFakeServices>;
   /** Runs before the first render, for example to fill the cache. */
   prepareQueryClient?: (queryClient: ReturnType<typeof createQueryClient>) => void;
@@ -115,6 +117,7 @@ export async function renderScreen(
           {(props: object) => (isValidElement(screen) ? screen : createElement(screen, props))}
         </TestStack.Screen>
       </TestStack.Navigator>
+      {options.overlay}
     </NavigationContainer>,
     { wrapper: Providers },
   );

@@ -9,8 +9,9 @@ export const messagesArea: Area = {
   tabScreens: { Messages: MessagesScreen },
   stackScreens: [defineScreen({ name: "Thread", component: ThreadScreen })],
   backgroundTasks: [{ component: MessageListener }],
-  async cleanUp({ userId, reason }) {
-    if (reason !== "expired") await removeMessageDrafts(userId);
+  async cleanUp({ userId, role, reason }) {
+    // A clinician's drafts are about patients. A patient's are kept, like their queued writes.
+    if (role === "clinician" && reason !== "expired") await removeMessageDrafts(userId);
   },
 };
 

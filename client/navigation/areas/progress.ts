@@ -4,7 +4,6 @@ import { JournalEntryScreen } from "../../screens/patient/journalEntry/JournalEn
 import { HistoryPrefetch } from "../../screens/patient/progress/HistoryPrefetch";
 import { ProgressScreen } from "../../screens/patient/progress/ProgressScreen";
 import { SessionDetailScreen } from "../../screens/sessionDetail/SessionDetailScreen";
-import { writeJournalDraft } from "../../services/journalDraftStore";
 import { replaceReminders } from "../../services/reminderScheduler";
 import { type Area, defineScreen } from "../area";
 
@@ -24,11 +23,8 @@ export const progressArea: Area = {
     { component: ReminderSync, role: "patient" },
     { component: HistoryPrefetch, role: "patient" },
   ],
-  async cleanUp({ services, userId, reason }) {
-    await Promise.all([
-      // Runs after any update that was still scheduling reminders at sign-out.
-      replaceReminders(services.notifications, () => []),
-      reason !== "expired" && writeJournalDraft(userId, null),
-    ]);
+  async cleanUp({ services }) {
+    // Runs after any update that was still scheduling reminders at sign-out.
+    await replaceReminders(services.notifications, () => []);
   },
 };

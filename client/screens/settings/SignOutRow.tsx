@@ -2,12 +2,15 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSignOut } from "../../api/auth";
+import { Banner } from "../../components/Banner";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { ListRow } from "../../components/ListRow";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useUnsentRecordCount } from "../../hooks/useUnsentRecordCount";
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation("settings", { keyPrefix: "signOut" });
+  const { role } = useCurrentUser();
   const signOut = useSignOut();
   const unsentCount = useUnsentRecordCount();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -29,7 +32,9 @@ export function SignOutRow(): ReactElement {
         destructive={hasUnsentRecords}
         onConfirm={signOut}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        <Banner tone={role === "clinician" ? "warning" : "info"} message={t(`drafts.${role}`)} />
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,12 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { use } from "react";
+import { Text } from "react-native";
 
 import { journalKeys } from "../../../api/journal";
-import { progressArea } from "../../../navigation/areas/progress";
+import { RefusedWritesBanner } from "../../../components/sync/RefusedWritesBanner";
+import { ToastStateContext } from "../../../context/ToastContext";
 import { JournalScreen } from "../../../screens/patient/journal/JournalScreen";
 import { JournalEntryScreen } from "../../../screens/patient/journalEntry/JournalEntryScreen";
 import { readJournalDraft } from "../../../services/journalDraftStore";
-import { createFakeServices } from "../../support/fakeServices";
 import { fillFields, pressButton } from "../../support/formActions";
 import { buildJournalEntry, buildPage } from "../../support/historyBuilders";
 import { buildErrorReply, mockApi } from "../../support/mockApi";
@@ -29,12 +31,12 @@ async function enterScores(pain = 1) {
   await pressButton("Increase mood");
 }
 
-function renderEditForm() {
+function renderEditForm(entry = buildJournalEntry()) {
   return renderScreen(JournalEntryScreen, {
     params: { entryId: "entry-1" },
     prepareQueryClient: (queryClient) =>
       queryClient.setQueryData(journalKeys.list("patient-1"), {
-        pages: [buildPage([buildJournalEntry()])],
+        pages: [buildPage([entry])],
         pageParams: [null],
       }),
   });
@@ -173,6 +175,62 @@ test("counts an emoji in the notes as one character", async () => {
   expect(await waitForSavedEntry()).toMatchObject({ notes });
 });
 
+describe("the toast after a save", () => {
+  const REFUSAL = buildErrorReply(422, "validation_failed");
+
+  function CurrentToast() {
+    return <Text>{use(ToastStateContext)?.message}</Text>;
+  }
+
+  async function saveEntry() {
+    const harness = await renderScreen(JournalEntryScreen, {
+      overlay: (
+        <>
+          <RefusedWritesBanner />
+          <CurrentToast />
+        </>
+      ),
+    });
+    await enterScores();
+    await pressButton("Save entry");
+    await waitFor(() => expect(harness.getCurrentRoute().name).toBe("PreviousScreen"));
+    return harness;
+  }
+
+  test("is absent when the server refuses the entry at once", async () => {
+    mockApi.onPut(/\/journal\//).reply(...REFUSAL);
+    await saveEntry();
+
+    await screen.findByText("Couldn't save, retry");
+    expect(screen.queryByText("Entry saved")).toBeNull();
+  });
+
+  test("is dismissed by a refusal that arrives after the form has closed", async () => {
+    let sendReply;
+    const reply = new Promise((resolve) => (sendReply = resolve));
+    mockApi.onPut(/\/journal\//).reply(() => reply);
+    await saveEntry();
+    expect(screen.getByText("Entry saved")).toBeOnTheScreen();
+
+    sendReply(REFUSAL);
+
+    await screen.findByText("Couldn't save, retry");
+    expect(screen.queryByText("Entry saved")).toBeNull();
+  });
+
+  test("is absent while an earlier entry is refused", async () => {
+    mockApi.onPut(/\/journal\//).reply(...REFUSAL);
+    const { unmount } = await saveEntry();
+    await screen.findByText("Couldn't save, retry");
+    await unmount();
+
+    mockApi.onPut(/\/journal\//).networkError();
+    await saveEntry();
+
+    expect(screen.queryByText("Entry saved")).toBeNull();
+  });
+});
+
 describe("an unfinished entry", () => {
   const NOTES = "Très raide 😣 ";
 
@@ -231,14 +289,107 @@ describe("an unfinished entry", () => {
     expect(await waitForSavedEntry()).toMatchObject({ notes: "Stiff after the walk" });
     expect((await readJournalDraft("patient-1")).values.notes).toBe(NOTES);
   });
+});
 
-  test.each([
-    ["expired", NOTES],
-    ["signOut", undefined],
-  ])("after a sign-in ends as %s, has the notes %j", async (reason, expected) => {
-    await interruptEntry();
-    await progressArea.cleanUp({ userId: "patient-1", reason, services: createFakeServices() });
+describe("an unfinished edit", () => {
+  const NOTES = "Better by the evening";
+  const readDraft = () => readJournalDraft("patient-1", "entry-1");
 
-    expect((await readJournalDraft("patient-1"))?.values.notes).toBe(expected);
+  async function interruptEdit() {
+    const { unmount } = await renderEditForm();
+    await pressButton("Increase pain");
+    await fillFields({ "Notes (optional)": NOTES });
+    await unmount();
+  }
+
+  async function reopenEdit() {
+    const harness = await renderEditForm();
+    await screen.findByText("We kept your unsaved changes");
+    return harness;
+  }
+
+  beforeEach(interruptEdit);
+
+  test("is restored after a restart, and saves as the next revision", async () => {
+    await reopenEdit();
+    await pressButton("Save changes");
+
+    expect(await waitForSavedEntry()).toMatchObject({
+      id: "entry-1",
+      revision: 2,
+      pain: 4,
+      notes: NOTES,
+    });
+  });
+
+  test("saves as a new entry when the edit window closed before the restart", async () => {
+    await resumeAppAt("2027-03-06T09:00:00Z");
+    await reopenEdit();
+    await pressButton("Save as a new entry");
+
+    expect(await waitForSavedEntry()).toMatchObject({ revision: 1, pain: 4, notes: NOTES });
+    expect(await readDraft()).toBeNull();
+  });
+
+  test("saves as a new entry when its entry has left the journal", async () => {
+    await renderScreen(JournalEntryScreen, { params: { entryId: "entry-1" } });
+    await screen.findByDisplayValue(NOTES);
+    await pressButton("Save entry");
+
+    expect(await waitForSavedEntry()).toMatchObject({ revision: 1, notes: NOTES });
+    expect(await readDraft()).toBeNull();
+  });
+
+  test("is opened from the journal after the edit window has closed", async () => {
+    await resumeAppAt("2027-03-06T09:00:00Z");
+    const { getCurrentRoute } = await renderScreen(JournalScreen);
+    await fireEvent.press(await screen.findByRole("button", { name: "Continue editing" }));
+
+    expect(getCurrentRoute()).toEqual({ name: "JournalEntry", params: { entryId: "entry-1" } });
+  });
+
+  test("is not the draft of a new entry", async () => {
+    expect(await readJournalDraft("patient-1")).toBeNull();
+  });
+
+  test("is removed once saved with high pain", async () => {
+    await reopenEdit();
+    for (let pain = 4; pain < 7; pain += 1) await pressButton("Increase pain");
+    await pressButton("Save changes");
+    await screen.findByText(/emergency number/);
+
+    expect(await readDraft()).toBeNull();
+  });
+
+  test("is removed once discarded", async () => {
+    const { goBack } = await reopenEdit();
+    await goBack();
+    await pressButton("Discard");
+
+    expect(await readDraft()).toBeNull();
+  });
+
+  test("is removed once its changes are reverted", async () => {
+    await reopenEdit();
+    await pressButton("Decrease pain");
+    await fillFields({ "Notes (optional)": "Stiff after the walk" });
+
+    expect(await readDraft()).toBeNull();
+  });
+
+  test("is removed with its entry", async () => {
+    mockApi.onDelete(/\/journal\/entry-1/).reply(204);
+    await reopenEdit();
+    await pressButton("Delete entry");
+    await pressButton("Delete");
+
+    await waitFor(async () => expect(await readDraft()).toBeNull());
+  });
+
+  test("is removed when the entry already holds its values", async () => {
+    await renderEditForm(buildJournalEntry({ pain: 4, notes: NOTES }));
+
+    await waitFor(async () => expect(await readDraft()).toBeNull());
+    expect(screen.queryByText("We kept your unsaved changes")).toBeNull();
   });
 });

@@ -107,6 +107,15 @@ describe("Settings", () => {
     expect(auth.signOut).not.toHaveBeenCalled();
   });
 
+  test.each([
+    ["patient", /^Unfinished entries and messages stay on this phone/],
+    ["clinician", /unsent messages and program drafts will be removed/],
+  ])("sign-out tells a %s what happens to drafts", async (role, expected) => {
+    await renderScreen(SettingsScreen, { user: buildUser({ role }) });
+    await pressButton("Sign out");
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   test("a failed deletion says so and stays signed in", async () => {
     mockApi.onDelete("/me").networkError();
     const { auth } = await renderScreen(SettingsScreen);

@@ -20,6 +20,7 @@ import { useListProps } from "../../../hooks/useListProps";
 import { useNow } from "../../../hooks/useNow";
 import { useToday } from "../../../hooks/useToday";
 import { isEntryEditable } from "../../../lib/journal";
+import { UnfinishedEditBanner } from "./UnfinishedEditBanner";
 
 interface JournalListProps {
   entries: JournalEntry[];
@@ -39,6 +40,7 @@ export function JournalList({ entries, query }: JournalListProps): ReactElement 
   const header = (
     <View style={styles.header}>
       <RefusedWritesBanner />
+      <UnfinishedEditBanner />
       <RefreshFailedBanner query={{ data: entries, isError: isOutdated, refetch: query.refetch }} />
       {entries.length > 1 && (
         <JournalTrendCard patientId={patientId} timeZone={timeZone} today={today} />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDeleteJournalEntryMutation } from "../../../api/journal";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { IconButton } from "../../../components/IconButton";
-import { useToast } from "../../../hooks/useToast";
+import { useQueuedWriteToast } from "../../../hooks/useQueuedWriteToast";
 
 interface DeleteEntryButtonProps {
   entryId: string;
@@ -14,7 +14,7 @@ interface DeleteEntryButtonProps {
 
 export function DeleteEntryButton({ entryId, onDeleted }: DeleteEntryButtonProps): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
-  const showToast = useToast();
+  const showToast = useQueuedWriteToast();
   const deleteEntry = useDeleteJournalEntryMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 

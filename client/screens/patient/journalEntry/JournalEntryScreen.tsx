@@ -15,13 +15,15 @@ export function JournalEntryScreen({
 }: StackScreenProps<"JournalEntry">): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
   const { entries } = useJournal(useCurrentUser().id);
+  const entryId = route.params?.entryId;
   // Read once, so that a deletion or a refetch does not change the form under the user.
-  const [entry] = useState(() => entries?.find(({ id }) => id === route.params?.entryId));
+  const [entry] = useState(() => entries?.find(({ id }) => id === entryId));
   const [highPain, setHighPain] = useState<{ recordId: string; pain: number }>();
 
   if (highPain === undefined) {
     return (
       <JournalForm
+        entryId={entryId}
         entry={entry}
         onHighPainSaved={(recordId, pain) => setHighPain({ recordId, pain })}
       />

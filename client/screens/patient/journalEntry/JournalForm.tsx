@@ -15,7 +15,7 @@ import { SaveError } from "../../../components/SaveError";
 import { ScoreSlider } from "../../../components/ScoreSlider";
 import { Screen } from "../../../components/Screen";
 import { useNow } from "../../../hooks/useNow";
-import { useToast } from "../../../hooks/useToast";
+import { useQueuedWriteToast } from "../../../hooks/useQueuedWriteToast";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { isEntryEditable, JOURNAL_SCORE_KINDS } from "../../../lib/journal";
 import {
@@ -30,23 +30,23 @@ import { RestoredDraftBanner } from "./RestoredDraftBanner";
 import { useJournalDraft } from "./useJournalDraft";
 
 interface JournalFormProps {
-  /** Undefined for a new entry. */
+  /** Selects the draft. Undefined for a new entry. */
+  entryId: string | undefined;
+  /** Undefined for a new entry, and when the entry `entryId` is no longer in the journal. */
   entry: JournalEntry | undefined;
   onHighPainSaved: (entryId: string, pain: number) => void;
 }
 
-export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): ReactElement {
+export function JournalForm({ entryId, entry, onHighPainSaved }: JournalFormProps): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useQueuedWriteToast();
   const saveEntry = useSaveJournalEntryMutation();
   const [newEntryId] = useState(() => randomUUID());
-  const form = useForm({
-    resolver: zodResolver(journalFormSchema),
-    defaultValues: buildJournalInput(entry),
-  });
+  const defaultValues = buildJournalInput(entry);
+  const form = useForm({ resolver: zodResolver(journalFormSchema), defaultValues });
   const { control, handleSubmit, formState } = form;
-  const { restoredDraft, removeDraft } = useJournalDraft(form, entry === undefined);
+  const { restoredDraft, removeDraft } = useJournalDraft(form, entryId, defaultValues);
   const guard = useUnsavedChangesGuard(formState.isDirty);
   const now = useNow();
   // When the edit window closes while the form is open, the input is saved as a new entry.
@@ -54,6 +54,7 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
   const hasExpired = entry !== editedEntry;
 
   function leaveForm(): void {
+    removeDraft();
     guard.allowLeave();
     navigation.goBack();
   }
@@ -67,9 +68,10 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
     if (editedEntry && !formState.isDirty) return leaveForm();
     const id = editedEntry?.id ?? newEntryId;
     const onSuccess = (): void => {
-      removeDraft();
-      if (isHighPain(values.pain) && values.pain !== editedEntry?.pain)
+      if (isHighPain(values.pain) && values.pain !== editedEntry?.pain) {
+        removeDraft();
         return onHighPainSaved(id, values.pain);
+      }
       showToast({ message: t("form.saved"), tone: "success" });
       leaveForm();
     };
@@ -104,7 +106,9 @@ export function JournalForm({ entry, onHighPainSaved }: JournalFormProps): React
       trailing={editedEntry && <DeleteEntryButton entryId={editedEntry.id} onDeleted={leaveForm} />}
       footer={footer}
     >
-      {restoredDraft && <RestoredDraftBanner updatedAt={restoredDraft.updatedAt} />}
+      {restoredDraft && (
+        <RestoredDraftBanner isEdit={entryId !== undefined} updatedAt={restoredDraft.updatedAt} />
+      )}
       {hasExpired && <Banner tone="warning" message={t("form.expired")} />}
       {JOURNAL_SCORE_KINDS.map((kind) => (
         <Controller

@@ -3,7 +3,11 @@ import type { UseFormReturn } from "react-hook-form";
 
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
 import { useServices } from "../../../hooks/useServices";
-import type { JournalFormInput, JournalFormOutput } from "../../../lib/journalForm";
+import {
+  isSameJournalInput,
+  type JournalFormInput,
+  type JournalFormOutput,
+} from "../../../lib/journalForm";
 import {
   type JournalDraft,
   readJournalDraft,
@@ -16,36 +20,39 @@ interface JournalDraftState {
 }
 
 /**
- * Stores each change to `form` while `isEnabled`, and restores the stored input on mount, so that
- * it survives the end of the process or of the sign-in.
+ * Stores each change to `form` under `entryId`, and restores the stored input on mount, so that it
+ * survives the end of the process or of the sign-in. Input equal to `defaultValues` is no draft.
  */
 export function useJournalDraft(
   { reset, subscribe }: UseFormReturn<JournalFormInput, unknown, JournalFormOutput>,
-  isEnabled: boolean,
+  entryId: string | undefined,
+  defaultValues: JournalFormInput,
 ): JournalDraftState {
   const { crashReporter } = useServices();
   const userId = useCurrentUser().id;
   const [restoredDraft, setRestoredDraft] = useState<JournalDraft>();
 
   function storeDraft(draft: JournalDraft | null): void {
-    if (!isEnabled) return;
-    writeJournalDraft(userId, draft).catch((error: unknown) =>
+    writeJournalDraft(userId, entryId, draft).catch((error: unknown) =>
       crashReporter.recordError(error, "writeJournalDraft"),
     );
   }
   const storeValues = useEffectEvent((values: JournalFormInput) => {
-    const isEmpty = Object.values(values).every((value) => value === null || value === "");
-    storeDraft(isEmpty ? null : { values, updatedAt: new Date().toISOString() });
+    const isUnchanged = isSameJournalInput(values, defaultValues);
+    storeDraft(isUnchanged ? null : { values, updatedAt: new Date().toISOString() });
+  });
+  const restoreDraft = useEffectEvent((draft: JournalDraft) => {
+    // The process can end between the save of an edit and the removal of its draft.
+    if (isSameJournalInput(draft.values, defaultValues)) return storeDraft(null);
+    reset(draft.values, { keepDefaultValues: true });
+    setRestoredDraft(draft);
   });
 
   useEffect(() => {
-    if (!isEnabled) return;
     let hasUserInput = false;
-    readJournalDraft(userId).then(
+    readJournalDraft(userId, entryId).then(
       (draft) => {
-        if (!draft || hasUserInput) return;
-        reset(draft.values, { keepDefaultValues: true });
-        setRestoredDraft(draft);
+        if (draft && !hasUserInput) restoreDraft(draft);
       },
       (error: unknown) => crashReporter.recordError(error, "readJournalDraft"),
     );
@@ -57,7 +64,7 @@ export function useJournalDraft(
         storeValues(values);
       },
     });
-  }, [isEnabled, userId, reset, subscribe, crashReporter]);
+  }, [userId, entryId, subscribe, crashReporter]);
 
   return { restoredDraft, removeDraft: () => storeDraft(null) };
 }
